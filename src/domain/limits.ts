@@ -1,0 +1,60 @@
+const KB = 1024
+const MB = 1024 * KB
+const MINUTE = 60
+const HOUR = 60 * MINUTE
+const DAY = 24 * HOUR
+
+/** Every stated limit of the product. Lengths count UTF-16 units. */
+export const LIMITS = {
+  jsonBodyBytes: 1 * MB,
+  pageSize: 50,
+
+  nameLength: 60,
+  emailLength: 254,
+  passwordMinLength: 8,
+  passwordMaxLength: 200,
+  sitesPerOrganization: 500,
+
+  fieldLength: 20_000,
+  hazardsPerDocument: 200,
+  hazardTextLength: 2_000,
+  trainingMinutes: 24 * 60,
+  searchLength: 100,
+
+  photosPerDocument: 10,
+  photoLongEdge: 1600,
+  photoBytes: 20 * MB,
+  captionLength: 200,
+
+  recordingMinSeconds: 10,
+  recordingMaxSeconds: HOUR,
+  recordingWarningSeconds: 5 * MINUTE,
+  recordingBytes: 800 * MB,
+  recordingsPerDocument: 24,
+  segmentsPerRecording: 500,
+  unsealedRecordingSeconds: 2 * HOUR,
+
+  signSessionSeconds: 2 * HOUR,
+  signaturesPerDocument: 2_000,
+
+  minSeats: 1,
+  maxSeats: 50,
+  trialSeats: 5,
+  trialSeconds: 7 * DAY,
+
+  inviteSeconds: 7 * DAY,
+  /** A session ends when it has not been used for this long. */
+  sessionIdleSeconds: 90 * DAY,
+} as const
+
+export interface Rate {
+  count: number
+  perSeconds: number
+}
+
+/** Every rate limit. A whole crew shares one address, so only bad tokens count per address. */
+export const RATES = {
+  badTokensPerAddress: { count: 60, perSeconds: 10 * MINUTE },
+
+  passwordTriesPerAccount: { count: 10, perSeconds: 15 * MINUTE },
+} as const satisfies Record<string, Rate>

@@ -1,0 +1,42 @@
+import { z } from 'zod'
+import { idSchema } from '../api/schemas'
+import { instantSchema } from '../calendar'
+import { languageSchema } from '../language'
+
+/**
+ * `receiving` until the seal, `sealed` until its audio has been decoded, then `stored` or
+ * `unreadable`. The phone keeps its copy until it sees `stored`.
+ */
+export const recordingStateSchema = z.enum(['receiving', 'sealed', 'stored', 'unreadable'])
+export type RecordingState = z.infer<typeof recordingStateSchema>
+
+export const recordingSchema = z.object({
+  id: idSchema,
+  state: recordingStateSchema,
+  language: languageSchema,
+  startedAt: instantSchema,
+  /** Decoded time, known once it is stored. */
+  durationSec: z.number().nullable(),
+})
+export type Recording = z.infer<typeof recordingSchema>
+
+export const processingSchema = z.object({
+  stage: z.enum(['receiving', 'queued', 'preparingModel', 'transcribing', 'writing']),
+  /** Of this stage, from 0 to 1. */
+  progress: z.number().nullable(),
+  /** 1 is next. */
+  queuePosition: z.int().nullable(),
+  secondsLeft: z.number().nullable(),
+})
+export type Processing = z.infer<typeof processingSchema>
+
+/** Why the AI left the form empty or partial. */
+export const processingProblemSchema = z.enum([
+  'noSpeech',
+  'audioUnreadable',
+  'audioIncomplete',
+  'modelUnavailable',
+  'speechFailed',
+  'minutesFailed',
+])
+export type ProcessingProblem = z.infer<typeof processingProblemSchema>
