@@ -1,0 +1,22 @@
+import { copyFile, open } from 'node:fs/promises'
+import { join } from 'node:path'
+import { serveParent } from '../child'
+import type { Conversion } from './cache'
+import { DESCRIPTION_FILES, readConfig, WEIGHTS_FILE } from './checkpoint'
+import { buildDecoder } from './decoderGraph'
+import { buildEncoder } from './encoderGraph'
+import { Graph } from './onnx'
+import { readWeights } from './safetensors'
+
+serveParent(async ({ checkpoint, target }: Conversion): Promise<void> => {
+  const config = readConfig(checkpoint)
+  const handle = await open(join(checkpoint, WEIGHTS_FILE))
+  const weights = readWeights(handle.fd)
+  for (const [name, build] of Object.entries({ encoder: buildEncoder, decoder: buildDecoder })) {
+    const graph = new Graph(join(target, `${name}.onnx`))
+    build(graph, weights, config)
+    graph.save()
+  }
+  await handle.close()
+  for (const file of DESCRIPTION_FILES) await copyFile(join(checkpoint, file), join(target, file))
+})
