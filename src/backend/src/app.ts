@@ -1,0 +1,25 @@
+import type { Route } from '@musarok/domain/api/route'
+import type { FastifyInstance } from 'fastify'
+import { FEATURES } from './features'
+import { authenticate } from './features/accounts/sessions'
+import { createApi } from './platform/http/api'
+import { createHttpServer } from './platform/http/server'
+import type { Services } from './services'
+
+export interface App {
+  server: FastifyInstance
+  routes: Route[]
+}
+
+/** The API and the website. It holds no state, so any number can run side by side. */
+export async function buildApp(services: Services): Promise<App> {
+  const server = await createHttpServer(services.settings, services.log)
+  const api = createApi(server, (token) => authenticate(services, token))
+  for (const feature of FEATURES) feature.routes?.(api, services)
+  return { server, routes: api.routes }
+}
+
+/** Takes jobs until the services are closed. */
+export async function startWorkers(services: Services): Promise<void> {
+  for (const worker of FEATURES.flatMap(({ workers = [] }) => workers)) await worker.start(services)
+}

@@ -1,0 +1,11 @@
+import type { Feature } from './feature'
+import { accounts } from './features/accounts/routes'
+import { documents } from './features/documents/routes'
+import { organizations } from './features/organizations/routes'
+
+// prettier-ignore
+export const FEATURES: Feature[] = [
+  accounts,
+  documents,
+  organizations,
+]

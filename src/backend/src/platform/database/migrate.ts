@@ -1,0 +1,29 @@
+import { Migrator, sql, type Migration } from 'kysely'
+import type { Database } from './database'
+import { platform } from './migrations/010-platform'
+import { accounts } from './migrations/020-accounts'
+import { documents } from './migrations/040-documents'
+import { recordings } from './migrations/050-recordings'
+import { workers } from './migrations/060-workers'
+import { signing } from './migrations/070-signing'
+
+/** Run in the order of their names. A released migration is never edited. */
+const MIGRATIONS = {
+  '010-platform': platform,
+  '020-accounts': accounts,
+  '040-documents': documents,
+  '050-recordings': recordings,
+  '060-workers': workers,
+  '070-signing': signing,
+}
+
+/** Safe when several processes start together: Kysely migrates under an advisory lock. */
+export async function migrate(db: Database): Promise<void> {
+  const migrations: Record<string, Migration> = {}
+  for (const [name, statements] of Object.entries(MIGRATIONS)) {
+    migrations[name] = { up: async (trx) => void (await sql.raw(statements).execute(trx)) }
+  }
+  const provider = { getMigrations: () => Promise.resolve(migrations) }
+  const { error } = await new Migrator({ db, provider }).migrateToLatest()
+  if (error) throw new Error('The database could not be migrated', { cause: error })
+}

@@ -1,0 +1,13 @@
+import type { AccountTables } from './tables/accounts'
+import type { DocumentTables } from './tables/documents'
+import type { PlatformTables } from './tables/platform'
+import type { RecordingTables } from './tables/recordings'
+import type { SigningTables } from './tables/signing'
+import type { WorkerTables } from './tables/workers'
+
+export type Tables = AccountTables &
+  DocumentTables &
+  PlatformTables &
+  RecordingTables &
+  SigningTables &
+  WorkerTables

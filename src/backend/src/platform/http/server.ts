@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto'
+import formBody from '@fastify/formbody'
+import helmet from '@fastify/helmet'
+import multipart from '@fastify/multipart'
+import swagger from '@fastify/swagger'
+import { Refusal } from '@musarok/domain/api/errors'
+import { PRODUCT_NAME } from '@musarok/domain/brand'
+import { LIMITS } from '@musarok/domain/limits'
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod'
+import type { PlatformSettings } from '../settings'
+import { sendRefusal } from './refusals'
+
+/** Fastify with our parsers, headers, log line and refusals, and no routes of the product yet. */
+export async function createHttpServer(
+  settings: PlatformSettings,
+  log: FastifyBaseLogger
+): Promise<FastifyInstance> {
+  const server = Fastify({
+    loggerInstance: log,
+    disableRequestLogging: true,
+    genReqId: () => randomUUID(),
+    bodyLimit: LIMITS.jsonBodyBytes,
+    trustProxy: settings.TRUSTED_PROXIES,
+  })
+  server.setValidatorCompiler(validatorCompiler)
+  server.setSerializerCompiler(serializerCompiler)
+  server.setErrorHandler(sendRefusal)
+  server.setNotFoundHandler((request, reply) =>
+    sendRefusal(new Refusal('not_found'), request, reply)
+  )
+
+  // The route's pattern and never the address, because paths and queries hold tokens.
+  server.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request
+    request.log.info(
+      {
+        method,
+        route: routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      },
+      'request'
+    )
+    done()
+  })
+
+  // Upgrading requests would break the sign page over plain HTTP on a local network.
+  await server.register(helmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  })
+  await server.register(formBody)
+  await server.register(multipart, { limits: { files: 1, fields: 20, fieldSize: 4096 } })
+  await server.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: `${PRODUCT_NAME.en} API`, version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+  })
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger())
+  return server
+}

@@ -1,0 +1,92 @@
+import { fromKysely, PgBoss, type Queue, type SendOptions, type WorkOptions } from 'pg-boss'
+import type { Logger } from 'pino'
+import type { Database } from './database/database'
+import type { PlatformSettings } from './settings'
+
+declare const payload: unique symbol
+
+/** A kind of background work. An attempt can run beside its own retry, so it must be repeatable. */
+export interface Job<Data extends object = object> {
+  name: string
+  queue?: Omit<Queue, 'name'>
+  work?: WorkOptions
+  /** Also sent on this schedule, with no data. A time that passes during downtime is skipped. */
+  cron?: string
+  [payload]?: Data
+}
+
+export interface Attempt {
+  /** Aborts when the attempt expires or the worker stops. */
+  signal: AbortSignal
+  /** No retry follows if this one throws. */
+  isLast: boolean
+}
+
+export interface Jobs {
+  /** Pass a transaction as `db`, and the job exists only if that commits. */
+  send<Data extends object>(
+    db: Database,
+    job: Job<Data>,
+    data: NoInfer<Data>,
+    options?: SendOptions
+  ): Promise<void>
+  work<Data extends object>(
+    job: Job<Data>,
+    run: (data: Data, attempt: Attempt) => Promise<void>
+  ): Promise<void>
+  close(): Promise<void>
+}
+
+const QUEUE_DEFAULTS: Omit<Queue, 'name'> = {
+  notify: true,
+  // Gives a killed worker's job back within seconds, instead of when the job expires.
+  heartbeatSeconds: 15,
+  retryLimit: 20,
+  retryDelay: 5,
+  retryBackoff: true,
+  retryDelayMax: 3600,
+}
+
+export async function openJobs(
+  settings: PlatformSettings,
+  log: Logger,
+  kinds: Job[]
+): Promise<Jobs> {
+  const boss = new PgBoss({
+    connectionString: settings.DATABASE_URL,
+    max: 4,
+    useListenNotify: true,
+    superviseIntervalSeconds: 5,
+    monitorIntervalSeconds: 5,
+  })
+  boss.on('error', (err) => log.warn({ reason: err.message }, 'job queue error'))
+  await boss.start()
+  for (const { name, queue } of kinds) await boss.createQueue(name, { ...QUEUE_DEFAULTS, ...queue })
+
+  return {
+    async send(db, job, data, options) {
+      await boss.send(job.name, data, { ...options, db: fromKysely(db.withoutPlugins()) })
+    },
+    async work<Data extends object>(
+      job: Job<Data>,
+      run: (data: Data, attempt: Attempt) => Promise<void>
+    ) {
+      if (job.cron) await boss.schedule(job.name, job.cron, {})
+      // Retries and delayed jobs raise no notification, so polling stays brisk.
+      const options = {
+        notifyPollingIntervalSeconds: 2,
+        ...job.work,
+        includeMetadata: true,
+      } as const
+      await boss.work<Data, void, typeof options>(job.name, options, async (batch) => {
+        for (const { id, data, signal, retryCount, retryLimit } of batch) {
+          await run(data, { signal, isLast: retryCount >= retryLimit }).catch((err: unknown) => {
+            log.warn({ err, job: job.name, jobId: id }, 'job failed')
+            throw err
+          })
+        }
+      })
+    },
+    close: () => boss.stop({ timeout: 10_000 }),
+  }
+}

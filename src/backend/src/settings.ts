@@ -1,0 +1,20 @@
+import { z } from 'zod'
+import { minutesSettingsSchema } from './features/minutes/settings'
+import { platformSettingsSchema } from './platform/settings'
+import { speechSettingsSchema } from './speech/settings'
+
+const settingsSchema = z.object({
+  ...platformSettingsSchema.shape,
+  ...speechSettingsSchema.shape,
+  ...minutesSettingsSchema.shape,
+})
+export type Settings = z.infer<typeof settingsSchema>
+
+/** Throws an error that names each missing or wrong setting. An empty one counts as missing. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value)
+  const settings = settingsSchema.safeParse(Object.fromEntries(given))
+  if (!settings.success)
+    throw new Error(`Check these settings:\n${z.prettifyError(settings.error)}`)
+  return settings.data
+}
