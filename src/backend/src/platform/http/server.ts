@@ -6,7 +6,7 @@ import swagger from '@fastify/swagger'
 import { Refusal } from '@musarok/domain/api/errors'
 import { PRODUCT_NAME } from '@musarok/domain/brand'
 import { LIMITS } from '@musarok/domain/limits'
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify'
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -22,7 +22,7 @@ export async function createHttpServer(
 ): Promise<FastifyInstance> {
   const server = Fastify({
     loggerInstance: log,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: settings.TRUSTED_PROXIES,
