@@ -1,0 +1,69 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import type { ComponentType, ReactNode } from 'react'
+import { ScreenBannersContext } from './components/screenBanners'
+import { useStage, type Stage } from './features/session/hooks'
+import type { Routes, ScreenProps } from './navigation/routes'
+
+interface StageContent {
+  /** The first one opens first. */
+  screens: { [Name in keyof Routes]?: ComponentType<ScreenProps<Name>> }
+  /** Drawn under the top bar of every screen. */
+  banners: ComponentType[]
+  /** Mounted once beside the stack, to follow links or announce something at launch. */
+  watchers: ComponentType[]
+}
+
+const STAGES: Record<Stage, StageContent> = {
+  signedOut: {
+    screens: {},
+    banners: [],
+    watchers: [],
+  },
+
+  noOrganization: {
+    screens: {},
+    banners: [],
+    watchers: [],
+  },
+
+  member: {
+    screens: {
+      // Documents
+      // Outbox
+      // Recording
+      // Signing
+      // Hours
+      // Export
+      // Reports
+      // Team
+      // Subscription
+      // Accounts
+    },
+
+    banners: [],
+
+    watchers: [],
+  },
+}
+
+const Stack = createNativeStackNavigator()
+
+export function Navigator(): ReactNode {
+  const stage = useStage()
+  const { screens, banners, watchers } = STAGES[stage]
+
+  return (
+    <ScreenBannersContext value={banners}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Group navigationKey={stage}>
+          {Object.entries(screens).map(([name, screen]) => (
+            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+          ))}
+        </Stack.Group>
+      </Stack.Navigator>
+      {watchers.map((Watcher, index) => (
+        <Watcher key={index} />
+      ))}
+    </ScreenBannersContext>
+  )
+}

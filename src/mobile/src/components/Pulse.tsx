@@ -1,0 +1,17 @@
+import { useEffect, useState, type ReactNode } from 'react'
+import { Animated } from 'react-native'
+
+/** Fades its children in and out, to show that something is under way. */
+export function Pulse({ children }: { children: ReactNode }): ReactNode {
+  const [opacity] = useState(() => new Animated.Value(1))
+
+  useEffect(() => {
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, { toValue, duration: 750, useNativeDriver: true })
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.4), fadeTo(1)]))
+    pulse.start()
+    return () => pulse.stop()
+  }, [opacity])
+
+  return <Animated.View style={{ opacity }}>{children}</Animated.View>
+}

@@ -1,0 +1,62 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack'
+
+/** Every screen, with its parameters. */
+export type Routes = {
+  // Accounts
+  SignIn: { invite?: string } | undefined
+  SignUp: undefined
+  ResetPassword: undefined
+  CreateOrganization: undefined
+  Info: undefined
+
+  // Documents
+  Home: undefined
+  Documents: undefined
+  Document: { documentId: string }
+
+  // Outbox
+  Conflict: { documentId: string }
+
+  // Recording
+  Recorder: undefined
+  Processing: { documentId: string }
+
+  // Signing
+  SigningQr: { documentId: string }
+  SignHere: { documentId: string }
+
+  // Hours
+  Hours: undefined
+  Worker: { workerId: string }
+  Roster: undefined
+
+  // Export
+  History: { documentId: string }
+
+  // Reports
+  Reports: undefined
+  Report: { reportId: string }
+  Recipients: undefined
+
+  // Team
+  Team: undefined
+
+  // Subscription
+  Subscription: undefined
+}
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>
+
+/** For `useNavigation<Navigation>()`, where `replace` or `popTo` is needed. */
+export type Navigation = NativeStackNavigationProp<Routes>
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges with the library's
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,8 @@
+import { startKeptFiles } from './features/session/keptFiles'
+import type { StartService } from './features/session/session'
+
+/** Started in this order at sign-in and at launch, and stopped in reverse at sign-out. */
+export const ACCOUNT_SERVICES: StartService[] = [
+  // Keeps the server's images for offline use.
+  startKeptFiles,
+]
