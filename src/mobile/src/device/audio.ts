@@ -30,7 +30,7 @@ export interface RecordingIndicator {
 }
 
 export interface Player {
-  /** Plays a file of `Files`, in place of whatever was playing. */
+  /** Plays a file of `Files`, in place of whatever was playing. Rejects while recording. */
   play(fileName: string, fromSeconds: number): Promise<void>
   stop(): Promise<void>
   onProgress(listener: (progress: { seconds: number; ended: boolean }) => void): Unsubscribe

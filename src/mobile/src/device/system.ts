@@ -1,4 +1,5 @@
 import type { CalendarDate } from '@musarok/domain/calendar'
+import type { Language } from '@musarok/domain/language'
 import type { ComponentType } from 'react'
 
 export type Unsubscribe = () => void
