@@ -1,0 +1,62 @@
+import { parseArgs } from 'node:util'
+import { buildApp, startWorkers } from '@musarok/backend/app'
+import { openServices } from '@musarok/backend/openServices'
+import { onShutdown } from '@musarok/backend/platform/shutdown'
+import type { Services } from '@musarok/backend/services'
+import { readSettings } from '@musarok/backend/settings'
+import { seedDemo } from './demo/seed'
+import { prepareDatabase } from './server/database'
+import { startMailbox } from './server/mailbox'
+import { freePort, localNetworkAddress, LOOPBACK } from './server/network'
+import { returnAppLinksToPreview, startPreview } from './server/preview'
+import { watchWebsite } from './server/website'
+
+const DATABASE_URL =
+  process.env.DATABASE_URL || `postgres://postgres:postgres@${LOOPBACK}:5432/musarok_dev`
+
+const { values: flags } = parseArgs({ options: { host: { type: 'boolean' } } })
+
+const problem = await prepareDatabase(DATABASE_URL)
+if (problem) {
+  console.error(`\n${problem}\n`)
+  process.exit(1)
+}
+
+const mailbox = await startMailbox()
+const port = await freePort(Number(process.env.PORT || 3000))
+const settings = readSettings({
+  LOG_LEVEL: 'warn',
+  MAIL_FROM: 'no-reply@musarok.example',
+  ...process.env,
+  // These win over .env, so that the demo's mail and links never leave this machine.
+  DATABASE_URL,
+  PUBLIC_URL: `http://${flags.host ? localNetworkAddress() : LOOPBACK}:${port}`,
+  SMTP_URL: mailbox.smtpUrl,
+  WEBSITE_DIR: 'data/website',
+})
+
+const website = await watchWebsite(settings.WEBSITE_DIR)
+const services: Services = {
+  ...(await openServices(settings)),
+}
+await seedDemo(services)
+
+const preview = await startPreview(services, `http://${LOOPBACK}:${port}`, mailbox.url)
+const { server } = await buildApp(services)
+returnAppLinksToPreview(server, preview.url)
+await server.listen({ host: flags.host ? '0.0.0.0' : LOOPBACK, port })
+await startWorkers(services)
+
+onShutdown(async () => {
+  await Promise.all([preview.close(), website.close(), server.close()])
+  await services.close()
+  await mailbox.close()
+})
+
+console.log(`
+  Musarok is running. Open the phone preview, and stop with Ctrl+C.
+
+  Phone preview    ${preview.url}
+  Website and API  ${settings.PUBLIC_URL}
+  Mailbox          ${mailbox.url}
+`)
