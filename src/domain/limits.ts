@@ -20,10 +20,12 @@ export const LIMITS = {
   hazardTextLength: 2_000,
   trainingMinutes: 24 * 60,
   searchLength: 100,
+  historyEvents: 1_000,
 
   photosPerDocument: 10,
   photoLongEdge: 1600,
   photoBytes: 20 * MB,
+  photoMegapixels: 65,
   captionLength: 200,
 
   recordingMinSeconds: 10,

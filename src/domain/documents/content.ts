@@ -109,6 +109,10 @@ export function blankHazardRow(id: string): HazardRow {
   }
 }
 
+export function hasText({ hazard, countermeasure, actionNote }: HazardRow): boolean {
+  return `${hazard}${countermeasure}${actionNote}`.trim() !== ''
+}
+
 /** What a person can edit. */
 export const contentSchema = z.object({
   siteId: idSchema,
@@ -126,4 +130,45 @@ export type Changes = z.infer<typeof changesSchema>
 
 export function withChanges<T extends Changes>(content: T, changes: Changes): T {
   return { ...content, ...changes, fields: { ...content.fields, ...changes.fields } }
+}
+
+/** A field that merges by itself. */
+export const contentKeySchema = z.enum([
+  ...contentSchema.keyof().exclude(['fields']).options,
+  ...fieldsSchema.keyof().options,
+])
+export type ContentKey = z.infer<typeof contentKeySchema>
+
+export function keysOf({ fields, ...rest }: Changes): ContentKey[] {
+  return Object.keys({ ...rest, ...fields }) as ContentKey[]
+}
+
+/** Those fields of `content`. A flat field that it lacks comes back empty. */
+export function pickContent(content: Changes, keys: ContentKey[]): Changes {
+  const picked: Changes = {}
+  for (const key of keys) {
+    if (isFieldName(key)) picked.fields = { ...picked.fields, [key]: valueOf(content, key) }
+    else Object.assign(picked, { [key]: content[key] })
+  }
+  return picked
+}
+
+/** The fields to which `changes` gives another value than `content` has. */
+export function differingKeys(content: Changes, changes: Changes): ContentKey[] {
+  // A list of properties fixes their order, which PostgreSQL does not keep.
+  const textOf = (value: unknown): string => JSON.stringify(value, ROW_PROPERTIES)
+  return keysOf(changes).filter(
+    (key) => textOf(valueOf(content, key)) !== textOf(valueOf(changes, key))
+  )
+}
+
+const ROW_PROPERTIES = [...hazardRowSchema.keyof().options, ...sourceSchema.keyof().options]
+
+function isFieldName(key: ContentKey): key is FieldName {
+  return key in fieldsSchema.shape
+}
+
+function valueOf(content: Changes, key: ContentKey): unknown {
+  if (!isFieldName(key)) return content[key]
+  return content.fields?.[key] ?? (key === 'course' ? DEFAULT_COURSE : '')
 }

@@ -28,4 +28,14 @@ export const documentErrors = {
     ko: `사진은 ${LIMITS.photosPerDocument}장까지 넣을 수 있습니다.`,
     en: `A document holds at most ${LIMITS.photosPerDocument} photos.`,
   },
+  not_an_image: {
+    status: 400,
+    ko: '사진으로 읽을 수 없는 파일입니다. JPEG, PNG, WebP 사진을 골라 주세요.',
+    en: 'This file cannot be read as a photo. Choose a JPEG, PNG or WebP image.',
+  },
+  too_many_pixels: {
+    status: 413,
+    ko: `사진이 너무 큽니다. ${LIMITS.photoMegapixels}메가픽셀까지 넣을 수 있습니다.`,
+    en: `This photo is too large. The limit is ${LIMITS.photoMegapixels} megapixels.`,
+  },
 } satisfies ErrorTable

@@ -4,8 +4,9 @@ import { idParams, idSchema } from '../api/schemas'
 import { calendarDateSchema, instantSchema, monthSchema } from '../calendar'
 import { LIMITS } from '../limits'
 import { textSchema } from '../text'
-import { changesSchema, documentTypeSchema } from './content'
+import { changesSchema, documentTypeSchema, hazardRowSchema } from './content'
 import { documentSchema, documentSummarySchema, finalizationSchema, formSchema } from './document'
+import { historyEventSchema } from './history'
 
 export const listDocuments = defineRoute({
   method: 'GET',
@@ -93,11 +94,47 @@ export const deleteDocument = defineRoute({
   params: idParams,
 })
 
+const editionParams = idParams.extend({
+  edition: z.coerce.number<number>().int().min(1).max(100_000),
+})
+
 export const getEdition = defineRoute({
   method: 'GET',
   path: '/documents/:id/editions/:edition',
   summary: 'A document as it was when it was made final',
   access: 'member',
-  params: idParams.extend({ edition: z.coerce.number<number>().int().min(1).max(100_000) }),
+  params: editionParams,
   response: z.object({ form: formSchema, finalization: finalizationSchema }),
+})
+
+export const verifyEdition = defineRoute({
+  method: 'GET',
+  path: '/documents/:id/editions/:edition/verification',
+  summary: "Hash an edition again, with its signatures' strokes and its photos' bytes",
+  access: 'member',
+  params: editionParams,
+  response: z.object({ intact: z.boolean() }),
+})
+
+export const getHistory = defineRoute({
+  method: 'GET',
+  path: '/documents/:id/history',
+  summary: 'Who finalized, reopened and changed what, newest first',
+  access: 'member',
+  params: idParams,
+  response: z.object({ events: z.array(historyEventSchema) }),
+})
+
+const earlierWordingSchema = hazardRowSchema
+  .pick({ hazard: true, countermeasure: true })
+  .extend({ hazardId: idSchema, date: calendarDateSchema })
+export type EarlierWording = z.infer<typeof earlierWordingSchema>
+
+export const getEarlierWordings = defineRoute({
+  method: 'GET',
+  path: '/documents/:id/earlier-wordings',
+  summary: "How the site last finalized each of this document's hazards, where that differs",
+  access: 'member',
+  params: idParams,
+  response: z.object({ items: z.array(earlierWordingSchema) }),
 })

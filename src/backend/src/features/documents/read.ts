@@ -1,45 +1,78 @@
-import type { SafetyDocument } from '@musarok/domain/documents/document'
+import type { Finalization, Form, SafetyDocument } from '@musarok/domain/documents/document'
+import { sql } from 'kysely'
 import type { Database } from '../../platform/database/database'
-import type { Member } from '../../platform/http/actor'
-import { findDocument } from './access'
+import { requireSite, type Member } from '../../platform/http/actor'
+import { missingDocument } from './access'
+import { contentDigest } from './contentDigest'
+import { finalizationJson, instantOf } from './json'
 
+const recordings = sql<Form['recordings']>`(
+  select coalesce(json_agg(json_build_object(
+    'id', r.id, 'state', r.state, 'language', r.language,
+    'startedAt', ${instantOf('r.startedAt')}, 'durationSec', r.duration_sec
+  ) order by r.started_at, r.id), '[]')
+  from recordings r where r.document_id = d.id
+)`
+
+const photos = sql<Form['photos']>`(
+  select coalesce(json_agg(json_build_object(
+    'id', p.id, 'caption', p.caption, 'takenAt', ${instantOf('p.takenAt')}
+  ) order by p.position), '[]')
+  from photos p where p.document_id = d.id and p.removed_at is null
+)`
+
+const signatures = sql<Form['signatures']>`(
+  select coalesce(json_agg(json_build_object(
+    'id', s.id, 'workerId', s.worker_id, 'name', s.name, 'jobType', s.job_type, 'method', s.method,
+    'suggestion', s.suggestion, 'review', s.review, 'signedAt', ${instantOf('s.signedAt')}
+  ) order by s.signed_at, s.id), '[]')
+  from signatures s where s.document_id = d.id and s.voided_at is null
+)`
+
+const lastEdition = sql`from editions where document_id = d.id order by edition desc limit 1`
+const finalization = sql<Finalization | null>`(select ${finalizationJson} ${lastEdition})`
+const finalForm = sql<Form | null>`
+  case when d.status = 'final' then (select snapshot -> 'form' ${lastEdition}) end`
+const editionDigests = sql<string[]>`
+  array(select content_digest from editions where document_id = d.id)`
+
+/** One statement, because phones poll it, and so that all of its parts are of the same moment. */
 export async function readDocument(
   db: Database,
   member: Member,
   id: string
 ): Promise<SafetyDocument> {
-  const row = await findDocument(db, member, id)
-  const [names, recordings, signatures] = await Promise.all([
-    db
-      .selectFrom('sites')
-      .innerJoin('organizations as o', 'o.id', 'sites.orgId')
-      .select(['sites.name as siteName', 'o.name as organizationName', 'timeZone'])
-      .where('sites.id', '=', row.siteId)
-      .executeTakeFirstOrThrow(),
-    db
-      .selectFrom('recordings')
-      .selectAll()
-      .where('documentId', '=', id)
-      .orderBy('startedAt')
-      .execute(),
-    db
-      .selectFrom('signatures')
-      .selectAll()
-      .where('documentId', '=', id)
-      .where('voidedAt', 'is', null)
-      .orderBy('signedAt')
-      .execute(),
-  ])
-  return {
+  const row = await db
+    .selectFrom('documents as d')
+    .innerJoin('sites', 'sites.id', 'd.siteId')
+    .innerJoin('organizations as o', 'o.id', 'd.orgId')
+    .selectAll('d')
+    .select([
+      'sites.name as siteName',
+      'o.name as organizationName',
+      'o.timeZone',
+      recordings.as('recordings'),
+      photos.as('photos'),
+      signatures.as('signatures'),
+      finalization.as('finalization'),
+      finalForm.as('finalForm'),
+      editionDigests.as('editionDigests'),
+    ])
+    .where('d.id', '=', id)
+    .executeTakeFirst()
+  if (!row) throw await missingDocument(db, member, id)
+  requireSite(member, row.siteId)
+
+  const live = {
     ...row,
-    ...names,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
-    recordings: recordings.map((each) => ({ ...each, startedAt: each.startedAt.toISOString() })),
-    signatures: signatures.map((each) => ({ ...each, signedAt: each.signedAt.toISOString() })),
-    photos: [],
     processing: null,
-    finalization: null,
-    changedAfterFinal: false,
   }
+  if (row.finalForm) {
+    // Late audio is still stored, and namesakes are still settled, after a document is final.
+    return { ...live, ...row.finalForm, recordings: row.recordings, signatures: row.signatures }
+  }
+  const changedAfterFinal = row.editionDigests.some((digest) => digest !== contentDigest(live))
+  return { ...live, changedAfterFinal }
 }

@@ -17,6 +17,7 @@ export const signing = /* sql */ `
     method text not null,
     suggestion text not null default '',
     review text,
+    strokes jsonb not null,
     signed_at timestamptz not null,
     -- A voided signature counts nowhere. Its row stays while a snapshot shows it.
     voided_at timestamptz

@@ -1,7 +1,23 @@
-import type { DocumentType, Fields, HazardRow } from '@musarok/domain/documents/content'
-import type { DocumentStatus, Evidence } from '@musarok/domain/documents/document'
+import type { ContentKey, DocumentType, Fields, HazardRow } from '@musarok/domain/documents/content'
+import type { DocumentStatus, Evidence, Form } from '@musarok/domain/documents/document'
 import type { ProcessingProblem } from '@musarok/domain/recordings/recording'
 import type { Generated, JSONColumnType, Selectable } from 'kysely'
+
+/** The last change of each field: the revision that it made, and whether a person made it. */
+export type FieldMarks = Partial<Record<ContentKey, { revision: number; byPerson: boolean }>>
+
+/** What an edition's SHA-256 is taken over. */
+export interface Snapshot {
+  edition: number
+  at: string
+  byName: string
+  /** The SHA-256 of the edition before. */
+  previous: string | null
+  form: Form
+  /** The SHA-256 of each photo's bytes and of each signature's strokes, by id. */
+  photos: Record<string, string>
+  strokes: Record<string, string>
+}
 
 export interface DocumentTables {
   documents: {
@@ -21,6 +37,7 @@ export interface DocumentTables {
     aiDrafted: Generated<boolean>
     problem: ProcessingProblem | null
     revision: Generated<number>
+    fieldMarks: JSONColumnType<FieldMarks, string | undefined>
     createdBy: string | null
     authorName: string
     createdAt: Date
@@ -35,6 +52,37 @@ export interface DocumentTables {
     type: DocumentType
     deletedBy: string | null
     deletedAt: Date
+  }
+  appliedEdits: { documentId: string; id: string }
+  photos: {
+    id: string
+    documentId: string
+    position: number
+    /** `null` once it is removed, unless an edition shows it. */
+    fileKey: string | null
+    sha256: string
+    caption: string
+    takenAt: Date
+    removedAt: Date | null
+  }
+  editions: {
+    documentId: string
+    edition: number
+    at: Date
+    byName: string
+    snapshot: JSONColumnType<Snapshot>
+    sha256: string
+    contentDigest: string
+  }
+  /** Kept by a trigger on `documents`. */
+  documentSearch: {
+    id: string
+    orgId: string
+    siteId: string
+    type: DocumentType
+    date: string
+    createdAt: Date
+    keys: string
   }
 }
 

@@ -1,0 +1,49 @@
+import { Refusal } from '@musarok/domain/api/errors'
+import type { ParsedInput } from '@musarok/domain/api/route'
+import { differingKeys, pickContent } from '@musarok/domain/documents/content'
+import type { Conflict, editDocument } from '@musarok/domain/documents/routes'
+import { requireSite, type Member } from '../../platform/http/actor'
+import type { Platform } from '../../platform/platform'
+import { lockDocument } from './access'
+import { contentColumns, recordChange } from './update'
+
+export async function applyEdit(
+  platform: Platform,
+  member: Member,
+  id: string,
+  { editId, baseRevision, changes }: ParsedInput<typeof editDocument>['body']
+): Promise<void> {
+  await platform.db.transaction().execute(async (trx) => {
+    const document = await lockDocument(trx, member, id)
+    // First, so that a repeat is still done after a later edit or Finalize. A refusal rolls it back.
+    const isNew = await trx
+      .insertInto('appliedEdits')
+      .values({ documentId: id, id: editId })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst()
+    if (!isNew) return
+    if (document.status === 'final') throw new Refusal('document_final')
+    if (changes.siteId) requireSite(member, changes.siteId)
+
+    const keys = differingKeys(document, changes)
+    if (keys.length === 0) return
+    const clashing = keys.filter((key) => (document.fieldMarks[key]?.revision ?? 0) > baseRevision)
+    if (clashing.length > 0) {
+      const theirs = pickContent(document, clashing)
+      throw new Refusal('edit_conflict', { revision: document.revision, theirs } satisfies Conflict)
+    }
+
+    await recordChange(
+      trx,
+      document,
+      {
+        action: 'document.edited',
+        at: platform.now(),
+        actorId: member.id,
+        details: { fields: keys },
+      },
+      contentColumns(document, changes, { keys, byPerson: true })
+    )
+  })
+}
