@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database/database'
 import { requireSite, type Member } from '../../platform/http/actor'
 import { missingDocument } from './access'
 import { contentDigest } from './contentDigest'
-import { finalizationJson, instantOf } from './json'
+import { finalizationJson, instantOf, signaturesJson } from './json'
 
 const recordings = sql<Form['recordings']>`(
   select coalesce(json_agg(json_build_object(
@@ -19,14 +19,6 @@ const photos = sql<Form['photos']>`(
     'id', p.id, 'caption', p.caption, 'takenAt', ${instantOf('p.takenAt')}
   ) order by p.position), '[]')
   from photos p where p.document_id = d.id and p.removed_at is null
-)`
-
-const signatures = sql<Form['signatures']>`(
-  select coalesce(json_agg(json_build_object(
-    'id', s.id, 'workerId', s.worker_id, 'name', s.name, 'jobType', s.job_type, 'method', s.method,
-    'suggestion', s.suggestion, 'review', s.review, 'signedAt', ${instantOf('s.signedAt')}
-  ) order by s.signed_at, s.id), '[]')
-  from signatures s where s.document_id = d.id and s.voided_at is null
 )`
 
 const lastEdition = sql`from editions where document_id = d.id order by edition desc limit 1`
@@ -53,7 +45,7 @@ export async function readDocument(
       'o.timeZone',
       recordings.as('recordings'),
       photos.as('photos'),
-      signatures.as('signatures'),
+      signaturesJson.as('signatures'),
       finalization.as('finalization'),
       finalForm.as('finalForm'),
       editionDigests.as('editionDigests'),
