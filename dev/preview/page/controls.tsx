@@ -7,7 +7,12 @@ interface ChoiceProps<Value> {
   onChange(value: Value): void
 }
 
-export function Choice<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactNode {
+export function Choice<const Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
   return (
     <div className="line">
       {label}

@@ -9,7 +9,7 @@ function clearToast(): void {
 }
 
 /** Draws what `confirm` and `toast` were given. The root has one, and so has each open sheet. */
-export function FeedbackHost(): ReactNode {
+export function FeedbackHost({ sheet }: { sheet?: 'open' | 'closing' }): ReactNode {
   const id = useId()
   const { hosts, questions, toast, toastLift } = useStore(feedbackStore)
   const [question] = questions
@@ -20,10 +20,11 @@ export function FeedbackHost(): ReactNode {
       feedbackStore.setState((state) => ({ hosts: state.hosts.filter((host) => host !== id) }))
   }, [id])
 
-  if (hosts.at(-1) !== id) return null
+  // A closing sheet holds its turn until it has gone, because iOS presents nothing meanwhile.
+  if (hosts.at(-1) !== id || sheet === 'closing') return null
   return (
     <>
-      {toast && <Toast message={toast} lift={toastLift} onDone={clearToast} />}
+      {toast && <Toast message={toast} lift={sheet ? 'top' : toastLift} onDone={clearToast} />}
       {question && <Dialog key={question.id} question={question} onAnswer={question.answer} />}
     </>
   )

@@ -31,6 +31,8 @@ interface Props extends ContentProps, AccessibilityProps {
   disabled?: boolean
   /** A button of its own at the end of the row, outside the row's pressable area. */
   accessory?: ReactNode
+  /** The last of its group, with no line below. */
+  last?: boolean
 }
 
 export function ListRow({
@@ -47,6 +49,7 @@ export function ListRow({
   onPress,
   disabled,
   accessory,
+  last,
   ...accessibility
 }: Props): ReactNode {
   const chevron = onPress && !accessory && <Icon icon={ChevronRight} color={colors.fieldBorder} />
@@ -79,7 +82,7 @@ export function ListRow({
   )
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, last && styles.last]}>
       {onPress ? (
         <Pressable
           role="button"
@@ -112,6 +115,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderBottomColor: colors.hairline,
   },
+  last: { borderBottomWidth: 0 },
   body: {
     flex: 1,
     minHeight: sizes.mainAction,

@@ -27,13 +27,14 @@ export function MenuSheet({ items, ...sheet }: SheetProps & { items: Items }): R
       <View>
         {items
           .filter((item) => !!item)
-          .map(({ label, description, onPress, ...row }) => (
+          .map(({ label, description, onPress, ...row }, index, shown) => (
             <ListRow
               key={label}
               {...row}
               title={label}
               subtitle={description}
               trailing={null}
+              last={index === shown.length - 1}
               onPress={() => closeThen(onPress)}
             />
           ))}

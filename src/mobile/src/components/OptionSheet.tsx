@@ -31,6 +31,7 @@ export function OptionSheet<Value>({
             role="radio"
             aria-checked={option.value === value}
             title={option.label}
+            last={index === options.length - 1}
             subtitle={option.description}
             trailing={option.value === value && <Icon icon={Check} color={colors.accent} />}
             onPress={() => closeThen(() => onChange(option.value))}

@@ -1,11 +1,9 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { use, type ReactNode, type Ref } from 'react'
-import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useOnline } from '../device/useOnline'
 import { ActionCard } from './ActionCard'
-import { Notice } from './Notice'
+import { OfflineCard } from './OfflineCard'
 import { ScreenBannersContext } from './screenBanners'
 import { colors, space } from './theme'
 import { TopBar, type TopBarProps } from './TopBar'
@@ -32,7 +30,6 @@ export function Screen({
   children,
   ...topBar
 }: Props): ReactNode {
-  const { t } = useTranslation()
   const isOnline = useOnline()
   const banners = use(ScreenBannersContext)
   const refreshControl = useRefresh(onRefresh)
@@ -46,7 +43,7 @@ export function Screen({
         ))}
         {!isOnline && offline !== false && (
           <Pinned>
-            <Notice tone="warning" icon={WifiOff} title={t('offline.title')} message={offline} />
+            <OfflineCard message={offline} />
           </Pinned>
         )}
         {scroll ? (

@@ -61,7 +61,7 @@ export function Sheet({
         </ScrollView>
         {actions && <View style={styles.actions}>{actions}</View>}
       </View>
-      {visible && <FeedbackHost />}
+      <FeedbackHost sheet={visible ? 'open' : 'closing'} />
     </Overlay>
   )
 }

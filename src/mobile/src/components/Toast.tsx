@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useEffect, type ReactNode } from 'react'
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, Keyboard, Pressable, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AppText } from './AppText'
 import type { ToastMessage } from './feedback'
@@ -13,7 +13,8 @@ const FAILURE_MS = 7_000
 
 interface Props {
   message: ToastMessage
-  lift: number
+  /** How far above the bottom edge it stays. */
+  lift: number | 'top'
   onDone(): void
 }
 
@@ -28,8 +29,14 @@ export function Toast({ message, lift, onDone }: Props): ReactNode {
     return () => clearTimeout(timer)
   }, [message, onDone])
 
+  const place =
+    lift === 'top' ? { top: insets.top + space.sm } : { bottom: insets.bottom + lift + space.lg }
   return (
-    <View role="status" style={[styles.toast, { bottom: insets.bottom + lift + space.lg }]}>
+    <Pressable
+      role="status"
+      onPress={onDone}
+      style={[styles.toast, place, !message.isFailure && styles.passing]}
+    >
       <Icon
         icon={message.isFailure ? CircleAlert : CircleCheck}
         color={message.isFailure ? colors.dangerTint : colors.accentTintPressed}
@@ -37,7 +44,7 @@ export function Toast({ message, lift, onDone }: Props): ReactNode {
       <AppText variant="muted" color={colors.ground} style={styles.text}>
         {message.text}
       </AppText>
-    </View>
+    </Pressable>
   )
 }
 
@@ -53,7 +60,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
-    pointerEvents: 'none',
   },
+  // Good news never stands in the way of the next tap.
+  passing: { pointerEvents: 'none' },
   text: { flex: 1 },
 })
