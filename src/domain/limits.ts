@@ -34,6 +34,7 @@ export const LIMITS = {
   recordingBytes: 800 * MB,
   recordingsPerDocument: 24,
   segmentsPerRecording: 500,
+  piecesPerRecording: 20_000,
   unsealedRecordingSeconds: 2 * HOUR,
 
   signSessionSeconds: 2 * HOUR,

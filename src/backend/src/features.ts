@@ -2,10 +2,12 @@ import type { Feature } from './feature'
 import { accounts } from './features/accounts/routes'
 import { documents } from './features/documents/routes'
 import { organizations } from './features/organizations/routes'
+import { recordings } from './features/recordings/routes'
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
   accounts,
   documents,
   organizations,
+  recordings,
 ]

@@ -2,6 +2,7 @@ import { accountErrors } from '../accounts/errors'
 import { documentErrors } from '../documents/errors'
 import type { Language } from '../language'
 import { organizationErrors } from '../organizations/errors'
+import { recordingErrors } from '../recordings/errors'
 import { commonErrors } from './commonErrors'
 
 const ERRORS = {
@@ -9,6 +10,7 @@ const ERRORS = {
   ...commonErrors,
   ...documentErrors,
   ...organizationErrors,
+  ...recordingErrors,
 }
 
 export type ErrorCode = keyof typeof ERRORS

@@ -4,7 +4,15 @@ import { instantSchema } from '../calendar'
 import { DRAFTED_FIELDS } from '../minutes/draft'
 import { processingProblemSchema, processingSchema, recordingSchema } from '../recordings/recording'
 import { signatureSchema } from '../signing/signature'
-import { contentSchema, documentTypeSchema, sourceSchema, type Fields } from './content'
+import {
+  contentSchema,
+  differingKeys,
+  documentTypeSchema,
+  hasText,
+  sourceSchema,
+  type Content,
+  type Fields,
+} from './content'
 
 export const documentStatusSchema = z.enum(['processing', 'draft', 'final'])
 export type DocumentStatus = z.infer<typeof documentStatusSchema>
@@ -100,4 +108,15 @@ export function documentTitle({ topic, workName, workSummary }: Fields): string 
 /** The whole minutes that a document counts for. */
 export function countedMinutes(form: Pick<Form, 'enteredMinutes' | 'recordedSeconds'>): number {
   return form.enteredMinutes ?? Math.round(form.recordedSeconds / 60)
+}
+
+export function hasContent({ fields, hazards, enteredMinutes }: Content): boolean {
+  return (
+    differingKeys({}, { fields }).length > 0 || hazards.some(hasText) || enteredMinutes !== null
+  )
+}
+
+/** Such a document is deleted when its recording is discarded or too short. */
+export function isEmptyDocument(form: Form): boolean {
+  return !hasContent(form) && [form.recordings, form.photos, form.signatures].flat().length === 0
 }

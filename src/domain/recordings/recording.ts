@@ -4,10 +4,16 @@ import { instantSchema } from '../calendar'
 import { languageSchema } from '../language'
 
 /**
- * `receiving` until the seal, `sealed` until its audio has been decoded, then `stored` or
- * `unreadable`. The phone keeps its copy until it sees `stored`.
+ * `receiving` until the seal, `sealed` until its audio has been decoded, then `stored`, `unreadable`
+ * or `tooLong`. The phone keeps its copy until it sees `stored`.
  */
-export const recordingStateSchema = z.enum(['receiving', 'sealed', 'stored', 'unreadable'])
+export const recordingStateSchema = z.enum([
+  'receiving',
+  'sealed',
+  'stored',
+  'unreadable',
+  'tooLong',
+])
 export type RecordingState = z.infer<typeof recordingStateSchema>
 
 export const recordingSchema = z.object({
@@ -19,6 +25,10 @@ export const recordingSchema = z.object({
   durationSec: z.number().nullable(),
 })
 export type Recording = z.infer<typeof recordingSchema>
+
+export function isUnderWay({ state }: Pick<Recording, 'state'>): boolean {
+  return state === 'receiving' || state === 'sealed'
+}
 
 export const processingSchema = z.object({
   stage: z.enum(['receiving', 'queued', 'preparingModel', 'transcribing', 'writing']),

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ComponentType, ReactNode } from 'react'
 import { ScreenBannersContext } from './components/screenBanners'
+import { StorageWarning } from './features/outbox/components/StorageWarning'
 import { useStage, type Stage } from './features/session/hooks'
 import type { Routes, ScreenProps } from './navigation/routes'
+import { ConflictScreen } from './screens/ConflictScreen'
 
 interface StageContent {
   /** The first one opens first. */
@@ -30,6 +32,7 @@ const STAGES: Record<Stage, StageContent> = {
     screens: {
       // Documents
       // Outbox
+      Conflict: ConflictScreen,
       // Recording
       // Signing
       // Hours
@@ -40,7 +43,7 @@ const STAGES: Record<Stage, StageContent> = {
       // Accounts
     },
 
-    banners: [],
+    banners: [StorageWarning],
 
     watchers: [],
   },

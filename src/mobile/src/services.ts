@@ -1,3 +1,4 @@
+import { startOutbox } from './features/outbox/outbox'
 import { startKeptFiles } from './features/session/keptFiles'
 import type { StartService } from './features/session/session'
 
@@ -5,4 +6,6 @@ import type { StartService } from './features/session/session'
 export const ACCOUNT_SERVICES: StartService[] = [
   // Keeps the server's images for offline use.
   startKeptFiles,
+  // Sends whatever is still on the phone.
+  startOutbox,
 ]

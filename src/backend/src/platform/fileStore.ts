@@ -12,7 +12,8 @@ import type { PlatformSettings } from './settings'
  */
 export interface FileStore {
   putBytes(key: string, content: Uint8Array): Promise<void>
-  putFile(key: string, path: string): Promise<void>
+  /** Stores a local file, from its byte `start` on. */
+  putFile(key: string, path: string, start?: number): Promise<void>
   stream(key: string): Promise<Readable>
   bytes(key: string): Promise<Uint8Array>
   remove(key: string): Promise<void>
@@ -34,9 +35,12 @@ export function openFileStore(settings: PlatformSettings): FileStore {
   )
   return {
     putBytes: (key, content) => disk.put(key, content, DURABLE),
-    async putFile(key, path) {
+    async putFile(key, path, start = 0) {
       const { size } = await stat(path)
-      await disk.putStream(key, createReadStream(path), { ...DURABLE, contentLength: size })
+      await disk.putStream(key, createReadStream(path, { start }), {
+        ...DURABLE,
+        contentLength: size - start,
+      })
     },
     stream: (key) => disk.getStream(key),
     bytes: (key) => disk.getBytes(key),

@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { createWriteStream } from 'node:fs'
-import { rm } from 'node:fs/promises'
+import { rm, stat, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { pipeline } from 'node:stream/promises'
 import { Refusal } from '@musarok/domain/api/errors'
 import type { FastifyRequest } from 'fastify'
 import type { z } from 'zod'
@@ -16,10 +14,20 @@ export interface Upload<Form> {
   bytes: number
 }
 
+interface UploadRules<Schema> {
+  form: Schema
+  maxBytes: number
+  /** When the link is cut, `use` still gets the bytes that arrived. Nobody hears its answer. */
+  resumable?: boolean
+}
+
+// A phone that loses its signal does not close its connection.
+const SILENCE_MS = 30_000
+
 /** Spools a multipart body to disk, so that memory stays flat, and lends it to `use`. */
 export async function withUpload<Schema extends z.ZodObject, Result>(
   request: FastifyRequest,
-  { form: schema, maxBytes }: { form: Schema; maxBytes: number },
+  { form: schema, maxBytes, resumable }: UploadRules<Schema>,
   use: (upload: Upload<z.output<Schema>>) => Promise<Result>
 ): Promise<Result> {
   const part = await request.file({ limits: { fileSize: maxBytes }, throwFileSizeLimit: false })
@@ -27,8 +35,12 @@ export async function withUpload<Schema extends z.ZodObject, Result>(
 
   const path = join(tmpdir(), `musarok-upload-${randomUUID()}`)
   try {
-    const spool = createWriteStream(path, { mode: 0o600 })
-    await pipeline(part.file, spool)
+    request.raw.setTimeout(SILENCE_MS)
+    await writeFile(path, part.file, { mode: 0o600 }).catch((error: unknown) => {
+      if (!request.raw.readableAborted) throw error
+      if (!resumable) throw new Refusal('unreachable')
+    })
+    request.raw.setTimeout(0)
     if (part.file.truncated) throw tooLarge(maxBytes)
 
     const texts = Object.values(part.fields)
@@ -39,7 +51,7 @@ export async function withUpload<Schema extends z.ZodObject, Result>(
     )
     if (!form.success)
       throw new Refusal('invalid_request', { path: `/${form.error.issues[0]?.path.join('/')}` })
-    return await use({ form: form.data, path, bytes: spool.bytesWritten })
+    return await use({ form: form.data, path, bytes: (await stat(path)).size })
   } finally {
     await rm(path, { force: true })
   }

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto'
+import { createReadStream } from 'node:fs'
+import { Refusal } from '@musarok/domain/api/errors'
+import { LIMITS } from '@musarok/domain/limits'
+import type { sendPiece } from '@musarok/domain/recordings/routes'
+import type { z } from 'zod'
+import type { SegmentRow } from '../../platform/database/tables/recordings'
+import type { Member } from '../../platform/http/actor'
+import { tooLarge } from '../../platform/http/refusals'
+import type { Upload } from '../../platform/http/upload'
+import type { Platform } from '../../platform/platform'
+import { onAudio } from './events'
+import { piecesFolder, recordingFolder } from './folders'
+import { admitAudio, openRecording } from './open'
+import { continueHash } from './runningHash'
+import { segmentsOf } from './segments'
+
+type PieceForm = z.output<typeof sendPiece.form>
+
+/** New bytes that are in the file store, and that no row names yet. */
+interface Addition {
+  /** The segment as it was when they were cut to fit. */
+  onto: SegmentRow | undefined
+  fileKey: string
+  endByte: number
+  hashState: Uint8Array
+}
+
+/**
+ * Keeps the part of a piece that continues its segment, and answers with the bytes now held. So a
+ * repeat or a piece after a gap adds nothing, and an overlap adds only its tail.
+ */
+export async function receivePiece(
+  platform: Platform,
+  member: Member,
+  { form, path, bytes }: Upload<PieceForm>
+): Promise<number> {
+  const { document, recording } = await admitAudio(platform.db, member, form)
+  const segments = await segmentsOf(platform.db, form.id)
+  const onto = segments.find(({ position }) => position === form.segment)
+  const held = onto?.bytes ?? 0
+  const endByte = form.offset + bytes
+  if (form.offset > held || endByte <= held) return held
+  if (recording && recording.state !== 'receiving') throw new Refusal('recording_sealed')
+  requireWithinLimits(segments, form.segment, endByte - held)
+
+  const start = held - form.offset
+  const fileKey = `${piecesFolder(recordingFolder(document, form.id))}/${randomUUID()}`
+  const [hashState] = await Promise.all([
+    continueHash(onto?.hashState, createReadStream(path, { start })),
+    platform.files.putFile(fileKey, path, start),
+  ])
+
+  try {
+    const outcome = await append(platform, member, form, { onto, fileKey, endByte, hashState })
+    if (!outcome.appended) await platform.files.remove(fileKey)
+    return outcome.bytes
+  } catch (error) {
+    // After any other failure the commit may have gone through, so the file has to stay.
+    if (error instanceof Refusal) await platform.files.remove(fileKey)
+    throw error
+  }
+}
+
+function requireWithinLimits(segments: SegmentRow[], position: number, newBytes: number): void {
+  const total = (key: 'bytes' | 'pieceCount') => segments.reduce((sum, each) => sum + each[key], 0)
+  if (total('bytes') + newBytes > LIMITS.recordingBytes) throw tooLarge(LIMITS.recordingBytes)
+  if (position >= LIMITS.segmentsPerRecording || total('pieceCount') >= LIMITS.piecesPerRecording)
+    throw new Refusal('recording_fragmented')
+}
+
+function append(
+  platform: Platform,
+  member: Member,
+  form: PieceForm,
+  { onto, fileKey, endByte, hashState }: Addition
+): Promise<{ appended: boolean; bytes: number }> {
+  return platform.db.transaction().execute(async (trx) => {
+    const opened = await openRecording(trx, platform, member, form)
+    const segments = await segmentsOf(trx, form.id)
+    const current = segments.find(({ position }) => position === form.segment)
+    const wasOvertaken = current?.id !== onto?.id || current?.bytes !== onto?.bytes
+    if (wasOvertaken) return { appended: false, bytes: current?.bytes ?? 0 }
+    if (opened.recording.state !== 'receiving') throw new Refusal('recording_sealed')
+
+    const segmentId = onto?.id ?? randomUUID()
+    const grown = { bytes: endByte, pieceCount: (onto?.pieceCount ?? 0) + 1, hashState }
+    await trx
+      .insertInto('recordingSegments')
+      .values({ id: segmentId, recordingId: form.id, position: form.segment, ...grown })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(grown))
+      .execute()
+    await trx
+      .insertInto('recordingPieces')
+      .values({ segmentId, startByte: onto?.bytes ?? 0, endByte, fileKey })
+      .execute()
+    await onAudio(trx, platform, opened)
+    return { appended: true, bytes: endByte }
+  })
+}

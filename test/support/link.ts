@@ -1,0 +1,75 @@
+import { once } from 'node:events'
+import { createServer, request as forward, type IncomingMessage } from 'node:http'
+
+/**
+ * `drop`: the request never arrives. `loseReply`: the server acts on it, and the phone hears
+ * nothing. `badGateway` and `portal`: something on the way answers in the server's place.
+ * `cutAfter`: the link dies after that many bytes of the body. `holdUntil`: the server acts on it,
+ * and the reply waits.
+ */
+export type Fault =
+  | 'drop'
+  | 'loseReply'
+  | 'badGateway'
+  | 'portal'
+  | { cutAfter: number }
+  | { holdUntil: Promise<unknown> }
+
+export type Link = Awaited<ReturnType<typeof openLink>>
+
+/** A loopback proxy between a phone and the test server, which fails on command. */
+export async function openLink(serverUrl: string) {
+  const proxy = createServer((request, response) => {
+    const fault = link.isUp ? link.fault(request) : 'drop'
+    if (fault === 'drop') return request.destroy()
+    if (fault === 'badGateway' || fault === 'portal') {
+      const answer = () => response.writeHead(fault === 'portal' ? 200 : 502).end('<html></html>')
+      return request.resume().on('end', answer)
+    }
+
+    const { method, headers, url } = request
+    const passed = { method, url, bytes: 0 }
+    link.requests.push(passed)
+    const upstream = forward(serverUrl + url, { method, headers, agent: false }, async (reply) => {
+      await fault?.holdUntil
+      if (fault === 'loseReply') return response.destroy()
+      response.writeHead(reply.statusCode, reply.headers)
+      reply.on('error', () => response.destroy()).pipe(response)
+    })
+    upstream.on('error', () => response.destroy())
+    response.on('close', () => upstream.destroy())
+
+    const limit = fault?.cutAfter ?? Infinity
+    request.on('data', (chunk: Buffer) => {
+      const part = chunk.subarray(0, Math.min(chunk.length, limit - passed.bytes))
+      passed.bytes += part.length
+      request.pause()
+      upstream.write(part, () => (passed.bytes < limit ? request.resume() : response.destroy()))
+    })
+    request.on('end', () => passed.bytes < limit && upstream.end())
+  })
+  await once(proxy.listen(0, '127.0.0.1'), 'listening')
+
+  const link = {
+    url: `http://127.0.0.1:${proxy.address().port}`,
+    isUp: true,
+    fault: (() => undefined) as (request: IncomingMessage) => Fault | undefined,
+    /** What was passed on to the server. */
+    requests: [] as { method: string; url: string; bytes: number }[],
+    /** Lets the next request that matches, as in `POST /recordings`, meet this fault. */
+    failOnce(pattern: RegExp, fault: Fault) {
+      link.fault = ({ method, url }) => {
+        if (!pattern.test(`${method} ${url}`)) return undefined
+        link.fault = () => undefined
+        return fault
+      }
+    },
+    cut: () => proxy.closeAllConnections(),
+    async close() {
+      const closed = once(proxy.close(), 'close')
+      link.cut()
+      await closed
+    },
+  }
+  return link
+}
