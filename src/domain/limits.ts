@@ -39,6 +39,12 @@ export const LIMITS = {
 
   signSessionSeconds: 2 * HOUR,
   signaturesPerDocument: 2_000,
+  signaturePoints: 5_000,
+  /** The length of all strokes, on a pad that is 600 wide. */
+  signatureInk: 40_000,
+  suggestionLength: 500,
+  /** All suggestions of someone who signs a document again. */
+  joinedSuggestionsLength: 2_000,
 
   minSeats: 1,
   maxSeats: 50,
@@ -58,6 +64,7 @@ export interface Rate {
 /** Every rate limit. A whole crew shares one address, so only bad tokens count per address. */
 export const RATES = {
   badTokensPerAddress: { count: 60, perSeconds: 10 * MINUTE },
+  submissionsPerSignSession: { count: 4_000, perSeconds: 10 * MINUTE },
 
   passwordTriesPerAccount: { count: 10, perSeconds: 15 * MINUTE },
 } as const satisfies Record<string, Rate>

@@ -7,6 +7,7 @@ import { editDocument, finalizeDocument } from '@musarok/domain/documents/routes
 import { sql } from 'kysely'
 import sharp from 'sharp'
 import { newDraft, type TestMember } from './fixtures'
+import { sign } from './signing'
 
 export function hazardRow(hazard: string, countermeasure = '', rest = {}): HazardRow {
   return { ...blankHazardRow(randomUUID()), hazard, countermeasure, kind: 'fall', ...rest }
@@ -39,24 +40,6 @@ export async function newFinalDocument(
   const { id } = await newFilledDraft(member, content)
   for (const name of signers) await sign(member, id, { name })
   return member.call(finalizeDocument, { params: { id } })
-}
-
-export async function sign(member: TestMember, documentId: string, { name = '김민수' } = {}) {
-  const { db, now } = member.server.services
-  const id = randomUUID()
-  await db
-    .insertInto('signatures')
-    .values({
-      id,
-      documentId,
-      name,
-      jobType: 'nonOffice',
-      method: 'qr',
-      signedAt: now(),
-      strokes: '[[1,2,30,40]]',
-    })
-    .execute()
-  return { id }
 }
 
 export function plainImage({ width = 640, height = 480, background = '#8a9ba8' } = {}) {

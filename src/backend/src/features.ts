@@ -3,6 +3,7 @@ import { accounts } from './features/accounts/routes'
 import { documents } from './features/documents/routes'
 import { organizations } from './features/organizations/routes'
 import { recordings } from './features/recordings/routes'
+import { signing } from './features/signing/routes'
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -10,4 +11,5 @@ export const FEATURES: Feature[] = [
   documents,
   organizations,
   recordings,
+  signing,
 ]

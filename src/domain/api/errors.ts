@@ -3,6 +3,7 @@ import { documentErrors } from '../documents/errors'
 import type { Language } from '../language'
 import { organizationErrors } from '../organizations/errors'
 import { recordingErrors } from '../recordings/errors'
+import { signingErrors } from '../signing/errors'
 import { commonErrors } from './commonErrors'
 
 const ERRORS = {
@@ -11,6 +12,7 @@ const ERRORS = {
   ...documentErrors,
   ...organizationErrors,
   ...recordingErrors,
+  ...signingErrors,
 }
 
 export type ErrorCode = keyof typeof ERRORS

@@ -13,10 +13,10 @@ import {
   hazardRow,
   newFilledDraft,
   newFinalDocument,
-  sign,
 } from '../../../../../test/support/documents'
 import { newDraft, newManager, newSupervisor } from '../../../../../test/support/fixtures'
 import { startTestServer } from '../../../../../test/support/server'
+import { sign } from '../../../../../test/support/signing'
 
 const server = await startTestServer()
 afterAll(() => server.close())

@@ -4,6 +4,7 @@ import { differingKeys, pickContent } from '@musarok/domain/documents/content'
 import type { Conflict, editDocument } from '@musarok/domain/documents/routes'
 import { requireSite, type Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
+import { joinSite } from '../signing/crew'
 import { lockDocument } from './access'
 import { contentColumns, recordChange } from './update'
 
@@ -45,5 +46,6 @@ export async function applyEdit(
       },
       contentColumns(document, changes, { keys, byPerson: true })
     )
+    if (changes.siteId) await joinSite(trx, { id, siteId: changes.siteId })
   })
 }

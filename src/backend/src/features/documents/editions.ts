@@ -102,12 +102,12 @@ function photoRows(db: Database, photos: { id: string }[]) {
 }
 
 async function strokeDigests(db: Database, signatures: { id: string }[]): Promise<Digests> {
-  const digest = sql<string>`encode(sha256(convert_to(strokes::text, 'UTF8')), 'hex')`
+  const digest = sql<string>`encode(sha256(png), 'hex')`
   return byId(
     await db
-      .selectFrom('signatures')
-      .select(['id', digest.as('sha256')])
-      .where('id', '=', idsOf(signatures))
+      .selectFrom('signatureImages')
+      .select(['signatureId as id', digest.as('sha256')])
+      .where('signatureId', '=', idsOf(signatures))
       .execute()
   )
 }

@@ -18,10 +18,10 @@ import {
   hazardRow,
   newFilledDraft,
   newFinalDocument,
-  sign,
 } from '../../../../../test/support/documents'
 import { newDraft, newManager, newSupervisor } from '../../../../../test/support/fixtures'
 import { startTestServer } from '../../../../../test/support/server'
+import { sign } from '../../../../../test/support/signing'
 import { documentFolder } from '../../platform/fileStore'
 import { lockDocumentRow } from './access'
 import { settleWithoutRecording } from './delete'
@@ -122,9 +122,9 @@ describe('editions', () => {
 
     await files.putBytes(fileKey, Buffer.from('another photo'))
     await db
-      .updateTable('signatures')
-      .set({ strokes: '[]' })
-      .where('id', '=', second.signatures[0].id)
+      .updateTable('signatureImages')
+      .set({ png: Buffer.from('other strokes') })
+      .where('signatureId', '=', second.signatures[0].id)
       .execute()
 
     expect(await on(verifyEdition, first, 1)).toEqual({ intact: false })

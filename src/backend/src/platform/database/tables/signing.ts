@@ -1,6 +1,6 @@
 import type { ReviewReason, SigningMethod } from '@musarok/domain/signing/signature'
 import type { JobType } from '@musarok/domain/workers/jobType'
-import type { Generated } from 'kysely'
+import type { Generated, Selectable } from 'kysely'
 
 export interface SigningTables {
   signSessions: {
@@ -15,6 +15,10 @@ export interface SigningTables {
     documentId: string
     workerId: string | null
     name: string
+    /** `matchKey` of the name. */
+    nameKey: string
+    /** A hash of organisation, browser and name. `null` on the manager's phone, which all share. */
+    browserKey: string | null
     jobType: JobType
     method: SigningMethod
     suggestion: Generated<string>
@@ -22,4 +26,7 @@ export interface SigningTables {
     signedAt: Date
     voidedAt: Date | null
   }
+  signatureImages: { signatureId: string; png: Buffer }
 }
+
+export type SignatureRow = Selectable<SigningTables['signatures']>

@@ -1,0 +1,86 @@
+import { Refusal } from '@musarok/domain/api/errors'
+import { documentTitle } from '@musarok/domain/documents/document'
+import type { SignPageData } from '@musarok/domain/signing/page'
+import type { SessionState, SigningOutcome } from '@musarok/domain/signing/routes'
+import type { PageSignature } from '@musarok/domain/signing/submission'
+import { statusAt } from '@musarok/domain/subscription/status'
+import type { Database } from '../../platform/database/database'
+import type { Platform } from '../../platform/platform'
+import { throttle } from '../../platform/throttle'
+import { sha256 } from '../../platform/tokens'
+import { lockDocumentRow } from '../documents/access'
+import { drawSubmission, isRecorded, recordSignature } from './record'
+import { stateAt } from './sessions'
+
+/** Who follows a link. The address counts only when the token is bad. */
+interface Visit {
+  token: string
+  address: string
+}
+
+interface LinkedSession {
+  id: string
+  documentId: string
+  state: SessionState
+}
+
+async function findSession(
+  db: Database,
+  token: string,
+  now: Date
+): Promise<LinkedSession | undefined> {
+  const session = await db
+    .selectFrom('signSessions as s')
+    .innerJoin('documents as d', 'd.id', 's.documentId')
+    .innerJoin('organizations as o', 'o.id', 'd.orgId')
+    .select(['s.id', 's.documentId', 's.open', 's.expiresAt', 'o.subStatus', 'o.accessEndsAt'])
+    .where('s.token', '=', token)
+    .executeTakeFirst()
+  return session && { ...session, state: stateAt(session, statusAt(session, now), now) }
+}
+
+export async function readSignPageData(platform: Platform, visit: Visit): Promise<SignPageData> {
+  const session = await followLink(platform, visit)
+  if (session?.state !== 'open') return { state: session?.state ?? 'unknown' }
+
+  const { fields, ...occasion } = await platform.db
+    .selectFrom('documents as d')
+    .innerJoin('sites', 'sites.id', 'd.siteId')
+    .select(['sites.name as siteName', 'd.date', 'd.type', 'd.fields'])
+    .where('d.id', '=', session.documentId)
+    .executeTakeFirstOrThrow(() => new Refusal('not_found'))
+  // Never the work summary: it is written from speech, and says who does what.
+  const topic = documentTitle({ topic: fields.topic, workName: fields.workName })
+  return { state: 'open', occasion: { ...occasion, topic } }
+}
+
+async function followLink(platform: Platform, visit: Visit): Promise<LinkedSession | undefined> {
+  const session = await findSession(platform.db, visit.token, platform.now())
+  if (!session) await throttle(platform, 'badTokensPerAddress', visit.address)
+  return session
+}
+
+export async function signByLink(
+  platform: Platform,
+  visit: Visit,
+  { browserId, ...submission }: PageSignature
+): Promise<SigningOutcome> {
+  const at = platform.now()
+  const linked = await followLink(platform, visit)
+  if (!linked) throw new Refusal('not_found')
+  await throttle(platform, 'submissionsPerSignSession', linked.id)
+  const drawn = drawSubmission(submission)
+
+  return platform.db.transaction().execute(async (trx) => {
+    const document = await lockDocumentRow(trx, linked.documentId)
+    // Read again, because Finalize or Close signing may have held the lock meanwhile.
+    const session = await findSession(trx, visit.token, at)
+    if (!document || !session) throw new Refusal('not_found')
+    if (await isRecorded(trx, document.id, drawn.id)) return 'signed'
+    if (session.state !== 'open') throw new Refusal(`signing_${session.state}`)
+
+    const browserKey = sha256(document.orgId + browserId + drawn.nameKey)
+    const arrival = { ...drawn, method: 'qr', browserKey, signedAt: at } as const
+    return recordSignature(trx, document, arrival, { at, actorId: null })
+  })
+}

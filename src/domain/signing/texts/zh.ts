@@ -1,0 +1,51 @@
+import type { SignTexts } from './ko'
+
+export const zh: SignTexts = {
+  languageName: '中文',
+  language: '语言',
+  title: '出席签名',
+  types: { tbm: '班前安全会（TBM）', training: '安全卫生培训' },
+  name: '姓名',
+  jobType: '岗位类别',
+  jobTypes: { nonOffice: '现场作业', office: '办公室' },
+  signature: '签名',
+  signHere: '请用手指在此签名',
+  clear: '重签',
+  suggestion: '意见或建议（选填）',
+  suggestionHint: '请写下您发现的危险或希望改进之处。管理员会看到内容和您的姓名。',
+  submit: '同意并提交签名',
+  sending: '正在提交…',
+  privacy: {
+    title: '个人信息收集与使用告知',
+    terms: [
+      { label: '目的', text: '确认安全会议和培训的出席情况，统计培训时间。' },
+      { label: '项目', text: '姓名、岗位类别、签名、签名时间、建议、用于区分浏览器的随机编号。' },
+      { label: '保存期限', text: '至公司删除本记录为止（安全记录通常保存5年）。' },
+      { label: '拒绝的权利', text: '您可以不同意。届时此处不会记录您的出席，请告知现场管理员。' },
+    ],
+  },
+  samePerson: {
+    title: '是同一个人吗？',
+    message: '已有人用这个姓名签过名。',
+    yes: '是，我已经签过',
+    no: '不是，我是另一个人',
+    back: '修改姓名',
+  },
+  endings: {
+    signed: { title: '签名完成', message: '祝您今天工作平安。' },
+    merged: { title: '您已经签过名', message: '第一次的签名仍然有效。' },
+    expired: { title: '二维码已过期', message: '请让现场管理员出示新的二维码。' },
+    closed: { title: '签名已结束', message: '如果您还没有签名，请告知现场管理员。' },
+    unknown: { title: '链接无效', message: '请重新扫描现场管理员的二维码。' },
+  },
+  problems: {
+    name_blank: '请输入姓名，不能只有空格。',
+    job_type_missing: '请选择岗位类别。',
+    signature_blank: '请签名，不能只点一个点。',
+    signature_too_long: '签名过长，请清除后重签。',
+    too_long: '内容过长，请缩短一些。',
+    too_many_signatures: '本文件无法再接收更多签名。',
+    too_many_tries: '同时提交的签名过多，请几分钟后再试。',
+    unreachable: '提交失败。签名仍然保留，请检查网络后重新提交。',
+  },
+}
