@@ -87,7 +87,7 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
       Object.values(signals).forEach((signal) => signal.clear())
     },
 
-    launch(): Device & { isAlive(): boolean } {
+    launch(): Device {
       phone.kill()
       const own = (run = { isAlive: true })
       const parts = Object.entries(createParts()).map(([name, part]) => [name, mortal(part, own)])
@@ -96,7 +96,6 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
         appVersion: 'test',
         systemLanguage: 'en',
         randomId: randomUUID,
-        isAlive: () => own.isAlive,
         ...Object.fromEntries(parts),
       }
     },

@@ -30,13 +30,15 @@ export async function openLink(serverUrl: string) {
     const { method, headers, url } = request
     const passed = { method, url, bytes: 0 }
     link.requests.push(passed)
+    link.pending.add(passed)
     const upstream = forward(serverUrl + url, { method, headers, agent: false }, async (reply) => {
+      link.pending.delete(passed)
       await fault?.holdUntil
       if (fault === 'loseReply') return response.destroy()
       response.writeHead(reply.statusCode, reply.headers)
       reply.on('error', () => response.destroy()).pipe(response)
     })
-    upstream.on('error', () => response.destroy())
+    upstream.on('error', () => response.destroy()).on('close', () => link.pending.delete(passed))
     response.on('close', () => upstream.destroy())
 
     const limit = fault?.cutAfter ?? Infinity
@@ -56,6 +58,8 @@ export async function openLink(serverUrl: string) {
     fault: (() => undefined) as (request: IncomingMessage) => Fault | undefined,
     /** What was passed on to the server. */
     requests: [] as { method: string; url: string; bytes: number }[],
+    /** Those that the server is still working on. */
+    pending: new Set<object>(),
     /** Lets the next request that matches, as in `POST /recordings`, meet this fault. */
     failOnce(pattern: RegExp, fault: Fault) {
       link.fault = ({ method, url }) => {

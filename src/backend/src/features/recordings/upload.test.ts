@@ -17,7 +17,7 @@ import { segmentsOf } from './segments'
 let server, member
 
 beforeAll(async () => {
-  server = await startTestServer()
+  server = await startTestServer({ env: { LOG_LEVEL: 'silent' } })
   member = await newSupervisor(server)
 })
 afterAll(() => server.close())

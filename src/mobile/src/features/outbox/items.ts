@@ -3,6 +3,7 @@ import { contentKeySchema, type Changes } from '@musarok/domain/documents/conten
 import { createDocument } from '@musarok/domain/documents/routes'
 import { languageSchema } from '@musarok/domain/language'
 import { closedSegmentSchema } from '@musarok/domain/recordings/routes'
+import type { PhoneSignature } from '@musarok/domain/signing/submission'
 import { z } from 'zod'
 
 /** Raise it when a stored item changes shape, and convert the older ones as they are read. */
@@ -10,7 +11,7 @@ export const FORMAT_VERSION = 1
 
 const common = z.object({
   version: z.literal(FORMAT_VERSION),
-  /** Also the id of the edit, photo, signature or recording that it carries. */
+  /** Also the id of the edit, photo or recording that it carries. */
   id: z.string(),
   order: z.int(),
   /** Enough to list the document when the phone holds nothing else of it. */
@@ -21,8 +22,8 @@ const common = z.object({
   refusal: refusalSchema.optional(),
 })
 
-// Not checked against the form's limits: text that the server refuses must still be read back.
-const typed = z.custom<Changes>((value) => value instanceof Object)
+// Not checked against the form's limits: what the server refuses must still be read back.
+const asEntered = <T>() => z.custom<T>((value) => value instanceof Object)
 
 const segmentSchema = z.object({
   name: z.string(),
@@ -42,9 +43,9 @@ export const itemSchema = z.discriminatedUnion('kind', [
     kind: z.literal('edit'),
     /** One field, so that a conflict holds back no other. */
     field: contentKeySchema,
-    change: typed,
+    change: asEntered<Changes>(),
     /** What that field showed before, and at which revision of the server. */
-    before: typed,
+    before: asEntered<Changes>(),
     baseRevision: z.int(),
   }),
   common.extend({
@@ -55,6 +56,7 @@ export const itemSchema = z.discriminatedUnion('kind', [
   }),
   common.extend({ kind: z.literal('caption'), photoId: z.string(), caption: z.string() }),
   common.extend({ kind: z.literal('photoRemoval'), photoId: z.string() }),
+  common.extend({ kind: z.literal('signature'), signature: asEntered<PhoneSignature>() }),
   common.extend({
     kind: z.literal('recording'),
     language: languageSchema,

@@ -2,6 +2,7 @@ import { DEFAULT_TIME_ZONE } from '@musarok/domain/calendar'
 import type { Changes } from '@musarok/domain/documents/content'
 import type { SafetyDocument } from '@musarok/domain/documents/document'
 import { getPhotoImage } from '@musarok/domain/documents/photoRoutes'
+import type { PhoneSignature } from '@musarok/domain/signing/submission'
 import type { StoreApi } from 'zustand/vanilla'
 import type { PickedPhoto } from '../../device/files'
 import { storageUnder } from '../../device/storage'
@@ -10,6 +11,7 @@ import type { Service, Session } from '../session/session'
 import { createDocumentCache, type DocumentCache } from './documents/cache'
 import { viewOf } from './documents/view'
 import { flush } from './flush'
+import { giveUp } from './giveUp'
 import type { Item, ItemOf } from './items'
 import { queueCaption } from './kinds/caption'
 import { queueCreate, type NewDocument } from './kinds/create'
@@ -18,7 +20,7 @@ import { overrule, queueEdit } from './kinds/edit'
 import type { Context } from './kinds/kind'
 import { queuedPhoto, queuePhoto } from './kinds/photo'
 import { queuePhotoRemoval } from './kinds/photoRemoval'
-import { subjectOf } from './lanes'
+import { queueSignature } from './kinds/signature'
 import { itemsOf, openQueue, type QueueState } from './queue'
 import { createRecordings, type OutboxRecordings } from './recordings'
 import { startSender } from './sender'
@@ -41,6 +43,8 @@ export interface Outbox extends Service {
   removePhoto(documentId: string, photoId: string): void
   /** The photo's name in `Files`, whether it has been sent or not. */
   photoFile(photoId: string): Promise<string>
+  addSignature(documentId: string, signature: PhoneSignature): void
+  unsentSignatures(documentId: string): PhoneSignature[]
   recordings: OutboxRecordings
 
   /** Resolves once the server knows the document, and rejects with the reason if it cannot. */
@@ -100,6 +104,9 @@ export function startOutbox(session: Session): Outbox {
     removePhoto: (...photo) => queuePhotoRemoval(context, ...photo),
     photoFile: async (id) =>
       queuedPhoto(context, id)?.name ?? keptFiles.fetch(getPhotoImage, { id }),
+    addSignature: (...signature) => queueSignature(context, ...signature),
+    unsentSignatures: (documentId) =>
+      itemsFor(documentId).flatMap((item) => (item.kind === 'signature' ? item.signature : [])),
     recordings: createRecordings(context, sender),
 
     whenCreated: (id) =>
@@ -111,12 +118,7 @@ export function startOutbox(session: Session): Outbox {
       sender.hurry(itemsFor(documentId))
     },
     overrule: (edit, change) => overrule(context, edit, change),
-    discard(refused) {
-      const buildsOnIt = (item: Item) =>
-        refused.kind === 'create' || subjectOf(item) === subjectOf(refused)
-      // Last first, so that a kill in between sets nothing loose that was held back.
-      itemsFor(refused.document.id).filter(buildsOnIt).reverse().forEach(queue.erase)
-    },
+    discard: (item) => giveUp(context, item),
 
     async stop() {
       subscriptions.forEach((unsubscribe) => unsubscribe())

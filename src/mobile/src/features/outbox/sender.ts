@@ -97,6 +97,8 @@ export function startSender(context: Context): Sender {
   }
 
   function launch(item: Item, isUpload: boolean): void {
+    // Whoever hurries the item meanwhile lowers this, and that outweighs the wait after the attempt.
+    turnOf(item).dueAt = Infinity
     const flight: Flight = {
       isUpload,
       controller: new AbortController(),
@@ -116,8 +118,6 @@ export function startSender(context: Context): Sender {
     const item = nextInLanes(queue.items()).find((each) => each.id === id)
     if (!item || isStopped) return
     const turn = turnOf(item)
-    // Whoever hurries the item meanwhile lowers this, and that outweighs the wait set below.
-    turn.dueAt = Infinity
     queue.update(item, { unanswered: true })
 
     let outcome: Outcome = { againInMs: 0 }
@@ -132,7 +132,10 @@ export function startSender(context: Context): Sender {
         const { code, message, details } = error
         queue.update(item, { unanswered: false, refusal: { code, message, details } })
         kindOf(item).onRefused?.(item, context)
+        // A refusal usually means that the phone's copy of the document is out of date.
+        if (item.kind !== 'create') void context.documents.refresh(item.document.id)
       } else {
+        if (!isApiError(error)) console.warn(error)
         failure = isApiError(error) ? error.code : 'server_error'
         outcome = { againInMs: backoffMs(turn.failures + 1) }
       }

@@ -40,6 +40,10 @@ function useDescription(item: Work): Description {
     case 'photo':
     case 'caption':
       return { title: t(item.kind), text: item.caption }
+    case 'signature': {
+      const { name, signedAt, suggestion } = item.signature
+      return { title: t(item.kind), text: factLine(name, format.dateTime(signedAt), suggestion) }
+    }
     case 'recording': {
       const length = item.seconds > 0 && format.duration(item.seconds)
       return { title: t(item.kind), text: factLine(format.dateTime(item.startedAt), length) }

@@ -8,6 +8,7 @@ import type { Kind } from './kind'
 import { photo } from './photo'
 import { photoRemoval } from './photoRemoval'
 import { recording } from './recording'
+import { signature } from './signature'
 
 const KINDS: { [Name in Item['kind']]: Kind<ItemOf<Name>> } = {
   caption,
@@ -18,6 +19,7 @@ const KINDS: { [Name in Item['kind']]: Kind<ItemOf<Name>> } = {
   photo,
   photoRemoval,
   recording,
+  signature,
 }
 
 export function kindOf(item: Item): Kind<Item> {
