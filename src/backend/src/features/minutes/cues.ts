@@ -1,0 +1,65 @@
+import type { Language } from '@musarok/domain/language'
+import { oncePerLanguage, readLists } from './dataFiles'
+import { englishWords } from './english/words'
+import { koreanWords } from './korean/words'
+import { type Token, wordSet } from './token'
+
+export const TOKENISERS: Record<Language, (text: string) => Token[]> = {
+  ko: koreanWords,
+  en: englishWords,
+}
+
+/** Words that may stand inside a cue without breaking it. */
+const SKIPPED = wordSet('a an the your their his her 다 좀 또 확 막 잘 바로 그냥 많이 계속 엄청 전혀 따로 아예')
+
+interface Stem {
+  stem: string
+  token: number
+}
+
+const stemsOf = (tokens: Token[]): Stem[] =>
+  tokens
+    .flatMap(({ stems }, token) => stems.map((stem) => ({ stem, token })))
+    .filter(({ stem }) => !SKIPPED.has(stem))
+
+const cuesByFirstStem = oncePerLanguage((language) => {
+  const index = new Map<string, { name: string; stems: string[] }[]>()
+  for (const [name, phrases] of readLists(`cues/${language}.txt`)) {
+    for (const phrase of phrases) {
+      const stems = stemsOf(TOKENISERS[language](`${phrase}.`)).map(({ stem }) => stem)
+      const [first = ''] = stems
+      index.set(first, [...(index.get(first) ?? []), { name, stems }])
+    }
+  }
+  return index
+})
+
+export interface Cue {
+  /** The heading of its list in the cue file, such as `accident fall`. */
+  name: string
+  /** The index of its last word. */
+  token: number
+}
+
+/** A Korean compound that is not in the glossary may still begin or end with a cue: 당뇨약, 급성중독. */
+function spellings(stem: string): string[] {
+  if (!/^[가-힣]{3,8}$/.test(stem) || stem.endsWith('다')) return [stem]
+  return [...new Set([stem, stem.slice(0, 2), stem.slice(0, 3), stem.slice(-2), stem.slice(-3)])]
+}
+
+export function cuesIn(tokens: Token[], language: Language): Cue[] {
+  const index = cuesByFirstStem(language)
+  const said = stemsOf(tokens)
+  const cues: Cue[] = []
+  said.forEach(({ stem, token }, start) => {
+    for (const spelling of tokens[token]?.category ? [stem] : spellings(stem)) {
+      for (const { name, stems } of index.get(spelling) ?? []) {
+        const last = said[start + stems.length - 1]
+        if (last && stems.every((next, offset) => offset === 0 || said[start + offset]?.stem === next)) {
+          cues.push({ name, token: last.token })
+        }
+      }
+    }
+  })
+  return cues
+}

@@ -1,0 +1,37 @@
+import { josa } from 'es-hangul'
+import { glossaryOf } from '../glossary'
+import { textOf } from '../token'
+import { koreanDigits } from './numbers'
+import { koreanWords, type Word } from './words'
+
+const PAIRS = ['으로/로', '이나/나', '이랑/랑', '이/가', '을/를', '은/는', '와/과'] as const
+
+/** Joins a particle to a noun in the form that the noun's last sound asks for. */
+export function withParticle(noun: string, particle: string): string {
+  for (const pair of /[가-힣]$/.test(noun) ? PAIRS : []) {
+    const form = pair.split('/').find((candidate) => particle.startsWith(candidate))
+    if (form) return josa(noun, pair) + particle.slice(form.length)
+  }
+  return noun + particle
+}
+
+function standardWord({ text, noun, particle, stems }: Word): string {
+  const standard = stems.map((stem) => glossaryOf('ko').get(stem)?.standard ?? stem).join('')
+  if (!noun || standard === noun) return text
+  return particle ? withParticle(standard, particle) : standard + text.slice(noun.length)
+}
+
+/** A recogniser often runs a negation into its verb, where it would go unseen. */
+const spaceNegations = (text: string): string =>
+  text
+    .replace(/(?<=[가-힣]지)(?=마[세라십시이소쇼요]|말[고아라랍자것]|맙시|않|못[하해합]|마(?![가-힣]))/g, ' ')
+    .replace(/(?<![가-힣])([가-힣]*(?:면|서는))?안(?=[돼되됩된됨])/g, '$1 안 ')
+    .replace(/말것/g, '말 것')
+    .replace(/(?<=[할될을갈올릴질낄일칠길울들열쓸])(?=때|수(?:가|도)? ?[있없])/g, ' ')
+    .replace(/(?<= 수[가도]?)(?=[있없])/g, ' ')
+
+/** Speech with its numbers as digits and its slang as standard terms. */
+export function standardKorean(text: string): string {
+  const words = koreanWords(koreanDigits(spaceNegations(text)))
+  return textOf(words.map((word) => ({ text: standardWord(word), mark: word.mark })))
+}

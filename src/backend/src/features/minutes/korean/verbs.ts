@@ -1,0 +1,159 @@
+import { once, readLists } from '../dataFiles'
+import { wordSet } from '../token'
+import { type Base, type Ending, endingOf } from './endings'
+
+export interface Verb {
+  stem: string
+  /** An action can be ordered; an event happens; a quality is an adjective. */
+  sort: 'actions' | 'events' | 'qualities'
+  /** The forms that endings attach to. The first of each is the one that is written. */
+  bases: Record<Base, [string, ...string[]]>
+}
+
+export interface Reading {
+  verb: Verb
+  ending: Ending
+  past: boolean
+}
+
+// Decomposed, a syllable is its initial, its vowel and maybe a final, so finals can be swapped.
+const jamo = (syllables: string): string[] => [...syllables.slice(-1).normalize('NFD')]
+const withFinal = (stem: string, final: string): string =>
+  stem.slice(0, -1) + (jamo(stem).slice(0, 2).join('') + final).normalize('NFC')
+const finalOf = (syllable: string): string => jamo(syllable)[2] ?? ''
+const vowelOf = (syllable: string): string => jamo(syllable)[1] ?? ''
+const [N, L, M, B, SS, LM] = [...'안알암압았앎'].map(finalOf) as [string, string, string, string, string, string]
+
+const BRIGHT = [...'아야오'].map(vowelOf)
+const CONTRACTED = new Map(['오와', '우워', '이여', '외왜'].map((pair) => [vowelOf(pair.charAt(0)), vowelOf(pair)]))
+
+function infinitives(stem: string): [string, ...string[]] {
+  if (stem.endsWith('하')) return [`${stem.slice(0, -1)}해`, `${stem}여`]
+  const [initial = '', vowel = '', final] = jamo(stem)
+  const head = stem.slice(0, -1)
+  const withVowel = (next: string): string => head + (initial + next).normalize('NFC')
+  if (vowel === vowelOf('으') && !final) {
+    const bright = BRIGHT.includes(vowelOf(head))
+    if (stem.endsWith('르') && head) return [withFinal(head, L) + (bright ? '라' : '러')]
+    return [withVowel(vowelOf(bright ? '아' : '어'))]
+  }
+  const full = stem + (BRIGHT.includes(vowel) ? '아' : '어')
+  if (stem.endsWith('놓')) return [full, `${head}놔`]
+  if (final || vowel === vowelOf('위')) return [full]
+  const contracted = CONTRACTED.get(vowel)
+  return [contracted ? withVowel(contracted) : stem, full]
+}
+
+function conjugate(stem: string, sort: Verb['sort'], irregular?: string): Verb {
+  const final = finalOf(stem)
+  const infinitive: [string, ...string[]] = irregular ? [irregular] : infinitives(stem)
+  const closed = final !== '' && final !== L
+  const irregularOpen = irregular?.replace(/[워와]$/, '우').replace(/[아어]$/, '으')
+  const open = closed ? (irregularOpen ?? `${stem}으`) : stem
+  const short = final === L ? withFinal(stem, '') : open
+  const [past = '', ...pasts] = infinitive.map((form) => withFinal(form, SS))
+  return {
+    stem,
+    sort,
+    bases: {
+      stem: [stem],
+      open: [open],
+      short: [short],
+      present: [closed ? stem : short],
+      infinitive,
+      past: [past, ...pasts],
+      done: [withFinal(short, N)],
+      future: [withFinal(short, L)],
+      noun: [withFinal(short, final === L ? LM : M)],
+      formal: closed ? [`${stem}습`, withFinal(short, B)] : [withFinal(short, B)],
+      plain: [closed ? `${stem}는` : withFinal(short, N)],
+    },
+  }
+}
+
+type BaseIndex = Map<string, [Verb, Base][]>
+
+function indexBases(verbs: Verb[]): BaseIndex {
+  const index: BaseIndex = new Map()
+  for (const verb of verbs) {
+    for (const [base, forms] of Object.entries(verb.bases) as [Base, string[]][]) {
+      for (const form of forms) index.set(form, [...(index.get(form) ?? []), [verb, base]])
+    }
+  }
+  return index
+}
+
+const lexicon = once(() => {
+  const verbs = [...readLists('verbs/ko.txt')].flatMap(([sort, entries]) =>
+    entries.map((entry) => {
+      const [, stem = entry, irregular] = /^(.+)다(?:\((.+)\))?$/.exec(entry) ?? []
+      const verb = conjugate(stem, sort as Verb['sort'], irregular)
+      if (stem === '말') verb.bases.infinitive.push('마')
+      return verb
+    })
+  )
+  const index = indexBases(verbs)
+  // The south-west says 허다 for 하다.
+  const [standard] = verbs.filter(({ stem }) => stem === '하')
+  for (const [form, entries] of indexBases([conjugate('허', 'actions', '혀')])) {
+    if (standard && !index.has(form)) index.set(form, entries.map(([, base]) => [standard, base]))
+  }
+  return index
+})
+
+/** Verbs that only colour the one before them: 잡아 주다, 묶어 놓다. */
+export const AUXILIARIES = wordSet('주 놓 두 보 버리 드리 불')
+const HONORIFIC = indexBases([conjugate('시', 'actions')])
+/** After 았 and 겠 every verb goes on as 있다 does. */
+const TENSED = indexBases([conjugate('있', 'qualities')])
+
+type Inflection = Omit<Reading, 'verb'>
+
+function inflection(base: Base, rest: string): Inflection | undefined {
+  if (base === 'past') {
+    const [tensed] = rest ? readingsIn(TENSED, `있${rest}`) : []
+    return tensed && { ending: tensed.ending === 'bare' ? 'statement' : tensed.ending, past: true }
+  }
+  const ending = endingOf(base, rest)
+  if (ending) return { ending, past: false }
+  if (!rest) return undefined
+  if (base === 'short') return readingsIn(HONORIFIC, rest)[0]
+  if (base === 'stem' && /^[겠겄]./.test(rest)) return readingsIn(TENSED, `있${rest.slice(1)}`)[0]
+  if (base !== 'infinitive') return undefined
+  if (/^야./.test(rest)) return readingsOf(rest.slice(1)).find(({ verb }) => /^[하되]$/.test(verb.stem))
+  return readingsOf(rest).find(({ verb }) => AUXILIARIES.has(verb.stem))
+}
+
+function readingsIn(index: BaseIndex, word: string): Reading[] {
+  const readings: Reading[] = []
+  for (let length = word.length; length > 0; length--) {
+    for (const [verb, base] of index.get(word.slice(0, length)) ?? []) {
+      const found = inflection(base, word.slice(length))
+      if (found) readings.push({ verb, ending: found.ending, past: found.past })
+    }
+  }
+  return readings
+}
+
+/** Every way to read a word as a known verb, the likeliest first. */
+export function readingsOf(word: string): Reading[] {
+  const readings = readingsIn(lexicon(), word)
+  // Nobody orders an event: 쓰이소 is 쓰다, and 부세요 is not 불다.
+  const unlikely = ({ verb, ending }: Reading): number =>
+    Number(ending === 'order' && verb.sort !== 'actions')
+  return readings.sort((a, b) => unlikely(a) - unlikely(b))
+}
+
+const UNMISTAKABLE = /^(.+?)(?:으?(?:세요|십시오|시고요?|니까|면서|이소)|습니다|겠습니다|다가|거든요|잖아요?|도록)$/
+
+/** Reads a verb that is in no list, where its ending leaves no doubt that it is one. */
+export function guessReading(word: string, beforeNegation: boolean): Reading | undefined {
+  const formal = /^(.+)(?:니다|시다|니더)$/.exec(word)?.[1]
+  const stem =
+    UNMISTAKABLE.exec(word)?.[1] ??
+    (beforeNegation ? /^(.+)지[는도]?$/.exec(word)?.[1] : undefined) ??
+    (formal && finalOf(formal) === B ? withFinal(formal, '') : undefined)
+  if (!stem || !/[가-힣]$/.test(stem)) return undefined
+  const ordered = beforeNegation || /(세요|시오|시고요?|이소|시다)$/.test(word)
+  return readingsIn(indexBases([conjugate(stem, ordered ? 'actions' : 'events')]), word)[0]
+}
