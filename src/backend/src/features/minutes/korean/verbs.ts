@@ -39,7 +39,9 @@ function infinitives(stem: string): [string, ...string[]] {
   }
   const full = stem + (BRIGHT.includes(vowel) ? '아' : '어')
   if (stem.endsWith('놓')) return [full, `${head}놔`]
-  if (final || vowel === vowelOf('위')) return [full]
+  if (stem === '말') return [full, '마', '말어']
+  // The west of the country says 잡어 for 잡아.
+  if (final || vowel === vowelOf('위')) return full.endsWith('아') ? [full, `${stem}어`] : [full]
   const contracted = CONTRACTED.get(vowel)
   return [contracted ? withVowel(contracted) : stem, full]
 }
@@ -73,30 +75,33 @@ function conjugate(stem: string, sort: Verb['sort'], irregular?: string): Verb {
 
 type BaseIndex = Map<string, [Verb, Base][]>
 
+function addBases(index: BaseIndex, spoken: Verb, verb = spoken): void {
+  for (const [base, forms] of Object.entries(spoken.bases) as [Base, string[]][]) {
+    for (const form of forms) index.set(form, [...(index.get(form) ?? []), [verb, base]])
+  }
+}
+
 function indexBases(verbs: Verb[]): BaseIndex {
   const index: BaseIndex = new Map()
-  for (const verb of verbs) {
-    for (const [base, forms] of Object.entries(verb.bases) as [Base, string[]][]) {
-      for (const form of forms) index.set(form, [...(index.get(form) ?? []), [verb, base]])
-    }
-  }
+  for (const verb of verbs) addBases(index, verb)
   return index
 }
 
+function verbOf(entry: string, sort: Verb['sort']): Verb {
+  const [, stem = entry, irregular] = /^(.+)다(?:\((.+)\))?$/.exec(entry) ?? []
+  return conjugate(stem, sort, irregular)
+}
+
 const lexicon = once(() => {
-  const verbs = [...readLists('verbs/ko.txt')].flatMap(([sort, entries]) =>
-    entries.map((entry) => {
-      const [, stem = entry, irregular] = /^(.+)다(?:\((.+)\))?$/.exec(entry) ?? []
-      const verb = conjugate(stem, sort as Verb['sort'], irregular)
-      if (stem === '말') verb.bases.infinitive.push('마')
-      return verb
-    })
+  const lists = readLists('verbs/ko.txt')
+  const verbs = (['actions', 'events', 'qualities'] as const).flatMap((sort) =>
+    (lists.get(sort) ?? []).map((entry) => verbOf(entry, sort))
   )
   const index = indexBases(verbs)
-  // The south-west says 허다 for 하다.
-  const [standard] = verbs.filter(({ stem }) => stem === '하')
-  for (const [form, entries] of indexBases([conjugate('허', 'actions', '혀')])) {
-    if (standard && !index.has(form)) index.set(form, entries.map(([, base]) => [standard, base]))
+  for (const entry of lists.get('dialect') ?? []) {
+    const [spoken = '', written] = entry.split(/\s*=\s*/)
+    const standard = verbs.find(({ stem }) => `${stem}다` === written)
+    if (standard) addBases(index, verbOf(spoken, standard.sort), standard)
   }
   return index
 })

@@ -23,6 +23,11 @@ const LONGEST_WORD = 20
 const VERB_MAKERS = wordSet('하 되 시키 당하 받 드리')
 const LIGHT_VERBS = wordSet('하 되 있 없 않 말 보 주 가 오 같 그러 아니 놓 두 알 좋 나')
 const BOUND_NOUNS = wordSet('거 것 게 건 걸 수 때 데 중 전 후 뒤 다음 채 분 쪽 등 적 뿐 번 개 경우 정도 때문 동안')
+export const ADVERBS = wordSet(`안 못 다 더 잘 좀 꼭 또 딱 막 확 이 그 저 먼저 바로 바로바로 그대로 그냥 같이 함께 따로 전부 모두
+  계속 제일 가장 새로 서로 직접 지금 다시 미리 가까이 멀리 절대 절대로 완전히 무조건 반드시 우선 없이 이제 많이 즉시 갑자기
+  한꺼번에 조금 조금씩 살짝 자꾸 자주 천천히 빨리 아예 아직 너무 일단 잠깐 항상 수시로 함부로 임의로 제대로 똑바로 거꾸로 골고루
+  충분히 단단히 깨끗이 꼼꼼히 특히 오히려 억지로 저절로 스스로 둘이 둘이서 혼자서 아무도 아무 그리고 그라고 글고 그래서 그러니까
+  근데 그럼 그러면 이렇게 그렇게 어떻게 하나 둘 셋 넷 네 예 자 어 아 뭐 및`)
 /** After these, a syllable such as 줄, 선 or 열 is a verb and not a noun. */
 const AFTER_MODIFIER = /^(?:때|수[가도]?$|거[는야예고니다라]?|겁니|것|다음|후|뒤에|채|경우|테니)/
 const NEGATION = /^(?:마[세라십시이소쇼요]|마$|말[고아라랍자것]|말$|맙시|않|못)/
@@ -100,9 +105,11 @@ function isActivity(noun: string): boolean {
 }
 
 function partsOf(spoken: string, next: string): Parts {
-  if (spoken.length > LONGEST_WORD) return { noun: spoken, particle: '', readings: [], known: false }
+  if (spoken.length > LONGEST_WORD || ADVERBS.has(spoken)) {
+    return { noun: spoken, particle: '', readings: [], known: ADVERBS.has(spoken) }
+  }
   const text = SHORT_FORMS.get(spoken) ?? spoken.replace(/응께$/, '으니께').replace(/슈$/, '어유')
-  const nouns = cuts(text, PARTICLES).filter(([noun, particle]) => particle !== '하고' || !isActivity(noun))
+  const nouns = cuts(text, PARTICLES).filter(([noun, particle]) => !/^[하허]고$/.test(particle) || !isActivity(noun))
   const knownNoun = nouns.find(([noun]) => isKnown(noun))
   const readings = readingsOf(text)
   const beforeNegation = NEGATION.test(next)
@@ -142,7 +149,7 @@ export function koreanWords(text: string): Word[] {
     const parts = partsOf(word.text, word.mark === '.' ? '' : (words[index + 1]?.text ?? ' '))
     const stems = stemsOf(parts)
     const content = parts.noun
-      ? !BOUND_NOUNS.has(parts.noun) && (parts.known || parts.noun.length > 1)
+      ? !BOUND_NOUNS.has(parts.noun) && !ADVERBS.has(parts.noun) && (parts.known || parts.noun.length > 1)
       : !LIGHT_VERBS.has(parts.readings[0]?.verb.stem ?? '')
     const category = glossaryOf('ko').get(stems.at(-1) ?? '')?.category
     return { ...word, ...parts, stems, tag: tagOf(parts), content, category }

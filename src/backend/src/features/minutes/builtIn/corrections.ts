@@ -1,0 +1,37 @@
+import type { Language } from '@musarok/domain/language'
+import { TOKENISERS } from '../cues'
+import { GRAMMARS } from '../grammar'
+import type { Token } from '../token'
+
+/** A correction takes back no more words than these. */
+const REACH = 6
+
+const isNumber = ({ text }: Token): boolean => /^\d/.test(text)
+
+/** Where the slip begins: at the word that the correction repeats or replaces. */
+function slipStart(said: Token[], correction: Token[]): number | undefined {
+  const [first] = correction
+  if (!first) return undefined
+  const near = (test: (token: Token) => boolean): number | undefined => {
+    const index = said.slice(-REACH).findLastIndex(test)
+    return index < 0 ? undefined : Math.max(0, said.length - REACH) + index
+  }
+  return (
+    near(({ stems }) => stems[0] === first.stems[0]) ??
+    (isNumber(first) ? near(isNumber) : undefined) ??
+    (first.category ? near(({ category }) => category === first.category) : undefined)
+  )
+}
+
+/** A sentence's words without those that the speaker took back: "bay 2, no, sorry, bay 5". */
+export function correctedTokens(text: string, language: Language): Token[] {
+  const [first = '', ...corrections] = text.split(GRAMMARS[language].correction)
+  const tokens = TOKENISERS[language](first)
+  for (const part of corrections) {
+    const correction = TOKENISERS[language](part)
+    const start = slipStart(tokens, correction) ?? tokens.length - Number(correction[0]?.content ?? false)
+    tokens.length = Math.max(0, start)
+    for (const token of correction) tokens.push(token)
+  }
+  return tokens
+}

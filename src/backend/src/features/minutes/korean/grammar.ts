@@ -1,0 +1,47 @@
+import type { Token } from '../token'
+import { leansOnNext } from './compose'
+import { countermeasureLine, hazardLine, instructionLine, topicLine, workLine } from './lines'
+import { instructorLine, namesPerson } from './people'
+import { ORDINAL } from './phrases'
+import { repairKorean } from './repair'
+import { blurred, mishear } from './sound'
+import { standardKorean } from './standard'
+
+const COUNTED = ['첫', '둘', '셋', '넷', '다섯', '여섯']
+
+function ordinal(text: string): number | undefined {
+  const said = ORDINAL.exec(text.replace(/^(?:자|그리고|그럼|다음),? /, ''))?.slice(1).find(Boolean)
+  return said === undefined ? undefined : COUNTED.indexOf(said) + 1 || Number(said)
+}
+
+/** Pairs of syllables as they sound, across spaces too, since a recogniser puts those anywhere. */
+function fragments(tokens: Token[]): string[] {
+  const syllables = [...blurred(tokens.map(({ text }) => text).join(''))]
+  return syllables.slice(1).map((syllable, index) => syllables[index] + syllable)
+}
+
+function bindsToNext(tokens: Token[], index: number): boolean {
+  const [word, next] = [tokens[index], tokens[index + 1]]
+  const denied = /^(?:말다|않다|못하다|금지)$/.test(next?.stems[0] ?? '') || (next?.text === '안' && tokens[index + 2]?.stems[0] === '되다')
+  return denied || (!word?.mark && /^[안못]$/.test(word?.text ?? '')) || leansOnNext(tokens, index)
+}
+
+export const koreanGrammar = {
+  repair: repairKorean,
+  mishear,
+  standard: standardKorean,
+  correction:
+    /(?:, (?:아 )?| 아,? )(?:(?:아니다|아니지|아니죠|아니고|아니네|아니야|아니|아이다|아이고 아니다|아니구나|아니여)(?:,? (?:[내제]가 )?잘못 \S+?)?|(?:[내제]가 )?잘못 (?:봤|말했|읽었)\S*?|죄송합니다|정정합니다)[,.]? /,
+  fragments,
+  bindsToNext,
+  ordinal,
+  negation: /금지|엄금|금물|불가|자제|삼가|금연|금주|대신|외에|없|않|아니|(?<![가-힣])(?:[안못] |못[하해합]|안[되돼됩된됨]|미(?=착용|설치|체결|사용))|(?:지[는도]? ?|(?<![가-힣]))(?:말[고아라것자랍 ]|마[세라십시이소쇼요]|맙시)|지 ?마(?![가-힣])/,
+  namesPerson,
+  everyone: /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)|[면든] |경우|누구|전원|모두|다들|측정|검진|검사|접종|예방|교육/,
+  hazard: hazardLine,
+  countermeasure: countermeasureLine,
+  instruction: instructionLine,
+  work: workLine,
+  topic: topicLine,
+  instructor: instructorLine,
+}

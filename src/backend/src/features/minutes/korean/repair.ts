@@ -1,0 +1,1 @@
+export const repairKorean = (sentences: string[]): string[] => sentences
