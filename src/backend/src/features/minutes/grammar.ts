@@ -22,6 +22,8 @@ interface Grammar {
   ordinal(text: string): number | undefined
   /** Any word that denies or forbids. */
   negation: RegExp
+  /** The stems of what a sentence forbids. */
+  forbidden(tokens: Token[]): string[]
   /** The clause speaks of one particular person. */
   namesPerson(tokens: Token[]): boolean
   /** The clause is a rule for whoever it fits. */

@@ -1,7 +1,6 @@
+import type { DocumentType } from '@musarok/domain/documents/content'
 import type { Language } from '@musarok/domain/language'
 import type { MinutesDraft } from '@musarok/domain/minutes/draft'
-
-export type MeetingType = 'tbm' | 'training'
 
 export interface HeardSentence {
   text: string
@@ -9,7 +8,7 @@ export interface HeardSentence {
 }
 
 export interface MinutesRequest {
-  type: MeetingType
+  type: DocumentType
   language: Language
   sentences: HeardSentence[]
   /** The site's own terms: a misheard word that sounds like one is written as that term. */
@@ -18,6 +17,8 @@ export interface MinutesRequest {
 }
 
 export interface MinutesWriter {
+  /** Does the slow part of starting now, so that the first form is as quick as the rest. */
+  prepare(): Promise<void>
   /** Rejects with a `MinutesError`, or with the signal's reason when it is aborted. */
   write(request: MinutesRequest): Promise<MinutesDraft>
 }

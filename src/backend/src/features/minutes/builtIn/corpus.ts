@@ -33,21 +33,30 @@ export interface CorpusMeeting {
 
 function clausesOf(lines: string[], path: string): CorpusClause[] {
   const clauses = lines.map((line) => {
-    const [, label, hazard, kind, text] = /^([XWTNHCIRP])(\d+)?(?: (\w+))? *\| *(.*[\p{L}\d].*)$/u.exec(line) ?? []
+    const [, label, hazard, kind, text] =
+      /^([XWTNHCIRP])(\d+)?(?: (\w+))? *\| *(.*[\p{L}\d].*)$/u.exec(line) ?? []
     const parsedKind = accidentKindSchema.optional().safeParse(kind)
-    if (!text || !parsedKind.success) throw new Error(`${path} has a line that is not "LABEL | clause": ${line}`)
-    return { text, role: ROLE_LABELS[label as keyof typeof ROLE_LABELS], hazard, kind: parsedKind.data }
+    if (!text || !parsedKind.success)
+      throw new Error(`${path} has a line that is not "LABEL | clause": ${line}`)
+    return {
+      text,
+      role: ROLE_LABELS[label as keyof typeof ROLE_LABELS],
+      hazard,
+      kind: parsedKind.data,
+    }
   })
-  const kinds = new Map(clauses.filter(({ hazard, kind }) => hazard && kind).map(({ hazard, kind }) => [hazard, kind]))
+  const kinds = new Map(
+    clauses.filter(({ hazard, kind }) => hazard && kind).map(({ hazard, kind }) => [hazard, kind])
+  )
   return clauses.map((clause) => ({ ...clause, kind: clause.kind ?? kinds.get(clause.hazard) }))
 }
 
-export function readCorpus(language: Language): CorpusMeeting[] {
-  return dataPaths(`corpus/${language}/`).flatMap((path) =>
-    readSections(path).flatMap(({ heading, lines }) => {
-      const [type = ''] = heading.split(' ')
-      const clauses = clausesOf(lines, path)
-      return type === 'clauses' ? clauses.map((clause) => ({ type, clauses: [clause] })) : [{ type, clauses }]
-    })
-  )
+export function readCorpusFile(path: string): CorpusMeeting[] {
+  return readSections(path).flatMap(({ heading, lines }) => {
+    const [type = ''] = heading.split(' ')
+    const clauses = clausesOf(lines, path)
+    return type === 'clauses'
+      ? clauses.map((clause) => ({ type, clauses: [clause] }))
+      : [{ type, clauses }]
+  })
 }

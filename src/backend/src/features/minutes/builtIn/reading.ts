@@ -22,18 +22,36 @@ export interface ReadClause extends Clause {
   unclear: boolean
 }
 
-const E = (n: string, d: number) => Number(process.env[n] ?? d)
 /** A missed hazard costs more than a spare one, and a spare instruction more than a missed one. */
-const LEANING: Partial<Record<Role, number>> = { hazard: E('LH', 1.3), countermeasure: E('LC', 1.2), work: E('LW', 1.5), instruction: E('LI', 1), topic: 2, instructor: 3, health: 1.5, ruledOut: E('LR', 1.5) }
+const LEANING: Partial<Record<Role, number>> = {
+  hazard: 1.3,
+  countermeasure: 1.2,
+  work: 1.5,
+  instruction: 1,
+  topic: 2,
+  instructor: 3,
+  health: 1.5,
+  ruledOut: 1.5,
+}
 
-export function readClauses(models: Models, { type, language, sentences, terms = [] }: MinutesRequest): ReadClause[] {
+export function readClauses(
+  models: Models,
+  { type, language, sentences, terms = [] }: MinutesRequest
+): ReadClause[] {
   const grammar = GRAMMARS[language]
-  const repaired = grammar.repair(sentences.map(({ text }) => text), terms)
+  const repaired = grammar.repair(
+    sentences.map(({ text }) => text),
+    terms
+  )
   const clauses = repaired.flatMap((text, sentence) => {
     const heard = sentences[sentence]!
     const standard = grammar.standard(text)
     const unclear = heard.doubtful || text !== heard.text || grammar.correction.test(standard)
-    return cutClauses(models.gaps, correctedTokens(standard, language), language).map((clause) => ({ ...clause, sentence, unclear }))
+    return cutClauses(models.gaps, correctedTokens(standard, language), language).map((clause) => ({
+      ...clause,
+      sentence,
+      unclear,
+    }))
   })
   return labelChain(models.roles, roleLinks(clauses, type, language)).map((chances, place) => {
     const clause = clauses[place]!

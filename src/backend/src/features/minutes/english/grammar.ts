@@ -6,13 +6,18 @@ import { standardEnglish } from './standard'
 const COUNTED = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth']
 
 function ordinal(text: string): number | undefined {
-  const said = ORDINAL.exec(text.replace(/^(?:and|so|then|now|okay|right),? /i, ''))?.slice(1).find(Boolean)?.toLowerCase()
+  const said = ORDINAL.exec(text.replace(/^(?:and|so|then|now|okay|right),? /i, ''))
+    ?.slice(1)
+    .find(Boolean)
+    ?.toLowerCase()
   return said === undefined ? undefined : COUNTED.indexOf(said) + 1 || Number(said) || 1
 }
 
 /** The ends of long words, which compounds share: forklift and lift, handrail and rail. */
 function fragments(tokens: Token[]): string[] {
-  return tokens.flatMap(({ content, stems: [stem = ''] }) => (content && stem.length > 3 ? [stem.slice(0, 4), `${stem.slice(0, 4)}-`, stem.slice(-4)] : []))
+  return tokens.flatMap(({ content, stems: [stem = ''] }) =>
+    content && stem.length > 3 ? [stem.slice(0, 4), `${stem.slice(0, 4)}-`, stem.slice(-4)] : []
+  )
 }
 
 /** In "don't stand on the rail and lean out", the "don't" covers both verbs. */
@@ -23,9 +28,22 @@ function bindsToNext(tokens: Token[], index: number): boolean {
   const sentence = before.slice(before.findLastIndex(({ mark }) => /[.?]/.test(mark)) + 1)
   if (!sentence.some(({ tag }) => tag === 'not')) return false
   if (next?.tag === 'or') return true
-  if (!word?.mark) return next?.tag === 'actions' || (next?.tag === 'and' && tokens[index + 2]?.tag === 'actions')
+  if (!word?.mark)
+    return next?.tag === 'actions' || (next?.tag === 'and' && tokens[index + 2]?.tag === 'actions')
   const after = tokens.slice(index + 1, index + 9)
-  return next?.tag === 'actions' && after.find(({ tag, mark }) => tag === 'or' || /[.?]/.test(mark))?.tag === 'or'
+  return (
+    next?.tag === 'actions' &&
+    after.find(({ tag, mark }) => tag === 'or' || /[.?]/.test(mark))?.tag === 'or'
+  )
+}
+
+function forbidden(tokens: Token[]): string[] {
+  let denied = false
+  return tokens.flatMap(({ tag, mark, content, stems }) => {
+    const covered = denied && content
+    denied = (denied || tag === 'not') && !mark && !/^(?:until|if|so|but)$/.test(tag)
+    return covered ? stems : []
+  })
 }
 
 export const englishGrammar = {
@@ -33,13 +51,17 @@ export const englishGrammar = {
   repair: (sentences: string[]): string[] => sentences,
   mishear: (text: string): string => text.toLowerCase(),
   standard: standardEnglish,
-  correction: /,(?: (?:no|oh|er|wait|hang on|hold on),?)* (?:no,? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|scratch that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|I mean|make that|it's))*,? /i,
+  correction:
+    /,(?: (?:no|oh|er|wait|hang on|hold on),?)* (?:no,? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|scratch that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|I mean|make that|it's))*,? /i,
   fragments,
   bindsToNext,
   ordinal,
-  negation: /n't\b|\b(?:no|not|never|nobody|nothing|none|nor|cannot|without|avoid\w*|prohibit\w*|forbid\w*|banned|instead of|rather than|(?:keep|stay) (?:out|off|away|clear))\b/i,
+  negation:
+    /n't\b|\b(?:no|not|never|nobody|nothing|none|nor|cannot|without|avoid\w*|prohibit\w*|forbid\w*|banned|instead of|rather than|(?:keep|stay) (?:out|off|away|clear))\b/i,
+  forbidden,
   namesPerson,
-  everyone: /\b(?:if|any\w*|every\w*|whoever|all|you|your|tests?|checks?|shots?|jabs?|screening)\b/i,
+  everyone:
+    /\b(?:if|any\w*|every\w*|whoever|all|you|your|tests?|checks?|shots?|jabs?|screening)\b/i,
   hazard: hazardLine,
   countermeasure: orderLine,
   instruction: orderLine,

@@ -1,4 +1,4 @@
-import type { Token } from '../token'
+import { contentStems, textOf, type Token } from '../token'
 import { leansOnNext } from './compose'
 import { countermeasureLine, hazardLine, instructionLine, topicLine, workLine } from './lines'
 import { instructorLine, namesPerson } from './people'
@@ -6,12 +6,15 @@ import { ORDINAL } from './phrases'
 import { repairKorean } from './repair'
 import { blurred, mishear } from './sound'
 import { standardKorean } from './standard'
+import { koreanWords } from './words'
 
 const COUNTED = ['첫', '둘', '셋', '넷', '다섯', '여섯']
 
 function ordinal(text: string): number | undefined {
-  const said = ORDINAL.exec(text.replace(/^(?:자|그리고|그럼|다음),? /, ''))?.slice(1).find(Boolean)
-  return said === undefined ? undefined : COUNTED.indexOf(said) + 1 || Number(said)
+  const said = ORDINAL.exec(text.replace(/^(?:자|그리고|그럼|다음),? /, ''))
+    ?.slice(1)
+    .find(Boolean)
+  return said === undefined ? undefined : COUNTED.indexOf(said) + 1 || Number(said) || 1
 }
 
 /** Pairs of syllables as they sound, across spaces too, since a recogniser puts those anywhere. */
@@ -22,8 +25,17 @@ function fragments(tokens: Token[]): string[] {
 
 function bindsToNext(tokens: Token[], index: number): boolean {
   const [word, next] = [tokens[index], tokens[index + 1]]
-  const denied = /^(?:말다|않다|못하다|금지)$/.test(next?.stems[0] ?? '') || (next?.text === '안' && tokens[index + 2]?.stems[0] === '되다')
+  const denied =
+    /^(?:말다|않다|못하다|금지)$/.test(next?.stems[0] ?? '') ||
+    (next?.text === '안' && tokens[index + 2]?.stems[0] === '되다')
   return denied || (!word?.mark && /^[안못]$/.test(word?.text ?? '')) || leansOnNext(tokens, index)
+}
+
+function forbidden(tokens: Token[]): string[] {
+  const parts = countermeasureLine(textOf(tokens)).split(', ')
+  return parts
+    .filter((part) => /(?:금지|엄금|말 것|않음|안 됨)$/.test(part))
+    .flatMap((part) => [...contentStems(koreanWords(part))])
 }
 
 export const koreanGrammar = {
@@ -35,9 +47,12 @@ export const koreanGrammar = {
   fragments,
   bindsToNext,
   ordinal,
-  negation: /금지|엄금|금물|불가|자제|삼가|금연|금주|대신|외에|없|않|아니|(?<![가-힣])(?:[안못] |못[하해합]|안[되돼됩된됨]|미(?=착용|설치|체결|사용))|(?:지[는도]? ?|(?<![가-힣]))(?:말[고아라것자랍 ]|마[세라십시이소쇼요]|맙시)|지 ?마(?![가-힣])/,
+  negation:
+    /금지|엄금|금물|불가|자제|삼가|금연|금주|대신|외에|없|않|아니|(?<![가-힣])(?:[안못] |못[하해합]|안[되돼됩된됨]|미(?=착용|설치|체결|사용))|(?:지[는도]? ?|(?<![가-힣]))(?:말[고아라것자랍 ]|마[세라십시이소쇼요]|맙시)|지 ?마(?![가-힣])/,
+  forbidden,
   namesPerson,
-  everyone: /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)|[면든] |경우|누구|전원|모두|다들|측정|검진|검사|접종|예방|교육/,
+  everyone:
+    /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)|[면든] |경우|누구|전원|모두|다들|측정|검진|검사|접종|예방|교육/,
   hazard: hazardLine,
   countermeasure: countermeasureLine,
   instruction: instructionLine,

@@ -10,14 +10,18 @@ export interface Phrase extends Word {
 }
 
 export const ORDINAL =
-  /^(?:(첫|둘|셋|넷|다섯|여섯) ?째|(첫|\d) ?번째|(\d)번(?=[은이,]| 대책| 위험))(?:[는은가이로도]|로는)?(?: (?:위험|대책)(?: ?요인)?[은이]?)?(?:,? |,?$)/
+  /^(?:(하나|둘|셋|넷|다섯|여섯)(?=,)|(첫|둘|셋|넷|다섯|여섯) ?째|(첫|\d) ?번째|(\d)번(?=[은이,]| 대책| 위험))(?:[는은가이로도]|로는)?(?: (?:위험|대책)(?: ?요인)?[은이]?)?(?:,? |,?$)/
 
 const fillers = once(() => {
   const lists = readLists('fillers/ko.txt')
-  const anyOf = (list: string): string => (lists.get(list) ?? []).sort((a, b) => b.length - a.length).join('|')
+  const anyOf = (list: string): string =>
+    (lists.get(list) ?? []).sort((a, b) => b.length - a.length).join('|')
   return {
     // 그 is a filler, except where it points: 그 위에서, 그 전에.
-    anywhere: new RegExp(`(?<=^| )(?!그 (?:위|밑|아래|안|옆|앞|뒤|전|사이|이상|외))(?:${anyOf('anywhere')})(?:,? |,?$|(?=[.?]))`, 'g'),
+    anywhere: new RegExp(
+      `(?<=^| )(?!그 (?:위|밑|아래|안|옆|앞|뒤|전|사이|이상|외))(?:${anyOf('anywhere')})(?:,? |,?$|(?=[.?]))`,
+      'g'
+    ),
     opening: new RegExp(`^(?!다음 [주달날])(?:${anyOf('opening')})[,.]?(?: |$)`),
   }
 })
@@ -62,12 +66,18 @@ const CONSTRUCTIONS: Construction[] = [
 ]
 
 const keyOf = (word: Word): string =>
-  verbStem(word) ? `${verbStem(word)}다` : `${word.noun}+${word.ending && word.noun !== '금지' ? '이다' : word.particle}`
+  verbStem(word)
+    ? `${verbStem(word)}다`
+    : `${word.noun}+${word.ending && word.noun !== '금지' ? '이다' : word.particle}`
 
 function absorbed(phrase: Phrase, next: Word[], denied: boolean): [Phrase, number] | undefined {
   const { ending } = phrase
-  if (!ending || phrase.readings.length === 0 || phrase.mark || phrase.sense || !next[0]) return undefined
-  const [compound] = ending === 'bare' && verbStem(next[0]) ? koreanWords(phrase.text + next[0].text + next[0].mark) : []
+  if (!ending || phrase.readings.length === 0 || phrase.mark || phrase.sense || !next[0])
+    return undefined
+  const [compound] =
+    ending === 'bare' && verbStem(next[0])
+      ? koreanWords(phrase.text + next[0].text + next[0].mark)
+      : []
   if (compound?.known && verbStem(compound).length > phrase.text.length) return [compound, 1]
 
   const keys = next.map((word) => `${keyOf(word)} `).join('')
@@ -75,25 +85,46 @@ function absorbed(phrase: Phrase, next: Word[], denied: boolean): [Phrase, numbe
     const match = after.includes(ending) && only?.test(phrase.text) !== false && words.exec(keys)
     if (!match) continue
     // 안 쓰면 안 돼요 is a double negative, and stays as it was said.
-    if (sense === 'prohibited' && (denied || /^(?:않|없|못하|아니)$/.test(verbStem(phrase)))) continue
+    if (sense === 'prohibited' && (denied || /^(?:않|없|못하|아니)$/.test(verbStem(phrase))))
+      continue
     const taken = next.slice(0, match[0].split(' ').length - 1)
     const last = taken.at(-1) ?? phrase
-    const readings = phrase.readings.map((reading) => ({ ...reading, past: !orders && (reading.past || (last.readings[0]?.past ?? false)) }))
+    const readings = phrase.readings.map((reading) => ({
+      ...reading,
+      past: !orders && (reading.past || (last.readings[0]?.past ?? false)),
+    }))
     const ordered = orders && /^(?:statement|bare)$/.test(last.ending ?? '')
     const text = [phrase, ...taken].map((word) => word.text).join(' ')
-    return [{ ...phrase, text, readings, sense, mark: last.mark, ending: ordered ? 'order' : (last.ending ?? ending) }, taken.length]
+    return [
+      {
+        ...phrase,
+        text,
+        readings,
+        sense,
+        mark: last.mark,
+        ending: ordered ? 'order' : (last.ending ?? ending),
+      },
+      taken.length,
+    ]
   }
   return undefined
 }
 
 /** Speech as phrases, without its fillers and stammered words. */
 export function phrasesOf(text: string): Phrase[] {
-  const words = koreanWords(withoutFillers(text)).filter((word, index, all) => word.text !== all[index + 1]?.text)
+  const words = koreanWords(withoutFillers(text)).filter(
+    (word, index, all) => word.text !== all[index + 1]?.text
+  )
   const phrases: Phrase[] = []
   for (let index = 0; index < words.length; index++) {
     let phrase: Phrase = words[index]!
     const denied = /^[안못]$/.test(phrases.at(-1)?.text ?? '')
-    for (let step; (step = absorbed(phrase, words.slice(index + 1, index + 4), denied)); index += step[1]) phrase = step[0]
+    for (
+      let step;
+      (step = absorbed(phrase, words.slice(index + 1, index + 4), denied));
+      index += step[1]
+    )
+      phrase = step[0]
     phrases.push(phrase)
   }
   return phrases

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises'
+
 /** Features are hashed to rows of a weight table, so a model needs no vocabulary. */
 export type Features = Int32Array
 
@@ -58,6 +60,24 @@ export function best(values: number[]): number {
   return values.indexOf(Math.max(...values))
 }
 
+const TURN_MS = 20
+
+/** Maps a long list without holding up the rest of the process. */
+export async function mapInTurns<Item, Result>(
+  items: Item[],
+  map: (item: Item) => Result
+): Promise<Result[]> {
+  const results: Result[] = []
+  let turn = performance.now()
+  for (const item of items) {
+    results.push(map(item))
+    if (performance.now() - turn < TURN_MS) continue
+    await setImmediate()
+    turn = performance.now()
+  }
+  return results
+}
+
 export interface Step {
   model: Linear
   thinned(features: Features): Features
@@ -66,12 +86,12 @@ export interface Step {
 }
 
 /** Stochastic gradient descent with a falling rate. `learn` takes one step on one example. */
-export function descend<Example>(
+export async function descend<Example>(
   examples: Example[],
   outputs: number,
   { bits, epochs, rate, dropout }: Schedule,
   learn: (example: Example, step: Step) => void
-): Linear {
+): Promise<Linear> {
   const weights = new Float32Array(outputs << bits)
   const mask = (1 << bits) - 1
   const random = seededRandom(1)
@@ -87,16 +107,18 @@ export function descend<Example>(
     correct(features, errors) {
       errors.forEach((error, output) => {
         if (Math.abs(error) < 0.003) return
-        for (const feature of features) weights[(feature & mask) * outputs + output]! -= pace * error
+        for (const feature of features)
+          weights[(feature & mask) * outputs + output]! -= pace * error
       })
     },
   }
   for (let epoch = 0; epoch < epochs; epoch++) {
     const shuffled = examples.map((example) => ({ example, place: random() }))
-    for (const { example } of shuffled.sort((a, b) => a.place - b.place)) {
+    shuffled.sort((a, b) => a.place - b.place)
+    await mapInTurns(shuffled, ({ example }) => {
       learn(example, step)
       pace -= rate / (epochs * examples.length)
-    }
+    })
   }
   // In use no feature is hidden, so each must weigh that much less.
   for (let index = 0; index < weights.length; index++) weights[index]! *= 1 - dropout
@@ -111,7 +133,11 @@ export interface Labelled {
   answer: number
 }
 
-export function trainClassifier(examples: Labelled[], outputs: number, schedule: Schedule): Linear {
+export function trainClassifier(
+  examples: Labelled[],
+  outputs: number,
+  schedule: Schedule
+): Promise<Linear> {
   return descend(examples, outputs, schedule, ({ features, answer }, step) => {
     const seen = step.thinned(features)
     step.correct(seen, errorsOf(classify(step.model, seen), answer))
@@ -128,7 +154,7 @@ export interface Choice {
 }
 
 /** Learns to pick one of several candidates, each with features of its own. */
-export function trainRanker(choices: Choice[], schedule: Schedule): Linear {
+export function trainRanker(choices: Choice[], schedule: Schedule): Promise<Linear> {
   return descend(choices, 1, schedule, ({ candidates, answer }, step) => {
     const seen = candidates.map(step.thinned)
     const errors = errorsOf(rank(step.model, seen), answer)
