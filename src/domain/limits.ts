@@ -30,12 +30,15 @@ export const LIMITS = {
 
   recordingMinSeconds: 10,
   recordingMaxSeconds: HOUR,
+  /** A recorder takes a moment to stop, so this much over the limit is accepted. */
+  recordingOverrunSeconds: 30,
   recordingWarningSeconds: 5 * MINUTE,
   recordingBytes: 800 * MB,
   recordingsPerDocument: 24,
   segmentsPerRecording: 500,
   piecesPerRecording: 20_000,
   unsealedRecordingSeconds: 2 * HOUR,
+  clipSeconds: 2 * MINUTE,
 
   signSessionSeconds: 2 * HOUR,
   signaturesPerDocument: 2_000,
@@ -65,6 +68,8 @@ export interface Rate {
 export const RATES = {
   badTokensPerAddress: { count: 60, perSeconds: 10 * MINUTE },
   submissionsPerSignSession: { count: 4_000, perSeconds: 10 * MINUTE },
+
+  clipsPerUser: { count: 300, perSeconds: 10 * MINUTE },
 
   passwordTriesPerAccount: { count: 10, perSeconds: 15 * MINUTE },
 } as const satisfies Record<string, Rate>

@@ -173,6 +173,7 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
       hide: async () => void (phone.indicator = undefined),
       onStopPressed: signals.stopPressed.on,
     },
+    player: { play: async () => {}, stop: async () => {}, onProgress: () => () => {} },
     permissions: {
       request: async () => phone.permission,
       openSettings: async () => {},

@@ -5,6 +5,7 @@ import { buildApp, startWorkers } from '@musarok/backend/app'
 import { openServices } from '@musarok/backend/openServices'
 import type { Services } from '@musarok/backend/services'
 import { readSettings } from '@musarok/backend/settings'
+import { createScriptedSpeech } from '../fakes/speech'
 import { createClient } from './client'
 import { createTestDatabase } from './database'
 import { startMailbox } from './mailbox'
@@ -16,6 +17,8 @@ export interface TestServerOptions {
   services?: Partial<Services>
   /** Whether jobs are taken. */
   workers?: boolean
+  /** Without it, speech is scripted, so that no model is downloaded or loaded. */
+  realSpeech?: boolean
 }
 
 /** A clock that keeps running, and can be moved. */
@@ -52,6 +55,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   const services: Services = {
     ...(await openServices(settings)),
     now: clock.now,
+    ...(!options.realSpeech && { speech: createScriptedSpeech() }),
     ...options.services,
   }
   const { server, routes } = await buildApp(services)
@@ -73,6 +77,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
       server.server.closeAllConnections()
       await closed
       await services.close()
+      await services.speech.close()
       await Promise.all([mailbox.close(), database.drop(), rm(folder, { recursive: true })])
     },
   }

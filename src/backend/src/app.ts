@@ -22,4 +22,6 @@ export async function buildApp(services: Services): Promise<App> {
 /** Takes jobs until the services are closed. */
 export async function startWorkers(services: Services): Promise<void> {
   for (const worker of FEATURES.flatMap(({ workers = [] }) => workers)) await worker.start(services)
+  for (const feature of FEATURES)
+    feature.warmUp?.(services).catch((err: unknown) => services.log.warn({ err }, 'warm-up failed'))
 }

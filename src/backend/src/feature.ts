@@ -11,6 +11,8 @@ export interface Worker {
 export interface Feature {
   routes?(api: Api, services: Services): void
   workers?: Worker[]
+  /** Loads what its workers will need. Jobs are taken meanwhile, and also if it fails. */
+  warmUp?(services: Services): Promise<unknown>
 }
 
 export function worker<Data extends object>(

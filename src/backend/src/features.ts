@@ -2,6 +2,7 @@ import type { Feature } from './feature'
 import { accounts } from './features/accounts/routes'
 import { documents } from './features/documents/routes'
 import { organizations } from './features/organizations/routes'
+import { processing } from './features/processing/routes'
 import { recordings } from './features/recordings/routes'
 import { signing } from './features/signing/routes'
 
@@ -10,6 +11,7 @@ export const FEATURES: Feature[] = [
   accounts,
   documents,
   organizations,
+  processing,
   recordings,
   signing,
 ]

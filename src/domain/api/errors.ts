@@ -2,6 +2,7 @@ import { accountErrors } from '../accounts/errors'
 import { documentErrors } from '../documents/errors'
 import type { Language } from '../language'
 import { organizationErrors } from '../organizations/errors'
+import { processingErrors } from '../processing/errors'
 import { recordingErrors } from '../recordings/errors'
 import { signingErrors } from '../signing/errors'
 import { commonErrors } from './commonErrors'
@@ -11,6 +12,7 @@ const ERRORS = {
   ...commonErrors,
   ...documentErrors,
   ...organizationErrors,
+  ...processingErrors,
   ...recordingErrors,
   ...signingErrors,
 }

@@ -45,6 +45,7 @@ export const processingProblemSchema = z.enum([
   'noSpeech',
   'audioUnreadable',
   'audioIncomplete',
+  'tooLong',
   'modelUnavailable',
   'speechFailed',
   'minutesFailed',

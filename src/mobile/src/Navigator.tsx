@@ -2,9 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ComponentType, ReactNode } from 'react'
 import { ScreenBannersContext } from './components/screenBanners'
 import { StorageWarning } from './features/outbox/components/StorageWarning'
+import { RecorderWatcher } from './features/recorder/components/RecorderWatcher'
+import { RecordingBar } from './features/recorder/components/RecordingBar'
 import { useStage, type Stage } from './features/session/hooks'
 import type { Routes, ScreenProps } from './navigation/routes'
 import { ConflictScreen } from './screens/ConflictScreen'
+import { ProcessingScreen } from './screens/ProcessingScreen'
+import { RecorderScreen } from './screens/RecorderScreen'
 
 interface StageContent {
   /** The first one opens first. */
@@ -34,6 +38,8 @@ const STAGES: Record<Stage, StageContent> = {
       // Outbox
       Conflict: ConflictScreen,
       // Recording
+      Recorder: RecorderScreen,
+      Processing: ProcessingScreen,
       // Signing
       // Hours
       // Export
@@ -43,9 +49,9 @@ const STAGES: Record<Stage, StageContent> = {
       // Accounts
     },
 
-    banners: [StorageWarning],
+    banners: [RecordingBar, StorageWarning],
 
-    watchers: [],
+    watchers: [RecorderWatcher],
   },
 }
 

@@ -1,4 +1,5 @@
 import { startOutbox } from './features/outbox/outbox'
+import { startRecorder } from './features/recorder/recorder'
 import { startKeptFiles } from './features/session/keptFiles'
 import type { StartService } from './features/session/session'
 
@@ -8,4 +9,6 @@ export const ACCOUNT_SERVICES: StartService[] = [
   startKeptFiles,
   // Sends whatever is still on the phone.
   startOutbox,
+  // Recovers a recording that was cut off.
+  startRecorder,
 ]

@@ -2,6 +2,7 @@ import type { Finalization, Form, SafetyDocument } from '@musarok/domain/documen
 import { sql } from 'kysely'
 import type { Database } from '../../platform/database/database'
 import { requireSite, type Member } from '../../platform/http/actor'
+import { processingOf } from '../processing/progress'
 import { missingDocument } from './access'
 import { contentDigest } from './contentDigest'
 import { finalizationJson, instantOf, signaturesJson } from './json'
@@ -59,7 +60,7 @@ export async function readDocument(
     ...row,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
-    processing: null,
+    processing: row.status === 'processing' ? await processingOf(db, row) : null,
   }
   if (row.finalForm) {
     // Late audio is still stored, and namesakes are still settled, after a document is final.

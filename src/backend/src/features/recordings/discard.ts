@@ -7,6 +7,7 @@ import type { Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
 import { lockDocument } from '../documents/access'
 import { purgeFolder, settleWithoutRecording } from '../documents/delete'
+import { onRecordingRemoved } from '../processing/events'
 import { recordingFolder } from './folders'
 import { findRecording } from './open'
 
@@ -70,5 +71,7 @@ export async function removeRecording(
     details: { recordingId: id, reason },
   })
   if (document.status === 'final') return 'kept'
-  return settleWithoutRecording(platform, trx, document, actorId, { keepEmpty })
+  const outcome = await settleWithoutRecording(platform, trx, document, actorId, { keepEmpty })
+  if (deleted && outcome === 'kept') await onRecordingRemoved(trx, platform, document)
+  return outcome
 }

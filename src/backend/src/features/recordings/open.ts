@@ -113,7 +113,10 @@ async function requireRoom(trx: Trx, documentId: string): Promise<void> {
 }
 
 /** An old recording that is sent late does not decide the language of the site's next one. */
-async function noteSpokenLanguage(trx: Trx, { document, recording }: OpenRecording): Promise<void> {
+export async function noteSpokenLanguage(
+  trx: Trx,
+  { document, recording }: OpenRecording
+): Promise<void> {
   const later = trx
     .selectFrom('recordings')
     .innerJoin('documents', 'documents.id', 'recordings.documentId')

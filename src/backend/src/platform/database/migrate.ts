@@ -4,6 +4,7 @@ import { platform } from './migrations/010-platform'
 import { accounts } from './migrations/020-accounts'
 import { documents } from './migrations/040-documents'
 import { recordings } from './migrations/050-recordings'
+import { processing } from './migrations/055-processing'
 import { workers } from './migrations/060-workers'
 import { signing } from './migrations/070-signing'
 
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '020-accounts': accounts,
   '040-documents': documents,
   '050-recordings': recordings,
+  '055-processing': processing,
   '060-workers': workers,
   '070-signing': signing,
 }

@@ -1,6 +1,7 @@
 import type { AccountTables } from './tables/accounts'
 import type { DocumentTables } from './tables/documents'
 import type { PlatformTables } from './tables/platform'
+import type { ProcessingTables } from './tables/processing'
 import type { RecordingTables } from './tables/recordings'
 import type { SigningTables } from './tables/signing'
 import type { WorkerTables } from './tables/workers'
@@ -8,6 +9,7 @@ import type { WorkerTables } from './tables/workers'
 export type Tables = AccountTables &
   DocumentTables &
   PlatformTables &
+  ProcessingTables &
   RecordingTables &
   SigningTables &
   WorkerTables
