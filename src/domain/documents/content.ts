@@ -164,7 +164,7 @@ export function differingKeys(content: Changes, changes: Changes): ContentKey[] 
 
 const ROW_PROPERTIES = [...hazardRowSchema.keyof().options, ...sourceSchema.keyof().options]
 
-function isFieldName(key: ContentKey): key is FieldName {
+export function isFieldName(key: ContentKey): key is FieldName {
   return key in fieldsSchema.shape
 }
 

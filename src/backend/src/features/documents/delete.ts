@@ -1,5 +1,5 @@
 import { Refusal } from '@musarok/domain/api/errors'
-import { differingKeys, hasText } from '@musarok/domain/documents/content'
+import { hasContent } from '@musarok/domain/documents/document'
 import { audit } from '../../platform/audit'
 import type { Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
@@ -36,9 +36,10 @@ export async function settleWithoutRecording(
   platform: Platform,
   trx: Trx,
   document: DocumentRow,
-  actorId: string | null
+  actorId: string | null,
+  { keepEmpty = false } = {}
 ): Promise<'deleted' | 'kept'> {
-  const { id, fields, hazards, enteredMinutes } = document
+  const { id } = document
   const recordings = trx.selectFrom('recordings').select('id').where('documentId', '=', id)
   const photos = trx.selectFrom('photos').select('id').where('documentId', '=', id)
   const signatures = trx.selectFrom('signatures').select('id').where('documentId', '=', id)
@@ -52,10 +53,8 @@ export async function settleWithoutRecording(
       exists(recordings.where('state', 'in', ['receiving', 'sealed'])).as('awaitsAudio'),
     ])
     .executeTakeFirstOrThrow()
-  const isTyped =
-    differingKeys({}, { fields }).length > 0 || hazards.some(hasText) || enteredMinutes !== null
 
-  if (!hasParts && !isTyped) {
+  if (!keepEmpty && !hasParts && !hasContent(document)) {
     await erase(platform, trx, document, actorId)
     return 'deleted'
   }

@@ -152,6 +152,17 @@ describe("the AI's result", () => {
     expect(await read(draft)).toEqual(drafted)
   })
 
+  test('gives way to text typed meanwhile, but its hazards are not replaced unseen', async () => {
+    const draft = await newDraft(manager)
+    await draftByAi(manager, draft.id, result('비계 해체'))
+    const typed = { fields: { workSummary: '내가 쓴 글' } }
+
+    expect(await edit(manager, draft, typed)).toMatchObject(typed)
+    await expect(edit(manager, draft, { hazards: [hazardRow('감전')] })).rejects.toMatchObject({
+      code: 'edit_conflict',
+    })
+  })
+
   test('never reaches a final document', async () => {
     const final = await newFinalDocument(manager)
     await draftByAi(manager, final.id, result('비계 해체'))

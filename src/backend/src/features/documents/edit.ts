@@ -1,7 +1,8 @@
 import { Refusal } from '@musarok/domain/api/errors'
 import type { ParsedInput } from '@musarok/domain/api/route'
-import { differingKeys, pickContent } from '@musarok/domain/documents/content'
+import { differingKeys, pickContent, type ContentKey } from '@musarok/domain/documents/content'
 import type { Conflict, editDocument } from '@musarok/domain/documents/routes'
+import type { FieldMarks } from '../../platform/database/tables/documents'
 import { requireSite, type Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
 import { joinSite } from '../signing/crew'
@@ -29,7 +30,7 @@ export async function applyEdit(
 
     const keys = differingKeys(document, changes)
     if (keys.length === 0) return
-    const clashing = keys.filter((key) => (document.fieldMarks[key]?.revision ?? 0) > baseRevision)
+    const clashing = keys.filter((key) => clashes(document.fieldMarks, key, baseRevision))
     if (clashing.length > 0) {
       const theirs = pickContent(document, clashing)
       throw new Refusal('edit_conflict', { revision: document.revision, theirs } satisfies Conflict)
@@ -48,4 +49,13 @@ export async function applyEdit(
     )
     if (changes.siteId) await joinSite(trx, { id, siteId: changes.siteId })
   })
+}
+
+/**
+ * Typed text replaces the AI's, just as if it had arrived first. Hazard rows are the exception,
+ * because one typed row would wipe out a whole list that the person has never seen.
+ */
+function clashes(marks: FieldMarks, key: ContentKey, baseRevision: number): boolean {
+  const mark = marks[key]
+  return !!mark && mark.revision > baseRevision && (mark.byPerson || key === 'hazards')
 }

@@ -22,6 +22,7 @@ import {
 import { newDraft, newManager, newSupervisor } from '../../../../../test/support/fixtures'
 import { startTestServer } from '../../../../../test/support/server'
 import { sign } from '../../../../../test/support/signing'
+import { showQr } from '../../../../../test/support/signing'
 import { documentFolder } from '../../platform/fileStore'
 import { lockDocumentRow } from './access'
 import { settleWithoutRecording } from './delete'
@@ -77,6 +78,40 @@ describe('Finalize', () => {
     ]) {
       await expect(write()).rejects.toMatchObject({ status: 409, code: 'document_final' })
     }
+  })
+
+  test('a signature that races it is either in the snapshot or refused', async () => {
+    for (let round = 0; round < 15; round++) {
+      const draft = await newDraft(manager)
+      const qr = await showQr(manager, draft.id)
+      await qr.submit({ name: '김민수' })
+
+      const late = ['이서준', '박도윤'].map((name) =>
+        qr.submit({ name }).then(
+          () => [name],
+          () => []
+        )
+      )
+      const [, ...accepted] = await Promise.all([on(finalizeDocument, draft), ...late])
+
+      const expected = ['김민수', ...accepted.flat()].sort()
+      const namesIn = ({ signatures }) => signatures.map(({ name }) => name).sort()
+      expect(namesIn((await on(getEdition, draft, 1)).form)).toEqual(expected)
+      expect(namesIn(await on(getDocument, draft))).toEqual(expected)
+    }
+  })
+
+  test('closes signing, and Reopen does not revive the old QR', async () => {
+    const draft = await newDraft(manager)
+    const qr = await showQr(manager, draft.id)
+    await qr.submit({ name: '김민수' })
+
+    await on(finalizeDocument, draft)
+    await on(reopenDocument, draft)
+
+    await expect(qr.submit({ name: '이서준' })).rejects.toMatchObject({
+      code: expect.stringContaining('closed'),
+    })
   })
 
   test('a final form keeps its names and its length', async () => {

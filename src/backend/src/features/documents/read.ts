@@ -5,7 +5,8 @@ import { requireSite, type Member } from '../../platform/http/actor'
 import { processingOf } from '../processing/progress'
 import { missingDocument } from './access'
 import { contentDigest } from './contentDigest'
-import { finalizationJson, instantOf, signaturesJson } from './json'
+import { finalizationJson, instantOf } from './json'
+import { signaturesJson } from '../signing/json'
 
 const recordings = sql<Form['recordings']>`(
   select coalesce(json_agg(json_build_object(

@@ -1,4 +1,5 @@
 export { default as common } from './common.json'
+export { default as documents } from './documents.json'
 export { default as outbox } from './outbox.json'
 export { default as processing } from './processing.json'
 export { default as recorder } from './recorder.json'

@@ -1,0 +1,36 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import Clock from 'lucide-react-native/icons/clock'
+import FileText from 'lucide-react-native/icons/file-text'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import Mic from 'lucide-react-native/icons/mic'
+import UserRound from 'lucide-react-native/icons/user-round'
+import Users from 'lucide-react-native/icons/users'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FactStrip } from '../../../components/FactStrip'
+import { factLine } from '../../../i18n/format'
+import { useFormat } from '../../session/hooks'
+import type { Editor } from './useEditor'
+
+/** Date and site are facts only once they cannot be edited. */
+export function DocumentFacts({ editor: { document, isEditable } }: { editor: Editor }): ReactNode {
+  const { t } = useTranslation('documents')
+  const format = useFormat()
+  const { number, status, recordings, recordedSeconds, signatures } = document
+  return (
+    <FactStrip
+      facts={[
+        {
+          icon: FileText,
+          text: factLine(t(`status.${status}`), number !== null && t('number', { number })),
+        },
+        !isEditable && { icon: MapPin, text: document.siteName },
+        !isEditable && { icon: CalendarDays, text: format.date(document.date) },
+        recordings[0] && { icon: Clock, text: format.time(recordings[0].startedAt) },
+        recordedSeconds > 0 && { icon: Mic, text: format.duration(recordedSeconds) },
+        { icon: UserRound, text: document.authorName },
+        signatures.length > 0 && { icon: Users, text: t('signed', { amount: signatures.length }) },
+      ]}
+    />
+  )
+}

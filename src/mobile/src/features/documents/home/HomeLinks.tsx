@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native'
+import Files from 'lucide-react-native/icons/files'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ListRow } from '../../../components/ListRow'
+import { Section } from '../../../components/Section'
+
+export function HomeLinks(): ReactNode {
+  const { t } = useTranslation('documents')
+  const navigation = useNavigation()
+  return (
+    <Section title={t('home.manage')}>
+      <ListRow
+        icon={Files}
+        title={t('list.title')}
+        onPress={() => navigation.navigate('Documents')}
+      />
+    </Section>
+  )
+}

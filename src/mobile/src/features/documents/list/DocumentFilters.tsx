@@ -1,0 +1,59 @@
+import { addDays, type CalendarDate } from '@musarok/domain/calendar'
+import { documentTypeSchema } from '@musarok/domain/documents/content'
+import { useMemo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FilterChip } from '../../../components/Chip'
+import type { DocumentFilter } from '../../outbox/documents/summaries'
+import { useFormat } from '../../session/hooks'
+import { SideScroller } from '../SideScroller'
+import { useSiteOptions } from '../useSiteOptions'
+
+/** Records are kept for five years. */
+const MONTHS_OFFERED = 61
+
+function monthsUpTo(today: CalendarDate): string[] {
+  const months = [today.slice(0, 7)]
+  while (months.length < MONTHS_OFFERED) months.push(addDays(`${months.at(-1)}-01`, -1).slice(0, 7))
+  return months
+}
+
+interface Props {
+  filter: DocumentFilter
+  onChange(filter: DocumentFilter): void
+}
+
+export function DocumentFilters({ filter, onChange }: Props): ReactNode {
+  const { t } = useTranslation('documents')
+  const format = useFormat()
+  const sites = useSiteOptions()
+  const months = useMemo(
+    () => monthsUpTo(format.today()).map((value) => ({ value, label: format.month(value) })),
+    [format]
+  )
+  const types = documentTypeSchema.options.map((value) => ({ value, label: t(`kind.${value}`) }))
+
+  return (
+    <SideScroller>
+      <FilterChip
+        title={t('list.type')}
+        options={[{ value: undefined, label: t('list.allTypes') }, ...types]}
+        value={filter.type}
+        onChange={(type) => onChange({ ...filter, type })}
+      />
+      {sites.length > 1 && (
+        <FilterChip
+          title={t('home.site')}
+          options={[{ value: undefined, label: t('list.allSites') }, ...sites]}
+          value={filter.siteId}
+          onChange={(siteId) => onChange({ ...filter, siteId })}
+        />
+      )}
+      <FilterChip
+        title={t('list.month')}
+        options={[{ value: undefined, label: t('list.allMonths') }, ...months]}
+        value={filter.month}
+        onChange={(month) => onChange({ ...filter, month })}
+      />
+    </SideScroller>
+  )
+}

@@ -1,0 +1,11 @@
+import Mic from 'lucide-react-native/icons/mic'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '../../../components/EmptyState'
+
+export function NoRecords(): ReactNode {
+  const { t } = useTranslation('documents')
+  return (
+    <EmptyState icon={Mic} tone="accent" title={t('home.empty')} message={t('home.emptyHint')} />
+  )
+}
