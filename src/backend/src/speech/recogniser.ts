@@ -15,7 +15,8 @@ export interface Utterance {
   terms: string[]
 }
 
-export interface Phrase extends Span {
+/** A word with the punctuation that follows it, timed from the utterance's start. */
+export interface Word extends Span {
   text: string
   /** The mean over its tokens. */
   logProbability: number
@@ -25,6 +26,6 @@ export interface Phrase extends Span {
 export interface Recogniser {
   prepare(): Promise<void>
   state(): SpeechState
-  recognise(utterance: Utterance, signal?: AbortSignal): Promise<Phrase[]>
+  recognise(utterance: Utterance, signal?: AbortSignal): Promise<Word[]>
   close(): Promise<void>
 }

@@ -1,9 +1,19 @@
 import type { Language } from '@musarok/domain/language'
 import type { TimedSentence } from '@musarok/domain/minutes/transcript'
 import type { Decoder } from './audio/decoder'
+import { joinSpans, sourceSpan } from './audio/join'
 import { samplesIn, secondsOf } from './audio/samples'
-import { LONGEST_WINDOW_SECONDS, windowEnd } from './audio/windows'
+import { firstWindow, LOOK_AHEAD_SECONDS, type Window } from './audio/windows'
+import { listen } from './listen'
 import type { Recogniser } from './recogniser'
+import { endsSentence, sentencesFrom } from './sentences'
+
+/** The seconds of speech in a window. Those of a growing file are shorter, so that less is left at Stop. */
+const WINDOW_SECONDS = { complete: 28, growing: 20 }
+/** Audio is decoded this much at a time, so memory does not grow with the file. */
+const DECODED_SECONDS = 150
+/** A sentence that a window cuts off is heard again with the next, if it began after this share of it. */
+const CARRY_OVER_FROM = 0.6
 
 export interface TranscribeRequest {
   /** A path on this machine. It may be a torn ADTS or WebM file that is still being recorded. */
@@ -25,28 +35,70 @@ export interface Stretch {
   sentences: TimedSentence[]
 }
 
+const toHundredths = (seconds: number): number => Math.round(seconds * 100) / 100
+
+/** Ends a window in front of its last sentence, if that is unfinished and short. */
+function withoutCutSentence(
+  sentences: TimedSentence[],
+  end: number
+): { sentences: TimedSentence[]; end: number } {
+  const [before, last] = [sentences.at(-2), sentences.at(-1)]
+  if (!before || !last || endsSentence(last.text) || last.start < end * CARRY_OVER_FROM)
+    return { sentences, end }
+  return { sentences: sentences.slice(0, -1), end: (before.end + last.start) / 2 }
+}
+
 export async function* transcribe(
   decoder: Pick<Decoder, 'decode'>,
   recogniser: Pick<Recogniser, 'recognise'>,
   { file, language, from, complete, terms, signal }: TranscribeRequest
 ): AsyncGenerator<Stretch> {
+  async function sentencesIn(audio: Float32Array, { spans }: Window): Promise<TimedSentence[]> {
+    if (spans.length === 0) return []
+    const words = await listen(
+      recogniser,
+      { samples: joinSpans(audio, spans), language, terms },
+      signal
+    )
+    return sentencesFrom(
+      words.map((word) => ({ ...word, ...sourceSpan(spans, word) })),
+      language
+    )
+  }
+
+  const room = complete ? WINDOW_SECONDS.complete : WINDOW_SECONDS.growing
+  let ahead: Float32Array = new Float32Array()
+  let reachesEnd = false
   for (;;) {
-    const ahead = await decoder.decode(file, from, LONGEST_WINDOW_SECONDS + 1, signal)
-    const end = windowEnd(ahead)
-    const last = end === secondsOf(ahead)
-    if (end === 0 || (last && !complete)) return
-    const samples = samplesIn(ahead, { start: 0, end })
-    const phrases = await recogniser.recognise({ samples, language, terms }, signal)
-    const sentences = phrases
-      .filter((phrase) => phrase.logProbability > -1)
-      .map((phrase) => ({
-        text: phrase.text,
-        start: from + Math.min(phrase.start, end),
-        end: from + Math.min(phrase.end, end),
-        doubtful: phrase.logProbability < -0.6,
-      }))
-    yield { from, to: from + end, sentences }
-    if (last) return
-    from += end
+    signal?.throwIfAborted()
+    if (!reachesEnd && secondsOf(ahead) < LOOK_AHEAD_SECONDS) {
+      ahead = await decoder.decode(file, from, DECODED_SECONDS, signal)
+      reachesEnd = secondsOf(ahead) < DECODED_SECONDS - 1
+    }
+    if (toHundredths(secondsOf(ahead)) === 0) return
+    const audio = samplesIn(ahead, { start: 0, end: LOOK_AHEAD_SECONDS })
+    const final = complete && reachesEnd && audio.length === ahead.length
+    const window = firstWindow(audio, room, final)
+    if (!window) return
+
+    const heard = await sentencesIn(audio, window)
+    const isLast = final && window.end === secondsOf(audio)
+    const { sentences, end } = isLast
+      ? { sentences: heard, end: window.end }
+      : withoutCutSentence(heard, window.end)
+    const inFile = (second: number): number => toHundredths(from + second)
+    const to = inFile(end)
+    yield {
+      from,
+      to,
+      sentences: sentences.map((sentence) => ({
+        ...sentence,
+        start: inFile(sentence.start),
+        end: inFile(sentence.end),
+      })),
+    }
+    if (isLast) return
+    ahead = samplesIn(ahead, { start: to - from, end: Infinity })
+    from = to
   }
 }

@@ -14,3 +14,7 @@ export function secondsOf(samples: Float32Array): number {
 export function samplesIn(samples: Float32Array, { start, end }: Span): Float32Array {
   return samples.subarray(Math.round(start * SAMPLE_RATE), Math.round(end * SAMPLE_RATE))
 }
+
+export function lengthOf({ start, end }: Span): number {
+  return end - start
+}

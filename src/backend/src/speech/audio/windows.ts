@@ -1,23 +1,61 @@
-import { SAMPLE_RATE, secondsOf } from './samples'
+import { findActivity, FRAME_SECONDS } from './activity'
+import { lengthOf, secondsOf, type Span } from './samples'
 
-export const LONGEST_WINDOW_SECONDS = 29.5
-const EARLIEST_CUT_SECONDS = 21
-const QUIET_SECONDS = 0.3
-const STEP_SECONDS = 0.05
+/** This much audio always has a first window. */
+export const LOOK_AHEAD_SECONDS = 50
+/** A window ends in the last part of its room, at the best pause there. */
+const EARLIEST_CUT = 0.75
+const PAUSE_FRAMES = 10
+/** The end of a growing file may be a torn frame or the start of a word. */
+const UNSETTLED_SECONDS = 1
+/** After a pause this long, what came before is not kept waiting for more. */
+const LONG_PAUSE_SECONDS = 4
 
-/** Where the first window of some audio ends: at its quietest late moment. */
-export function windowEnd(samples: Float32Array): number {
-  if (secondsOf(samples) <= LONGEST_WINDOW_SECONDS) return secondsOf(samples)
-  let best = { energy: Infinity, end: 0 }
-  for (
-    let at = EARLIEST_CUT_SECONDS;
-    at + QUIET_SECONDS < LONGEST_WINDOW_SECONDS;
-    at += STEP_SECONDS
-  ) {
-    const part = samples.subarray(at * SAMPLE_RATE, (at + QUIET_SECONDS) * SAMPLE_RATE)
-    const energy = part.reduce((sum, value) => sum + value * value, 0)
-    if (energy <= best.energy)
-      best = { energy, end: Math.round((at + QUIET_SECONDS / 2) * 100) / 100 }
+/** The audio from 0 to `end`, of which only `spans` are worth hearing. */
+export interface Window {
+  spans: Span[]
+  end: number
+}
+
+function quietestMoment(rise: Float32Array, { start, end }: Span): number {
+  let best = { sum: Infinity, frame: 0 }
+  for (let frame = Math.floor(start / FRAME_SECONDS); frame <= end / FRAME_SECONDS; frame++) {
+    const sum = rise.subarray(frame - PAUSE_FRAMES, frame + PAUSE_FRAMES).reduce((a, b) => a + b, 0)
+    if (sum <= best.sum) best = { sum, frame }
   }
-  return best.end
+  return best.frame * FRAME_SECONDS
+}
+
+/**
+ * The first window of some audio, with at most `room` seconds to hear. Unless the audio is `final`,
+ * there is none while more of it could still change the window.
+ */
+export function firstWindow(
+  samples: Float32Array,
+  room: number,
+  final: boolean
+): Window | undefined {
+  const { spans, rise } = findActivity(samples)
+  const settled = secondsOf(samples) - (final ? 0 : UNSETTLED_SECONDS)
+  let used = 0
+  let pause: { count: number; worth: number } | undefined
+  for (const [index, span] of spans.entries()) {
+    if (used >= room * EARLIEST_CUT) {
+      // A long pause is likely a sentence's end, and a late one fills the window.
+      const worth = Math.min(1, span.start - spans[index - 1]!.end) + used / room
+      if (!pause || worth > pause.worth) pause = { count: index, worth }
+    }
+    if (used + lengthOf(span) > room) {
+      if (pause) return { spans: spans.slice(0, pause.count), end: spans[pause.count - 1]!.end }
+      const full = span.start + room - used
+      if (full > settled) return undefined
+      const end = quietestMoment(rise, { start: full - room * (1 - EARLIEST_CUT), end: full })
+      return { spans: [...spans.slice(0, index), { start: span.start, end }], end }
+    }
+    used += lengthOf(span)
+  }
+  const quietFor = settled - (spans.at(-1)?.end ?? 0)
+  if (final || quietFor >= LONG_PAUSE_SECONDS) return { spans, end: settled }
+  if (secondsOf(samples) < LOOK_AHEAD_SECONDS) return undefined
+  return { spans: spans.slice(0, -1), end: spans.at(-1)!.start }
 }

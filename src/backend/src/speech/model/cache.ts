@@ -10,7 +10,7 @@ import { download } from './download'
 import { takeTurn } from './turn'
 
 /** Raise this with any change to the graphs, so that cached ones are converted again. */
-const GRAPHS_VERSION = 1
+const GRAPHS_VERSION = 2
 const STALL_SECONDS = 60
 const CONVERSION_LIMIT_SECONDS = 1800
 

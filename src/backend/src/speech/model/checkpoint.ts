@@ -21,7 +21,6 @@ const sizesSchema = z.object({
   decoder_layers: z.int(),
   decoder_attention_heads: z.int(),
   max_target_positions: z.int(),
-  vocab_size: z.int(),
 })
 
 const generationSchema = z.object({
@@ -32,6 +31,7 @@ const generationSchema = z.object({
   lang_to_id: z.object({ '<|ko|>': z.int(), '<|en|>': z.int() }),
   task_to_id: z.object({ transcribe: z.int() }),
   suppress_tokens: z.array(z.int()),
+  alignment_heads: z.array(z.tuple([z.int(), z.int()])).min(1),
 })
 
 export type WhisperConfig = z.infer<typeof sizesSchema> & z.infer<typeof generationSchema>

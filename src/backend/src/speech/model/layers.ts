@@ -2,7 +2,9 @@ import type { Graph } from './onnx'
 import type { Weight, Weights } from './safetensors'
 
 /** AVX2 adds two products of bytes in 16 bits, which larger weights would overflow. */
-const LARGEST_WEIGHT = 64
+export const LARGEST_WEIGHT = 64
+/** GELU dips to -0.17, so this keeps every row's size above zero. */
+const SMALLEST_ROW = 0.5
 
 /** Turns an [outputs, inputs] matrix into bytes, transposed, with a scale for each output. */
 function quantise({ shape: [outputs = 0, inputs = 0], values }: Weight): {
@@ -23,6 +25,14 @@ function quantise({ shape: [outputs = 0, inputs = 0], values }: Weight): {
   return { bytes, scales }
 }
 
+/** The length of each column of an [outputs, inputs] matrix. */
+function inputSizes({ shape: [, inputs = 0], values }: Weight): Float32Array {
+  const squares = new Float32Array(inputs)
+  for (let index = 0; index < values.length; index++)
+    squares[index % inputs]! += values[index]! ** 2
+  return squares.map((sum) => Math.sqrt(sum) || 1)
+}
+
 /** The layers that Whisper's encoder and decoder share, named as in the checkpoint. */
 export class Layers {
   readonly #graph: Graph
@@ -38,21 +48,19 @@ export class Layers {
     return this.#graph.constant(values, shape)
   }
 
-  multiply(x: string, matrix: Weight, bias = ''): string {
-    const { bytes, scales } = quantise(matrix)
-    const graph = this.#graph
-    return graph.op('DynamicQuantizeMatMul', [
-      x,
-      graph.constant(bytes, matrix.shape.toReversed()),
-      graph.constant(scales),
-      '',
-      bias,
-    ])
+  linear(x: string, name: string): string {
+    return this.#multiply(x, this.#weights.get(`${name}.weight`), this.#bias(name))
   }
 
-  linear(x: string, name: string): string {
-    const bias = this.#weights.has(`${name}.bias`) ? this.weight(`${name}.bias`) : ''
-    return this.multiply(x, this.#weights.get(`${name}.weight`), bias)
+  /**
+   * The runtime rounds a whole input to 256 steps, and a few channels that this layer all but
+   * ignores would take most of them. So each channel is first scaled by how much it counts.
+   */
+  balancedLinear(x: string, name: string, matrix = this.#weights.get(`${name}.weight`)): string {
+    const sizes = inputSizes(matrix)
+    const values = matrix.values.map((value, index) => value / sizes[index % sizes.length]!)
+    const scaled = this.#graph.op('Mul', [x, this.#graph.constant(sizes)])
+    return this.#multiply(scaled, { shape: matrix.shape, values }, this.#bias(name))
   }
 
   normalise(x: string, name: string): string {
@@ -63,8 +71,43 @@ export class Layers {
     ])
   }
 
+  /**
+   * A few rows here are hundreds of times larger than the rest, which rounding would then wipe out.
+   * So each row is brought to one size for the second product, and back afterwards.
+   */
   feedForward(x: string, layer: string): string {
-    const wide = this.linear(this.normalise(x, `${layer}.final_layer_norm`), `${layer}.fc1`)
-    return this.#graph.op('Add', [x, this.linear(this.#graph.op('Gelu', [wide]), `${layer}.fc2`)])
+    const graph = this.#graph
+    const wide = graph.op('Gelu', [
+      this.linear(this.normalise(x, `${layer}.final_layer_norm`), `${layer}.fc1`),
+    ])
+    const size = graph.op('Add', [
+      graph.op('ReduceMax', [wide], { axes: [-1] }),
+      graph.number(SMALLEST_ROW),
+    ])
+    const narrow = this.#multiply(
+      graph.op('Div', [wide, size]),
+      this.#weights.get(`${layer}.fc2.weight`),
+      ''
+    )
+    return graph.op('Add', [
+      x,
+      graph.op('Add', [graph.op('Mul', [narrow, size]), this.#bias(`${layer}.fc2`)]),
+    ])
+  }
+
+  #bias(name: string): string {
+    return this.#weights.has(`${name}.bias`) ? this.weight(`${name}.bias`) : ''
+  }
+
+  #multiply(x: string, matrix: Weight, bias: string): string {
+    const { bytes, scales } = quantise(matrix)
+    const graph = this.#graph
+    return graph.op('DynamicQuantizeMatMul', [
+      x,
+      graph.constant(bytes, matrix.shape.toReversed()),
+      graph.constant(scales),
+      '',
+      bias,
+    ])
   }
 }

@@ -4,7 +4,7 @@ import protobuf from 'protobufjs'
 
 /** The part of the ONNX file format that our graphs need. */
 const FORMAT = `syntax = "proto2";
-message Attribute { optional string name = 1; optional int64 i = 3; optional Graph g = 6; repeated int64 ints = 8; optional int32 type = 20; }
+message Attribute { optional string name = 1; optional int64 i = 3; repeated int64 ints = 8; optional int32 type = 20; }
 message Node { repeated string input = 1; repeated string output = 2; optional string op = 4; repeated Attribute attribute = 5; optional string domain = 7; }
 message Entry { optional string key = 1; optional string value = 2; }
 message Tensor { repeated int64 dims = 1; optional int32 type = 2; optional string name = 8; optional bytes raw = 9; repeated Entry external = 13; optional int32 location = 14; }
@@ -16,7 +16,7 @@ message OperatorSet { optional string domain = 1; optional int64 version = 2; }
 message Model { optional int64 version = 1; optional Graph graph = 7; repeated OperatorSet operators = 8; }`
 
 const ELEMENT = { Float32Array: 1, Uint8Array: 2, Int8Array: 3, Int32Array: 6, BigInt64Array: 7 }
-const ATTRIBUTE = { int: 2, graph: 5, ints: 7 }
+const ATTRIBUTE = { int: 2, ints: 7 }
 const EXTERNAL = 1
 const RUNTIME_DOMAIN = 'com.microsoft'
 const RUNTIME_OPERATORS = new Set([

@@ -1,14 +1,14 @@
 import { createChild, processFile, type Child } from '../child'
 import { reasonOf, SpeechError } from '../errors'
 import { obtainModel } from '../model/cache'
-import type { Phrase, Recogniser, SpeechState, Utterance } from '../recogniser'
+import type { Recogniser, SpeechState, Utterance, Word } from '../recogniser'
 import type { SpeechSettings } from '../settings'
 
 /** For loading, and for one window: room for a large model on a busy machine. */
 const TIME_LIMIT_SECONDS = 300
 
 export type WhisperRequest = Utterance | 'load'
-type WhisperChild = Child<WhisperRequest, Phrase[]>
+type WhisperChild = Child<WhisperRequest, Word[]>
 
 /** Whisper on this machine, in a child process. */
 export function createLocalRecogniser(settings: SpeechSettings): Recogniser {
