@@ -14,6 +14,9 @@ import { watchWebsite } from './server/website'
 const DATABASE_URL =
   process.env.DATABASE_URL || `postgres://postgres:postgres@${LOOPBACK}:5432/musarok_dev`
 
+// Otherwise building the website would put Vite, and so the preview, into production mode.
+process.env.NODE_ENV = 'development'
+
 const { values: flags } = parseArgs({ options: { host: { type: 'boolean' } } })
 
 const problem = await prepareDatabase(DATABASE_URL)

@@ -1,19 +1,26 @@
 import { existsSync } from 'node:fs'
 import { resolve } from 'node:path'
-import { build, type BuildOptions, type Rolldown } from 'vite'
+import { build, type InlineConfig, type Rolldown } from 'vite'
 
-const ROOT = resolve(import.meta.dirname, '../../src/frontend')
+const root = resolve(import.meta.dirname, '../../src/frontend')
+const hasWebsite = existsSync(resolve(root, 'vite.config.ts'))
 
-export async function buildWebsite(folder: string, options?: BuildOptions): Promise<unknown> {
-  if (!existsSync(resolve(ROOT, 'vite.config.ts'))) return { close: () => Promise.resolve() }
-  return build({
-    root: ROOT,
-    logLevel: 'error',
-    build: { outDir: resolve(folder), emptyOutDir: true, ...options },
-  })
+function configFor(folder: string, watch: Rolldown.WatcherOptions | null): InlineConfig {
+  return { root, logLevel: 'error', build: { outDir: resolve(folder), emptyOutDir: true, watch } }
+}
+
+export async function buildWebsite(folder: string): Promise<void> {
+  if (hasWebsite) await build(configFor(folder, null))
 }
 
 /** Builds the website and the sign page into `folder`, and again whenever their source changes. */
 export async function watchWebsite(folder: string): Promise<{ close(): Promise<void> }> {
-  return (await buildWebsite(folder, { watch: {} })) as Rolldown.RolldownWatcher
+  if (!hasWebsite) return { close: () => Promise.resolve() }
+  const watcher = (await build(configFor(folder, {}))) as Rolldown.RolldownWatcher
+  await new Promise<void>((built) => {
+    watcher.on('event', ({ code }) => {
+      if (code === 'END') built()
+    })
+  })
+  return watcher
 }

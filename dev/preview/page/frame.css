@@ -37,6 +37,7 @@
   pointer-events: none;
 }
 .phone[data-locked='true'] {
+  background: var(--text);
   color: var(--ground);
 }
 
@@ -98,4 +99,7 @@
 }
 .system-card .buttons {
   margin-top: 6px;
+}
+.phone[data-locked='true'] iframe {
+  opacity: 0;
 }

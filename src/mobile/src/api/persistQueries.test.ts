@@ -1,0 +1,43 @@
+import fc from 'fast-check'
+import { expect, test } from 'vitest'
+import { createFakePhone } from '../../../../test/fakes/device'
+import { persistQueries } from './persistQueries'
+import { createQueryClient } from './queryClient'
+
+function launch(phone, appVersion = '1') {
+  const client = createQueryClient()
+  persistQueries(client, phone.launch().storage, appVersion)
+  return client
+}
+
+test('answers outlive a kill, unless they opted out or the app was updated', async () => {
+  const phone = createFakePhone('')
+  const before = launch(phone)
+  await before.fetchQuery({ queryKey: ['hours'], queryFn: () => 120 })
+  await before.fetchQuery({ queryKey: ['qr'], queryFn: () => 'token', meta: { persist: false } })
+  before.setQueryData(['list'], { pages: ['a', 'b', 'c'], pageParams: [0, 1, 2] })
+
+  const after = launch(phone)
+  expect(after.getQueryData(['hours'])).toBe(120)
+  expect(after.getQueryData(['qr'])).toBeUndefined()
+  expect(after.getQueryData(['list'])).toEqual({ pages: ['a', 'b'], pageParams: [0, 1] })
+
+  expect(launch(phone, '2').getQueryData(['hours'])).toBeUndefined()
+  expect(phone.storage.size).toBe(0)
+})
+
+test('the saved answers stay within their limit, and the newest is always among them', () => {
+  const answer = fc.tuple(fc.nat(12), fc.integer({ min: 200_000, max: 900_000 }))
+  fc.assert(
+    fc.property(fc.array(answer, { minLength: 6, maxLength: 12 }), (answers) => {
+      const phone = createFakePhone('')
+      const client = launch(phone)
+      for (const [key, length] of answers) client.setQueryData([key], 'x'.repeat(length))
+
+      const [key, length] = answers.at(-1)
+      expect([...phone.storage.values()].join('').length).toBeLessThanOrEqual(2_000_000)
+      expect(launch(phone).getQueryData([key])).toHaveLength(length)
+    }),
+    { numRuns: 10 }
+  )
+})
