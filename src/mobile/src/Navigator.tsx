@@ -7,8 +7,13 @@ import { RecordingBar } from './features/recorder/components/RecordingBar'
 import { useStage, type Stage } from './features/session/hooks'
 import type { Routes, ScreenProps } from './navigation/routes'
 import { ConflictScreen } from './screens/ConflictScreen'
+import { DocumentScreen } from './screens/DocumentScreen'
+import { DocumentsScreen } from './screens/DocumentsScreen'
+import { HomeScreen } from './screens/HomeScreen'
+import { NewTrainingScreen } from './screens/NewTrainingScreen'
 import { ProcessingScreen } from './screens/ProcessingScreen'
 import { RecorderScreen } from './screens/RecorderScreen'
+import { TranscriptScreen } from './screens/TranscriptScreen'
 
 interface StageContent {
   /** The first one opens first. */
@@ -35,6 +40,11 @@ const STAGES: Record<Stage, StageContent> = {
   member: {
     screens: {
       // Documents
+      Home: HomeScreen,
+      Documents: DocumentsScreen,
+      Document: DocumentScreen,
+      Transcript: TranscriptScreen,
+      NewTraining: NewTrainingScreen,
       // Outbox
       Conflict: ConflictScreen,
       // Recording

@@ -16,6 +16,8 @@ export type Routes = {
   Home: undefined
   Documents: undefined
   Document: { documentId: string }
+  Transcript: { documentId: string }
+  NewTraining: undefined
 
   // Outbox
   Conflict: { documentId: string }

@@ -21,7 +21,7 @@ export function useDeleteDraft(id: string, knownSignatures: number): () => Promi
 
   return async () => {
     if (isRecording) {
-      toast(t('delete.recording'))
+      toast(t('stopRecordingFirst'))
       return false
     }
     const agreed = await confirm({

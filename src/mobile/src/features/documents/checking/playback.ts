@@ -1,4 +1,5 @@
 import type { Source } from '@musarok/domain/documents/content'
+import type { TranscriptSentence } from '@musarok/domain/minutes/transcript'
 import { getAudioClip } from '@musarok/domain/processing/routes'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Session } from '../../session/session'
@@ -12,24 +13,24 @@ const MARGIN_SECONDS = 0.3
 
 export interface PlaybackState {
   /** The sentence that is being fetched or heard. */
-  current: Source | undefined
+  current: TranscriptSentence | undefined
   isLoading: boolean
 }
 
 interface PlaybackControl {
   store: StoreApi<PlaybackState>
-  play(sentences: Source[]): Promise<void>
+  play(sentences: TranscriptSentence[]): Promise<void>
   stop(): void
 }
 
 interface Clip extends Source {
-  sentences: Source[]
+  sentences: TranscriptSentence[]
 }
 
 const SILENT: PlaybackState = { current: undefined, isLoading: false }
 
 /** Sentences that follow each other are fetched and played as one. */
-function clipsOf(sentences: Source[]): Clip[] {
+function clipsOf(sentences: TranscriptSentence[]): Clip[] {
   const clips: Clip[] = []
   for (const sentence of sentences) {
     const { recordingId } = sentence
@@ -92,7 +93,7 @@ export function createPlayback({ api, device }: Session, documentId: string): Pl
     void player.stop()
   }
 
-  async function play(sentences: Source[]): Promise<void> {
+  async function play(sentences: TranscriptSentence[]): Promise<void> {
     stop()
     running = new AbortController()
     const { signal } = running

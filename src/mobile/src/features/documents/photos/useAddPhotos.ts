@@ -10,7 +10,7 @@ type PhotoSource = 'camera' | 'gallery'
 
 export function useAddPhotos(
   document: SafetyDocument
-): UseMutationResult<void, Error, PhotoSource> {
+): UseMutationResult<void, unknown, PhotoSource> {
   const { t } = useTranslation(['documents', 'common'])
   const { permissions, photos } = useDevice()
   const outbox = useOutbox()

@@ -1,0 +1,29 @@
+import type { DocumentSummary } from '@musarok/domain/documents/document'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Section } from '../../../components/Section'
+import { DocumentRow } from '../list/DocumentRow'
+import { NoRecords } from '../list/NoRecords'
+import { TodayCard } from './TodayCard'
+import { useToday } from './useToday'
+
+const RECENT = 4
+
+/** `documents` are the site's, newest first. */
+export function SiteOverview({ documents }: { documents: DocumentSummary[] }): ReactNode {
+  const { t } = useTranslation('documents')
+  const today = useToday()
+  if (documents.length === 0) return <NoRecords />
+  const meetings = documents.filter(({ type, date }) => type === 'tbm' && date === today)
+
+  return (
+    <>
+      <TodayCard meeting={meetings.find(({ status }) => status !== 'final') ?? meetings[0]} />
+      <Section title={t('home.recent')}>
+        {documents.slice(0, RECENT).map((summary) => (
+          <DocumentRow key={summary.id} summary={summary} />
+        ))}
+      </Section>
+    </>
+  )
+}

@@ -1,0 +1,77 @@
+import { LIMITS } from '@musarok/domain/limits'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '../components/EmptyState'
+import { List } from '../components/List'
+import { ErrorNotice } from '../components/Notice'
+import { QueryState } from '../components/QueryState'
+import { Pinned, Screen } from '../components/Screen'
+import { SearchField } from '../components/SearchField'
+import { useOnline } from '../device/useOnline'
+import { DocumentFilters } from '../features/documents/list/DocumentFilters'
+import { DocumentRow } from '../features/documents/list/DocumentRow'
+import { NoRecords } from '../features/documents/list/NoRecords'
+import { useSettled } from '../features/documents/list/useSettled'
+import type { DocumentFilter } from '../features/outbox/documents/summaries'
+import { useDocumentList } from '../features/outbox/useDocumentList'
+import { useMembership } from '../features/session/hooks'
+
+export function DocumentsScreen(): ReactNode {
+  const { t } = useTranslation(['documents', 'common'])
+  const { sites } = useMembership()
+  const isOnline = useOnline()
+  const [filter, setFilter] = useState<DocumentFilter>({})
+  const [typed, setTyped] = useState('')
+  const query = { ...filter, search: useSettled(typed) }
+  const list = useDocumentList(query)
+  const showsSite = sites.length > 1 && !filter.siteId
+
+  function clear(): void {
+    setFilter({})
+    setTyped('')
+  }
+
+  const nothing = Object.values(query).some(Boolean) ? (
+    <EmptyState
+      icon={SearchX}
+      title={t('list.noMatch')}
+      message={t('list.noMatchHint')}
+      action={{ label: t('list.clear'), onPress: clear }}
+    />
+  ) : (
+    <NoRecords />
+  )
+
+  return (
+    <Screen title={t('list.title')} scroll={false} offline={t('list.offline')}>
+      <Pinned>
+        <SearchField
+          label={t('list.search')}
+          value={typed}
+          onChangeText={(text) => setTyped(text.slice(0, LIMITS.searchLength))}
+        />
+        <DocumentFilters filter={filter} onChange={setFilter} />
+        {isOnline && list.data && (
+          <ErrorNotice
+            error={list.error}
+            action={{ label: t('common:retry'), onPress: list.refetch }}
+          />
+        )}
+      </Pinned>
+      <List
+        // Another filter starts at the top.
+        key={JSON.stringify(query)}
+        data={list.data}
+        keyExtractor={({ id }) => id}
+        getItemType={({ status }) => status}
+        renderItem={({ item }) => <DocumentRow summary={item} showsSite={showsSite} />}
+        empty={<QueryState query={list}>{() => nothing}</QueryState>}
+        loadingMore={list.isLoadingMore}
+        onEndReached={list.loadMore}
+        onEndReachedThreshold={3}
+        onRefresh={list.refetch}
+      />
+    </Screen>
+  )
+}
