@@ -1,5 +1,6 @@
+import { matchKey } from '../text'
 import type { JobType } from '../workers/jobType'
-import type { ReviewReason } from './signature'
+import type { ReviewReason, Signature } from './signature'
 
 /** A worker of the signer's name, or one as whom this browser signed under that name. */
 export interface KnownWorker {
@@ -46,4 +47,19 @@ export function matchWorker(known: KnownWorker[], jobType: JobType): Match {
     worker,
     review: isStranger ? 'otherSite' : jobTypeReview(worker, jobType),
   }
+}
+
+/** Who has not signed. A signature that has no worker yet stands for one worker of its name. */
+export function withoutSigners<Worker extends { id: string; name: string }>(
+  crew: Worker[],
+  signatures: Signature[]
+): Worker[] {
+  const signedIds = new Set(signatures.map(({ workerId }) => workerId))
+  const unmatched = signatures.filter(({ workerId }) => !workerId).map(({ name }) => matchKey(name))
+  return crew.filter(({ id, name }) => {
+    if (signedIds.has(id)) return false
+    const index = unmatched.indexOf(matchKey(name))
+    if (index >= 0) unmatched.splice(index, 1)
+    return index < 0
+  })
 }

@@ -31,6 +31,8 @@ export const listSessionSignatures = defineRoute({
     state: sessionStateSchema,
     /** By the server's clock, since a phone's may be wrong. */
     secondsLeft: z.int(),
+    /** The document's, which tells a phone whether these are newer than what it holds. */
+    revision: z.int(),
     signatures: z.array(signatureSchema),
   }),
 })
@@ -97,17 +99,16 @@ const crewMemberSchema = z.object({
 })
 export type CrewMember = z.infer<typeof crewMemberSchema>
 
-export const listUnsignedCrew = defineRoute({
+export const listCrew = defineRoute({
   method: 'GET',
-  path: '/documents/:id/unsigned',
-  summary: "The site's workers who have neither left nor signed this document",
+  path: '/sites/:id/crew',
+  summary: "The site's workers who have not left, and so are expected to sign",
   access: 'member',
   params: idParams,
   response: z.array(crewMemberSchema),
 })
 
 const candidateSchema = crewMemberSchema.extend({
-  isNamesake: z.boolean(),
   siteNames: z.array(z.string()),
   /** In another document. */
   lastSignedOn: calendarDateSchema.nullable(),

@@ -2,7 +2,7 @@
 import { LIMITS } from '../limits'
 
 /** Every pad has these proportions, and reports its points in these units. */
-export const PAD = { width: 600, height: 400, penWidth: 6 } as const
+export const PAD = { width: 600, height: 400 } as const
 
 export type Point = [x: number, y: number]
 /** One list of points for each time that the finger went down. */

@@ -13,6 +13,8 @@ import { HomeScreen } from './screens/HomeScreen'
 import { NewTrainingScreen } from './screens/NewTrainingScreen'
 import { ProcessingScreen } from './screens/ProcessingScreen'
 import { RecorderScreen } from './screens/RecorderScreen'
+import { SignHereScreen } from './screens/SignHereScreen'
+import { SigningQrScreen } from './screens/SigningQrScreen'
 import { TranscriptScreen } from './screens/TranscriptScreen'
 
 interface StageContent {
@@ -51,6 +53,8 @@ const STAGES: Record<Stage, StageContent> = {
       Recorder: RecorderScreen,
       Processing: ProcessingScreen,
       // Signing
+      SigningQr: SigningQrScreen,
+      SignHere: SignHereScreen,
       // Hours
       // Export
       // Reports

@@ -1,8 +1,8 @@
 import { Refusal } from '@musarok/domain/api/errors'
-import { documentTitle } from '@musarok/domain/documents/document'
 import type { SignPageData } from '@musarok/domain/signing/page'
 import type { SessionState, SigningOutcome } from '@musarok/domain/signing/routes'
 import type { PageSignature } from '@musarok/domain/signing/submission'
+import { publicTopic } from '@musarok/domain/signing/topic'
 import { statusAt } from '@musarok/domain/subscription/status'
 import type { Database } from '../../platform/database/database'
 import type { Platform } from '../../platform/platform'
@@ -49,9 +49,7 @@ export async function readSignPageData(platform: Platform, visit: Visit): Promis
     .select(['sites.name as siteName', 'd.date', 'd.type', 'd.fields'])
     .where('d.id', '=', session.documentId)
     .executeTakeFirstOrThrow(() => new Refusal('not_found'))
-  // Never the work summary: it is written from speech, and says who does what.
-  const topic = documentTitle({ topic: fields.topic, workName: fields.workName })
-  return { state: 'open', occasion: { ...occasion, topic } }
+  return { state: 'open', occasion: { ...occasion, topic: publicTopic(fields) } }
 }
 
 async function followLink(platform: Platform, visit: Visit): Promise<LinkedSession | undefined> {

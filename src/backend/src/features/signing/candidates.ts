@@ -40,7 +40,7 @@ export async function readCandidates(
   const siteIds = searchKey ? member.siteIds : [document.siteId]
 
   const { rows } = await sql<Candidate>`
-    select w.id, w.name, w.job_type, w.employer, w.name_key = ${signature.nameKey} as is_namesake,
+    select w.id, w.name, w.job_type, w.employer,
       array(
         select sites.name from site_workers join sites on sites.id = site_id
         where worker_id = w.id order by sites.name
@@ -54,7 +54,8 @@ export async function readCandidates(
     where ${isCandidate(member.orgId, siteIds, signature)}
       and strpos(w.name_key, ${searchKey}) > 0
       and (w.id = ${signature.workerId} or not ${hasSigned(document.id)})
-    order by w.id = ${signature.workerId} desc, is_namesake desc, w.left_on is not null, w.name_key, w.created_at
+    order by w.id = ${signature.workerId} desc, w.name_key = ${signature.nameKey} desc,
+      w.left_on is not null, w.name_key, w.created_at
     limit ${LIMITS.pageSize}
   `.execute(db)
   return rows

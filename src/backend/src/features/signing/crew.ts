@@ -4,8 +4,7 @@ import { sql, type RawBuilder } from 'kysely'
 import type { Database, Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
 import type { SignatureRow } from '../../platform/database/tables/signing'
-import type { Member } from '../../platform/http/actor'
-import { findDocument } from '../documents/access'
+import { requireSite, type Member } from '../../platform/http/actor'
 import { forgetUnsignedWorkers } from '../documents/unsignedWorkers'
 
 /** About the worker `w` of the query. */
@@ -21,18 +20,17 @@ export function worksAt(siteIds: string[]): RawBuilder<boolean> {
   return sql`exists (select from site_workers where worker_id = w.id and site_id = any(${siteIds}))`
 }
 
-export async function readUnsignedCrew(
+export async function readCrew(
   db: Database,
   member: Member,
-  documentId: string
+  siteId: string
 ): Promise<CrewMember[]> {
-  const { siteId } = await findDocument(db, member, documentId)
+  requireSite(member, siteId)
   return db
     .selectFrom('workers as w')
     .select(['id', 'name', 'jobType', 'employer'])
     .where(worksAt([siteId]))
     .where('leftOn', 'is', null)
-    .where(({ not }) => not(hasSigned(documentId)))
     .orderBy('nameKey')
     .limit(LIMITS.signaturesPerDocument)
     .execute()

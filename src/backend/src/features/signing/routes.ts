@@ -5,7 +5,7 @@ import {
   getSignPage,
   listCandidates,
   listSessionSignatures,
-  listUnsignedCrew,
+  listCrew,
   moveSignature,
   openSignSession,
   reviewSignature,
@@ -19,7 +19,7 @@ import { readSignPageData, signByLink } from './byLink'
 import { signByPhone } from './byPhone'
 import { readCandidates } from './candidates'
 import { moveToWorker, settleReview, voidOnDraft } from './corrections'
-import { readUnsignedCrew } from './crew'
+import { readCrew } from './crew'
 import { readSignatureImages } from './images'
 import { renderSignPage } from './page'
 import { closeSigning, openSigning, readSigning } from './sessions'
@@ -33,7 +33,7 @@ export const signing: Feature = {
       readSigning(services, actor, params.id)
     )
     api.handle(closeSignSession, ({ actor, params }) => closeSigning(services, actor, params.id))
-    api.handle(listUnsignedCrew, ({ actor, params }) => readUnsignedCrew(db, actor, params.id))
+    api.handle(listCrew, ({ actor, params }) => readCrew(db, actor, params.id))
 
     api.handle(getSignPage, async ({ params, request, reply }) => {
       const data = await readSignPageData(services, { ...params, address: request.ip })

@@ -76,7 +76,7 @@ export async function readSigning(
   const session = await platform.db
     .selectFrom('signSessions')
     .innerJoin('documents as d', 'd.id', 'signSessions.documentId')
-    .select(['open', 'expiresAt', 'd.siteId', signaturesJson.as('signatures')])
+    .select(['open', 'expiresAt', 'd.siteId', 'd.revision', signaturesJson.as('signatures')])
     .where('signSessions.id', '=', id)
     .executeTakeFirst()
   if (!session) throw new Refusal('not_found')
@@ -85,7 +85,7 @@ export async function readSigning(
   const now = platform.now()
   const state = stateAt(session, member.subStatus, now)
   const secondsLeft = state === 'open' ? differenceInSeconds(session.expiresAt, now) : 0
-  return { state, secondsLeft, signatures: session.signatures }
+  return { state, secondsLeft, revision: session.revision, signatures: session.signatures }
 }
 
 /** Under the document's lock, so that no signature arrives after the answer. */
