@@ -52,10 +52,15 @@ export async function startTestServer(options: TestServerOptions = {}) {
   }
   const settings = readSettings(env)
   const clock = createClock()
+  const real = await openServices(settings)
   const services: Services = {
-    ...(await openServices(settings)),
+    ...real,
     now: clock.now,
-    ...(!options.realSpeech && { speech: createScriptedSpeech() }),
+    ...(!options.realSpeech && {
+      speech: createScriptedSpeech(),
+      // Most tests fill no form, so the writer loads with its first.
+      minutesWriter: { ...real.minutesWriter, prepare: async () => {} },
+    }),
     ...options.services,
   }
   const { server, routes } = await buildApp(services)

@@ -45,5 +45,5 @@ export const processing: Feature = {
     worker(sweepJob, sweep),
   ],
 
-  warmUp: ({ speech }) => speech.prepare(),
+  warmUp: ({ speech, minutesWriter }) => Promise.all([speech.prepare(), minutesWriter.prepare()]),
 }

@@ -191,12 +191,10 @@ export function startRecorder(session: Session): MeetingRecorder {
     else if (getState().phase === 'recording') setState({ isSpaceLow: space === 'low' })
   }
 
-  /** The user deleted the document, and its recording with it. */
-  function isOrphaned(): boolean {
-    const { phase, recording } = getState()
-    return (
-      UNDER_WAY.includes(phase) && !recordings.unfinished().some(({ id }) => id === recording?.id)
-    )
+  function isDocumentDeleted(): boolean {
+    const documentId = getState().recording?.documentId
+    const { items } = outbox.store.getState()
+    return items.some(({ kind, document }) => kind === 'deletion' && document.id === documentId)
   }
 
   const subscriptions = [
@@ -208,7 +206,7 @@ export function startRecorder(session: Session): MeetingRecorder {
     // This is what the tap on "tap to continue" does.
     device.lifecycle.onChange((isActive) => isActive && continueAfter('callOver')),
     device.recordingIndicator.onStopPressed(() => stopFor('user')),
-    outbox.store.subscribe(() => isOrphaned() && inPhase(UNDER_WAY, discard)),
+    outbox.store.subscribe(() => isDocumentDeleted() && inPhase(UNDER_WAY, discard)),
   ]
 
   return {
