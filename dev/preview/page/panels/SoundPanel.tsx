@@ -64,7 +64,7 @@ export function SoundPanel(): ReactNode {
       )}
       <p className="note">
         Play a sample meeting or an audio file instead of the microphone. It goes through real
-        speech recognition.
+        speech recognition, and silence follows it.
       </p>
     </>
   )

@@ -1,6 +1,6 @@
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query'
 import { z } from 'zod'
-import { readStored } from '../device/storage'
+import { readStored, storeIfRoom } from '../device/storage'
 import type { Storage, Unsubscribe } from '../device/system'
 
 const MAX_CHARACTERS = 2_000_000
@@ -56,7 +56,7 @@ export function persistQueries(
       const query = cache.get(oldest)
       if (query?.getObserversCount() === 0) cache.remove(query)
     }
-    storage.set(queryHash, text)
+    storeIfRoom(storage, queryHash, text)
   }
 
   const entries = storage.keys().flatMap((hash) => {

@@ -25,3 +25,12 @@ export function readStored<T>(storage: Storage, key: string, schema: z.ZodType<T
     return undefined
   }
 }
+
+/** For what can be fetched again. A full disk must not stop the app from sending and showing. */
+export function storeIfRoom(storage: Storage, key: string, value: string): void {
+  try {
+    storage.set(key, value)
+  } catch (error) {
+    console.warn(error)
+  }
+}

@@ -1,6 +1,6 @@
 import { routePath, type Route } from '@musarok/domain/api/route'
 import { z } from 'zod'
-import { readStored, storageUnder } from '../../device/storage'
+import { readStored, storageUnder, storeIfRoom } from '../../device/storage'
 import type { Service, Session } from './session'
 
 const MAX_BYTES = 300 * 1024 * 1024
@@ -28,7 +28,7 @@ export function startKeptFiles({ api, device, storage }: Session): KeptFiles {
   async function keep(path: string, name: string): Promise<boolean> {
     const bytes = await device.files.size(name)
     if (bytes === undefined) return false
-    index.set(path, JSON.stringify({ name, bytes, usedAt: device.clock.now() }))
+    storeIfRoom(index, path, JSON.stringify({ name, bytes, usedAt: device.clock.now() }))
     return true
   }
 

@@ -6,7 +6,7 @@ import { replaceEqualDeep } from '@tanstack/react-query'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import { createApi, type Api } from '../../api/client'
 import type { Device } from '../../device/device'
-import { readStored } from '../../device/storage'
+import { readStored, storeIfRoom } from '../../device/storage'
 import { currentLanguage, i18n } from '../../i18n/i18n'
 import { ACCOUNT_KEY, LANGUAGE_KEY, TOKEN_KEY } from './keys'
 import { openSession, type OpenSession, type StartService } from './session'
@@ -76,7 +76,7 @@ export function createSessionStore(device: Device, services: StartService[]): Se
       if (before?.account.id !== fresh.id) return
       const account = replaceEqualDeep(before.account, fresh)
       if (account === before.account) return
-      storage.set(ACCOUNT_KEY, JSON.stringify(account))
+      storeIfRoom(storage, ACCOUNT_KEY, JSON.stringify(account))
       store.setState({ current: { ...before, account } })
     },
 
