@@ -10,11 +10,17 @@ const settingsSchema = z.object({
 })
 export type Settings = z.infer<typeof settingsSchema>
 
+type Environment = Record<string, string | undefined>
+
 /** Throws an error that names each missing or wrong setting. An empty one counts as missing. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+export function parseSettings<Some>(schema: z.ZodType<Some>, environment: Environment): Some {
   const given = Object.entries(environment).filter(([, value]) => value)
-  const settings = settingsSchema.safeParse(Object.fromEntries(given))
+  const settings = schema.safeParse(Object.fromEntries(given))
   if (!settings.success)
     throw new Error(`Check these settings:\n${z.prettifyError(settings.error)}`)
   return settings.data
+}
+
+export function readSettings(environment: Environment): Settings {
+  return parseSettings(settingsSchema, environment)
 }

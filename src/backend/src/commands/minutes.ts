@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { extname, resolve } from 'node:path'
 import { parseArgs } from 'node:util'
@@ -8,6 +9,7 @@ import { createMinutesWriter } from '../features/minutes/createWriter'
 import { sentencesOf } from '../features/minutes/sentences'
 import { minutesSettingsSchema } from '../features/minutes/settings'
 import type { HeardSentence } from '../features/minutes/writer'
+import { parseSettings } from '../settings'
 import { reasonOf } from '../speech/errors'
 import { speechSettingsSchema } from '../speech/settings'
 import { createSpeech } from '../speech/speech'
@@ -28,17 +30,23 @@ const commandSchema = z.object({
         .filter(Boolean)
     ),
   files: z.array(z.string()).min(1, 'Name at least one audio or .txt file'),
-  settings: speechSettingsSchema.extend(minutesSettingsSchema.shape),
 })
+const settingsSchema = speechSettingsSchema.extend(minutesSettingsSchema.shape)
 
-function readCommand(): z.infer<typeof commandSchema> {
+type Command = z.infer<typeof commandSchema> & { settings: z.infer<typeof settingsSchema> }
+
+function readCommand(): Command {
   try {
     const text = { type: 'string' } as const
     const { values, positionals } = parseArgs({
       allowPositionals: true,
       options: { type: text, language: text, terms: text },
     })
-    return commandSchema.parse({ ...values, files: positionals, settings: process.env })
+    if (existsSync('.env')) process.loadEnvFile()
+    return {
+      ...commandSchema.parse({ ...values, files: positionals }),
+      settings: parseSettings(settingsSchema, process.env),
+    }
   } catch (error) {
     console.error(
       `${error instanceof z.ZodError ? z.prettifyError(error) : reasonOf(error)}\n${USAGE}`

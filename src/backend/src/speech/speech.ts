@@ -1,4 +1,6 @@
+import { createApiRecogniser } from './apiRecogniser'
 import { createDecoder } from './audio/decoder'
+import type { Span } from './audio/samples'
 import type { SpeechState } from './recogniser'
 import type { SpeechSettings } from './settings'
 import { transcribe, type Stretch, type TranscribeRequest } from './transcribe'
@@ -20,8 +22,10 @@ export interface Speech {
   prepare(): Promise<void>
   /** How far `prepare` has come. */
   state(): SpeechState
-  /** The seconds of audio in a file, counted by decoding all of it. It needs no model. */
-  measure(file: string): Promise<number>
+  /** The seconds of audio in a file, counted by decoding up to `atMost`. It needs no model. */
+  measure(file: string, atMost?: number): Promise<number>
+  /** A part of a file as MP3 with no header, so that clips can be joined. It needs no model. */
+  clip(file: string, span: Span): Promise<Uint8Array>
   /**
    * Yields stretches that follow each other without a gap from `request.from` on; one with no
    * speech has no sentences. Of a complete file, the last stretch ends at the decoded length. Of a
@@ -35,11 +39,15 @@ export interface Speech {
 
 export function createSpeech(settings: SpeechSettings): Speech {
   const decoder = createDecoder()
-  const recogniser = createLocalRecogniser(settings)
+  const { SPEECH_API_URL: url, SPEECH_API_MODEL: model, SPEECH_API_KEY: key } = settings
+  const recogniser = url
+    ? createApiRecogniser({ url, model, key })
+    : createLocalRecogniser(settings)
   return {
     prepare: () => recogniser.prepare(),
     state: () => recogniser.state(),
-    measure: (file) => decoder.measure(file),
+    measure: (file, atMost) => decoder.measure(file, atMost),
+    clip: (file, span) => decoder.clip(file, span),
     transcribe: (request) => transcribe(decoder, recogniser, request),
     async close() {
       await Promise.all([decoder.close(), recogniser.close()])
