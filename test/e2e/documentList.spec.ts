@@ -58,7 +58,7 @@ test.describe('in Korean', () => {
     }
     await phone.open(member)
     await choose(/^현장:/, '판교 현장')
-    await expect(phone.text('오늘 TBM을 마쳤습니다')).toBeVisible()
+    await expect(phone.text('모두 마쳤습니다')).toBeVisible()
     await phone.screenshot('home', { height: 1000 })
     await phone.button('전체 기록').click()
     await rows.first().hover()

@@ -13,6 +13,7 @@ import { HomeLinks } from '../features/documents/home/HomeLinks'
 import { HomeMenu } from '../features/documents/home/HomeMenu'
 import { SiteOverview } from '../features/documents/home/SiteOverview'
 import { SitePicker } from '../features/documents/home/SitePicker'
+import { useIsNarrow } from '../features/documents/useIsNarrow'
 import { useDocumentList } from '../features/outbox/useDocumentList'
 import { useStartRecording } from '../features/recorder/useStartRecording'
 import { useSessionActions, useSite } from '../features/session/hooks'
@@ -23,16 +24,21 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'home' })
   const queryClient = useQueryClient()
   const { refreshAccount } = useSessionActions()
+  const isNarrow = useIsNarrow()
   const site = useSite()
   const list = useDocumentList({ siteId: site?.id })
   const startRecording = useStartRecording()
 
   const actions = site && (
     <ButtonRow>
-      <Button icon={Mic} label={t('newMeeting')} onPress={() => startRecording({ type: 'tbm' })} />
+      <Button
+        icon={isNarrow ? undefined : Mic}
+        label={t('newMeeting')}
+        onPress={() => startRecording({ type: 'tbm' })}
+      />
       <Button
         variant="secondary"
-        icon={GraduationCap}
+        icon={isNarrow ? undefined : GraduationCap}
         label={t('newTraining')}
         onPress={() => navigation.navigate('NewTraining')}
       />

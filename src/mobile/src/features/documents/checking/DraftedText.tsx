@@ -2,11 +2,12 @@ import type { DraftedField } from '@musarok/domain/minutes/draft'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 import { AppText } from '../../../components/AppText'
-import { Button } from '../../../components/Button'
+import { Field } from '../../../components/Field'
 import { Icon } from '../../../components/Icon'
-import { Card, Column, Row } from '../../../components/layout'
+import { Card, Column } from '../../../components/layout'
+import { Section } from '../../../components/Section'
 import { colors, sizes, space } from '../../../components/theme'
 import { EditorText } from '../editor/EditorText'
 import type { Editor } from '../editor/useEditor'
@@ -29,71 +30,78 @@ export function DraftedText({ editor, name }: Props): ReactNode {
   const label = editor.label(name)
   const lines = linesOf(document, name).filter(({ text }) => text.trim())
   const isCheckable = lines.some((line) => line.evidence) && !form.formState.errors.fields?.[name]
-  const showsLines = isCheckable && !(isTyping && isEditable)
-  if (!isEditable && !isCheckable) return <EditorText editor={editor} name={name} />
+  const isOneLine = name === 'topic' || name === 'instructor'
 
-  return (
-    <View style={styles.field}>
-      <Row spread>
-        <AppText variant="label" color={colors.muted}>
-          {label}
-        </AppText>
-        {isEditable && isCheckable && (
-          <View style={styles.toggle}>
-            <Button
-              compact
-              variant="plain"
-              label={t(isTyping ? 'common:done' : 'common:edit')}
-              accessibilityLabel={isTyping ? undefined : t('editor.editField', { field: label })}
-              onPress={() => setTyping(!isTyping)}
-            />
-          </View>
-        )}
-      </Row>
-      {showsLines ? (
-        <Card gap="none" style={styles.lines}>
-          {lines.map((line, place) => (
-            <Pressable
-              key={line.index}
-              role="button"
-              onPress={() => setOpened(line)}
-              style={({ pressed }) => [
-                styles.line,
-                place > 0 && styles.divided,
-                pressed && styles.pressed,
-              ]}
-            >
-              <Column gap="xs" style={styles.words}>
-                <AppText>{line.text}</AppText>
-                {isEditable && line.evidence?.doubtful && <DoubtBadge />}
-              </Column>
-              {line.evidence && (
-                <Icon icon={AudioLines} size={sizes.smallIcon} color={colors.accent} />
-              )}
-            </Pressable>
-          ))}
-        </Card>
+  const content = (
+    <>
+      {isCheckable && !(isTyping && isEditable) ? (
+        <Lines lines={lines} marksDoubt={isEditable} onPress={setOpened} />
       ) : (
         <EditorText
           multiline
           hideLabel
           editor={editor}
           name={name}
+          placeholder={
+            isOneLine
+              ? undefined
+              : t(`editor.prompt.${name === 'instructions' ? name : document.type}`)
+          }
           autoFocus={isTyping}
           onFocus={() => setTyping(true)}
+          onBlur={() => setTyping(isCheckable)}
         />
       )}
       {opened && (
         <LineSheet editor={editor} name={name} line={opened} onClose={() => setOpened(undefined)} />
       )}
-    </View>
+    </>
+  )
+  if (isOneLine) return <Field label={label}>{content}</Field>
+
+  const toggle = {
+    label: t(isTyping ? 'common:done' : 'common:edit'),
+    onPress: () => setTyping(!isTyping),
+  }
+  return (
+    <Section title={label} gap="md" action={isEditable && isCheckable ? toggle : undefined}>
+      {content}
+    </Section>
+  )
+}
+
+interface LinesProps {
+  lines: Line[]
+  marksDoubt: boolean
+  onPress(line: Line): void
+}
+
+function Lines({ lines, marksDoubt, onPress }: LinesProps): ReactNode {
+  return (
+    <Card gap="none" style={styles.lines}>
+      {lines.map((line, place) => (
+        <Pressable
+          key={line.index}
+          role="button"
+          onPress={() => onPress(line)}
+          style={({ pressed }) => [
+            styles.line,
+            place > 0 && styles.divided,
+            pressed && styles.pressed,
+          ]}
+        >
+          <Column gap="xs" style={styles.words}>
+            <AppText>{line.text}</AppText>
+            {marksDoubt && line.evidence?.doubtful && <DoubtBadge />}
+          </Column>
+          {line.evidence && <Icon icon={AudioLines} size={sizes.smallIcon} color={colors.accent} />}
+        </Pressable>
+      ))}
+    </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  // The button keeps its full target without making the label's line taller.
-  toggle: { marginTop: -21, marginBottom: -6, marginRight: -space.md, top: 6 },
   lines: { padding: 0, overflow: 'hidden' },
   line: {
     minHeight: sizes.touch,

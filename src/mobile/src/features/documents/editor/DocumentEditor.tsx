@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Column } from '../../../components/layout'
 import { Screen } from '../../../components/Screen'
+import { Section } from '../../../components/Section'
 import { useLeaveGuard } from '../../../navigation/useLeaveGuard'
 import { UploadState } from '../../outbox/components/UploadState'
 import { useUploadStatus } from '../../outbox/hooks'
@@ -60,7 +61,11 @@ export function DocumentEditor({ document, onRefresh }: Props): ReactNode {
       <DraftedText editor={editor} name="workSummary" />
       <HazardList editor={editor} />
       <DraftedText editor={editor} name="instructions" />
-      {isEditable && <WhenAndWhere editor={editor} />}
+      {isEditable && (
+        <Section title={t('editor.details')} gap="md">
+          <WhenAndWhere editor={editor} />
+        </Section>
+      )}
       <Column gap="none">
         {!isTraining && <HazardChecks editor={editor} />}
         <OptionalFields editor={editor} />

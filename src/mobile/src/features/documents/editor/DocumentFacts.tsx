@@ -1,5 +1,4 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
-import Clock from 'lucide-react-native/icons/clock'
 import FileText from 'lucide-react-native/icons/file-text'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import Mic from 'lucide-react-native/icons/mic'
@@ -12,7 +11,6 @@ import { factLine } from '../../../i18n/format'
 import { useFormat } from '../../session/hooks'
 import type { Editor } from './useEditor'
 
-/** Date and site are facts only once they cannot be edited. */
 export function DocumentFacts({ editor: { document, isEditable } }: { editor: Editor }): ReactNode {
   const { t } = useTranslation('documents')
   const format = useFormat()
@@ -24,11 +22,16 @@ export function DocumentFacts({ editor: { document, isEditable } }: { editor: Ed
           icon: FileText,
           text: factLine(t(`status.${status}`), number !== null && t('number', { number })),
         },
-        !isEditable && { icon: MapPin, text: document.siteName },
-        !isEditable && { icon: CalendarDays, text: format.date(document.date) },
-        recordings[0] && { icon: Clock, text: format.time(recordings[0].startedAt) },
+        {
+          icon: CalendarDays,
+          text: factLine(
+            format.day(document.date),
+            recordings[0] && format.time(recordings[0].startedAt)
+          ),
+        },
+        { icon: MapPin, text: document.siteName },
         recordedSeconds > 0 && { icon: Mic, text: format.duration(recordedSeconds) },
-        { icon: UserRound, text: document.authorName },
+        !isEditable && { icon: UserRound, text: document.authorName },
         signatures.length > 0 && { icon: Users, text: t('signed', { amount: signatures.length }) },
       ]}
     />

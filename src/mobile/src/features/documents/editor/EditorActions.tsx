@@ -9,6 +9,7 @@ import { toastError } from '../../../components/feedback'
 import { Row } from '../../../components/layout'
 import { useReadOnly } from '../../session/hooks'
 import { useFinalize, useReopen } from '../api/useFinalize'
+import { useIsNarrow } from '../useIsNarrow'
 import type { Editor } from './useEditor'
 
 /** Signing is the main action until someone has signed, and then Finalize. */
@@ -16,6 +17,7 @@ export function DraftActions({ editor: { document, form } }: { editor: Editor })
   const { t } = useTranslation('documents')
   const navigation = useNavigation()
   const finalize = useFinalize(document.id)
+  const isNarrow = useIsNarrow()
   const isSigned = document.signatures.length > 0
 
   // Each as wide as its label needs: at equal widths they would stack, and cover the form.
@@ -24,7 +26,7 @@ export function DraftActions({ editor: { document, form } }: { editor: Editor })
       <View style={styles.grow}>
         <Button
           variant={isSigned ? 'secondary' : 'primary'}
-          icon={QrCode}
+          icon={isNarrow ? undefined : QrCode}
           label={t('editor.showQr')}
           onPress={() => navigation.navigate('SigningQr', { documentId: document.id })}
         />

@@ -12,7 +12,10 @@ interface Props extends Omit<TextFieldProps, 'label' | 'value' | 'ref'> {
 
 export function EditorText({ editor, name, ...props }: Props): ReactNode {
   const label = editor.label(name)
-  if (!editor.isEditable) return <ReadField label={label} text={editor.document.fields[name]} />
+  if (!editor.isEditable)
+    return (
+      <ReadField label={label} hideLabel={props.hideLabel} text={editor.document.fields[name]} />
+    )
   return (
     <FormTextField
       {...props}

@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
-import { Field } from '../../../components/Field'
+import { Field, type FieldProps } from '../../../components/Field'
 
 /** A field of a record that cannot be changed. It reads as a page, not as a disabled form. */
-export function ReadField({ label, text }: { label: string; text: string | undefined }): ReactNode {
+export function ReadField({
+  text,
+  ...field
+}: FieldProps & { text: string | undefined }): ReactNode {
   const { t } = useTranslation('documents')
   return (
-    <Field label={label}>
+    <Field {...field}>
       <AppText selectable variant={text ? 'body' : 'muted'}>
         {text || t('editor.empty')}
       </AppText>

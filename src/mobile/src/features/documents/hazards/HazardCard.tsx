@@ -43,7 +43,7 @@ export function HazardCard({ row, number, isEditable, onPress, children }: Props
       >
         <View style={styles.line}>
           <Row style={styles.fill}>
-            <AppText variant="label" color={colors.muted}>
+            <AppText variant="label" color={colors.muted} style={styles.shrink}>
               {factLine(String(number), ACCIDENT_KIND_NAMES[row.kind][language])}
             </AppText>
             {row.isKey && <Badge tone="accent" icon={Star} label={t('key')} />}
@@ -58,16 +58,14 @@ export function HazardCard({ row, number, isEditable, onPress, children }: Props
           )}
         </View>
         <AppText variant="strong">{row.hazard}</AppText>
-        <View style={styles.line}>
-          <Icon icon={CornerDownRight} />
-          <View style={styles.fill}>
-            {lacksCountermeasure(row) ? (
-              <Badge tone="warning" icon={TriangleAlert} label={t('noCountermeasure')} />
-            ) : (
-              <AppText>{row.countermeasure}</AppText>
-            )}
+        {lacksCountermeasure(row) ? (
+          <Badge tone="warning" icon={TriangleAlert} label={t('noCountermeasure')} />
+        ) : (
+          <View style={styles.line}>
+            <Icon icon={CornerDownRight} />
+            <AppText style={styles.fill}>{row.countermeasure}</AppText>
           </View>
-        </View>
+        )}
       </Pressable>
       {children}
     </Card>
@@ -80,4 +78,5 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.strip },
   line: { flexDirection: 'row', gap: space.sm },
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
 })

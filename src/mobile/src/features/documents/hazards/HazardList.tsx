@@ -2,13 +2,12 @@ import { LIMITS } from '@musarok/domain/limits'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AppText } from '../../../components/AppText'
 import { Button } from '../../../components/Button'
-import { Field } from '../../../components/Field'
-import { Column } from '../../../components/layout'
+import { ErrorNotice } from '../../../components/Notice'
+import { Section } from '../../../components/Section'
 import { useDevice } from '../../../device/context'
-import { errorText } from '../../../i18n/errorText'
 import { useEarlierWordings } from '../api/useEarlierWordings'
-import { ReadField } from '../editor/ReadField'
 import type { Editor } from '../editor/useEditor'
 import { HazardCard } from './HazardCard'
 import { HazardSheet } from './HazardSheet'
@@ -22,36 +21,34 @@ export function HazardList({ editor }: { editor: Editor }): ReactNode {
   const { rows, save } = useHazards(editor)
   const wordingFor = useEarlierWordings(document, isEditable)
   const [openId, setOpenId] = useState<string>()
-  const label = editor.label('hazards')
-  if (!isEditable && rows.length === 0) return <ReadField label={label} text="" />
 
   return (
-    <Field label={label} error={form.formState.errors.hazards && errorText('too_long')}>
-      <Column gap="sm">
-        {rows.map((row, index) => (
-          <HazardCard
-            key={row.id}
-            row={row}
-            number={index + 1}
-            isEditable={isEditable}
-            onPress={() => setOpenId(row.id)}
-          >
-            {isEditable && <WordingOffer row={row} wording={wordingFor(row)} onChange={save} />}
-          </HazardCard>
-        ))}
-        {isEditable && rows.length < LIMITS.hazardsPerDocument && (
-          <Button
-            compact
-            variant="neutral"
-            icon={Plus}
-            label={t('hazards.add')}
-            onPress={() => setOpenId(device.randomId())}
-          />
-        )}
-      </Column>
+    <Section title={editor.label('hazards')} gap="md">
+      <ErrorNotice error={form.formState.errors.hazards && 'too_long'} />
+      {!isEditable && rows.length === 0 && <AppText variant="muted">{t('editor.empty')}</AppText>}
+      {rows.map((row, index) => (
+        <HazardCard
+          key={row.id}
+          row={row}
+          number={index + 1}
+          isEditable={isEditable}
+          onPress={() => setOpenId(row.id)}
+        >
+          {isEditable && <WordingOffer row={row} wording={wordingFor(row)} onChange={save} />}
+        </HazardCard>
+      ))}
+      {isEditable && rows.length < LIMITS.hazardsPerDocument && (
+        <Button
+          compact
+          variant="neutral"
+          icon={Plus}
+          label={t('hazards.add')}
+          onPress={() => setOpenId(device.randomId())}
+        />
+      )}
       {openId && (
         <HazardSheet editor={editor} rowId={openId} onClose={() => setOpenId(undefined)} />
       )}
-    </Field>
+    </Section>
   )
 }

@@ -4,8 +4,7 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet } from 'react-native'
 import { AppText } from '../../../components/AppText'
-import { Row } from '../../../components/layout'
-import { colors, sizes, space } from '../../../components/theme'
+import { colors, space } from '../../../components/theme'
 import { useFormat } from '../../session/hooks'
 
 interface Props {
@@ -62,21 +61,17 @@ function Strip({ note, action, onPress, children }: StripProps): ReactNode {
       onPress={onPress}
       style={({ pressed }) => [styles.strip, pressed && styles.pressed]}
     >
-      <Row spread gap="xs">
-        <AppText variant="caption">{note}</AppText>
-        <AppText variant="label" color={colors.accent}>
-          {action}
-        </AppText>
-      </Row>
+      <AppText variant="caption">{note}</AppText>
       {children}
+      <AppText variant="strong" color={colors.accent}>
+        {action}
+      </AppText>
     </Pressable>
   )
 }
 
 const styles = StyleSheet.create({
   strip: {
-    minHeight: sizes.touch,
-    justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: 14,
     paddingVertical: space.md,

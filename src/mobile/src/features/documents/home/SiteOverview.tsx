@@ -1,4 +1,5 @@
 import type { DocumentSummary } from '@musarok/domain/documents/document'
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Section } from '../../../components/Section'
@@ -12,6 +13,7 @@ const RECENT = 4
 /** `documents` are the site's, newest first. */
 export function SiteOverview({ documents }: { documents: DocumentSummary[] }): ReactNode {
   const { t } = useTranslation('documents')
+  const navigation = useNavigation()
   const today = useToday()
   if (documents.length === 0) return <NoRecords />
   const meetings = documents.filter(({ type, date }) => type === 'tbm' && date === today)
@@ -19,7 +21,10 @@ export function SiteOverview({ documents }: { documents: DocumentSummary[] }): R
   return (
     <>
       <TodayCard meeting={meetings.find(({ status }) => status !== 'final') ?? meetings[0]} />
-      <Section title={t('home.recent')}>
+      <Section
+        title={t('home.recent')}
+        action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('Documents') }}
+      >
         {documents.slice(0, RECENT).map((summary) => (
           <DocumentRow key={summary.id} summary={summary} />
         ))}

@@ -48,11 +48,13 @@ export function TodayCard({ meeting }: { meeting: DocumentSummary | undefined })
           )}
         </AppText>
       </Column>
-      <View style={styles.steps}>
-        <Step label={t('today.step.record')} isDone={stage !== 'none' && stage !== 'recording'} />
-        <Step label={t('today.step.sign')} isDone={signatures > 0} />
-        <Step label={t('today.step.finalize')} isDone={stage === 'final'} />
-      </View>
+      <Steps
+        steps={[
+          { label: t('today.step.record'), isDone: stage !== 'none' && stage !== 'recording' },
+          { label: t('today.step.sign'), isDone: signatures > 0 || stage === 'final' },
+          { label: t('today.step.finalize'), isDone: stage === 'final' },
+        ]}
+      />
       {next && <Button {...next} variant="white" compact />}
     </Column>
   )
@@ -75,31 +77,37 @@ function useNextStep(stage: Stage, documentId: string): Action | undefined {
   return { label: t('editor.showQr'), icon: QrCode, onPress: open('SigningQr') }
 }
 
-function Step({ label, isDone }: { label: string; isDone: boolean }): ReactNode {
+function Steps({ steps }: { steps: { label: string; isDone: boolean }[] }): ReactNode {
   const { t } = useTranslation('documents')
+  const spoken = steps.map(({ label, isDone }) =>
+    isDone ? t('today.stepDone', { step: label }) : label
+  )
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={isDone ? t('today.stepDone', { step: label }) : label}
-      style={styles.step}
-    >
-      <View style={[styles.bar, isDone && styles.barDone]} />
+    <Column gap="sm" accessible role="img" aria-label={spoken.join(', ')}>
+      <View style={styles.bars}>
+        {steps.map(({ label, isDone }) => (
+          <View key={label} style={[styles.bar, isDone && styles.barDone]} />
+        ))}
+      </View>
       <Row gap="xs">
-        <AppText variant="label" color={isDone ? colors.accent : colors.muted}>
-          {label}
-        </AppText>
-        {isDone && <Icon icon={Check} size={sizes.smallIcon} color={colors.accent} />}
+        {steps.map(({ label, isDone }) => (
+          <Row key={label} gap="xs" style={styles.step}>
+            <AppText variant="label" color={isDone ? colors.accent : colors.muted}>
+              {label}
+            </AppText>
+            {isDone && <Icon icon={Check} size={sizes.smallIcon} color={colors.accent} />}
+          </Row>
+        ))}
       </Row>
-    </View>
+    </Column>
   )
 }
 
 const styles = StyleSheet.create({
   card: { padding: space.lg, borderRadius: radius.card, backgroundColor: colors.strip },
   done: { backgroundColor: colors.accentTint },
-  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  step: { flexGrow: 1, minWidth: '26%', gap: 6 },
-  bar: { height: 6, borderRadius: radius.round, backgroundColor: colors.hairline },
+  bars: { flexDirection: 'row', gap: space.xs },
+  step: { minWidth: '32.2%' },
+  bar: { flex: 1, height: 6, borderRadius: radius.round, backgroundColor: colors.hairline },
   barDone: { backgroundColor: colors.accent },
 })

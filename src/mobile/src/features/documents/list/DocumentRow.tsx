@@ -47,16 +47,17 @@ function DraftRow(props: Props): ReactNode {
   )
   return (
     <SwipeToDelete onDelete={deleteDraft}>
-      <SummaryRow {...props} accessory={menu} />
+      {(isAside) => <SummaryRow {...props} accessory={menu} isAside={isAside} />}
     </SwipeToDelete>
   )
 }
 
-function SummaryRow({
-  summary,
-  showsSite,
-  accessory,
-}: Props & { accessory?: ReactNode }): ReactNode {
+interface SummaryRowProps extends Props {
+  accessory?: ReactNode
+  isAside?: boolean
+}
+
+function SummaryRow({ summary, showsSite, accessory, isAside }: SummaryRowProps): ReactNode {
   const { t } = useTranslation('documents')
   const navigation = useNavigation()
   const format = useFormat()
@@ -77,7 +78,7 @@ function SummaryRow({
         showsSite && summary.siteName
       )}
       accessory={accessory}
-      onPress={() => navigation.navigate('Document', { documentId: id })}
+      onPress={() => !isAside && navigation.navigate('Document', { documentId: id })}
     >
       {phase !== 'sent' && <UploadLine documentId={id} />}
     </ListRow>

@@ -12,7 +12,8 @@ const FLICK_SECONDS = 0.05
 
 interface Props {
   onDelete(): void
-  children: ReactNode
+  /** While the row is aside it must ignore presses, as letting go of a swipe can count as one. */
+  children(isAside: boolean): ReactNode
 }
 
 /** Swiping left uncovers a Delete button. Key it by its item, because a list recycles rows. */
@@ -59,7 +60,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactNode {
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.row, { transform: [{ translateX: offset }] }]}>
-          {children}
+          {children(isAside)}
           {/* While the row is aside, a tap puts it back instead of opening it. */}
           {isAside && (
             <Pressable

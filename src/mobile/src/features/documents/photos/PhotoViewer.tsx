@@ -53,7 +53,7 @@ export function PhotoViewer({ editor: { document, isEditable }, photo, onShow }:
       actions={isEditable && actions}
       onClose={() => onShow()}
     >
-      <View style={{ height: height * (isEditable ? 0.42 : 0.6) }}>
+      <View style={{ height: height * (isEditable ? 0.36 : 0.6) }}>
         <PhotoImage photoId={photo.id} fit="contain" />
       </View>
       <View style={styles.pager}>
