@@ -9,6 +9,7 @@ import { UploadState } from '../../outbox/components/UploadState'
 import { useUploadStatus } from '../../outbox/hooks'
 import { ProblemNotice } from '../../processing/components/ProblemNotice'
 import { ReadOnlyNotice } from '../../session/ReadOnlyNotice'
+import { AttendeeList } from '../../signing/components/AttendeeList'
 import { AiLabel } from '../checking/AiLabel'
 import { DraftedText } from '../checking/DraftedText'
 import { TranscriptLink } from '../checking/TranscriptLink'
@@ -74,6 +75,7 @@ export function DocumentEditor({ document, onRefresh }: Props): ReactNode {
 
       {isTraining && <RecordingList editor={editor} />}
       <PhotoStrip editor={editor} />
+      <AttendeeList document={document} />
     </Screen>
   )
 }
