@@ -54,6 +54,7 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
     sound: (milliseconds: number): Buffer => Buffer.alloc(milliseconds * 6, `${now},`),
     /** What closing does to a recorded file. */
     onClose: (content: Buffer): Buffer => content,
+    afterWrite: (): unknown => undefined,
 
     now: () => now,
 
@@ -128,6 +129,7 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
       set(key, value) {
         if (phone.freeBytes === 0) throw new Error('No space left on the device')
         phone.storage.set(key, value)
+        phone.afterWrite()
       },
       remove: (key) => void phone.storage.delete(key),
       keys: () => [...phone.storage.keys()],

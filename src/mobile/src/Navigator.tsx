@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ComponentType, ReactNode } from 'react'
 import { ScreenBannersContext } from './components/screenBanners'
 import { StorageWarning } from './features/outbox/components/StorageWarning'
+import { StrandedAudio } from './features/outbox/components/StrandedAudio'
 import { RecorderWatcher } from './features/recorder/components/RecorderWatcher'
 import { RecordingBar } from './features/recorder/components/RecordingBar'
 import { useStage, type Stage } from './features/session/hooks'
@@ -29,7 +30,7 @@ interface StageContent {
 const STAGES: Record<Stage, StageContent> = {
   signedOut: {
     screens: {},
-    banners: [],
+    banners: [StrandedAudio],
     watchers: [],
   },
 

@@ -26,11 +26,13 @@ export function readStored<T>(storage: Storage, key: string, schema: z.ZodType<T
   }
 }
 
-/** For what can be fetched again. A full disk must not stop the app from sending and showing. */
-export function storeIfRoom(storage: Storage, key: string, value: string): void {
+/** False when it was not stored. A full disk must not stop the app from sending and showing. */
+export function storeIfRoom(storage: Storage, key: string, value: string): boolean {
   try {
     storage.set(key, value)
+    return true
   } catch (error) {
     console.warn(error)
+    return false
   }
 }

@@ -47,16 +47,19 @@ export function ConflictScreen({ route, navigation }: ScreenProps<'Conflict'>): 
     )
   }
 
-  const actions = stuck.length > 0 && (
+  const canRetry = refused.some(({ refusal }) => refusal.code !== 'document_deleted')
+  // A single piece of work has its own button. A refused document has no card.
+  const offersDiscardAll = stuck.length > 1 || stuck[0]?.kind === 'create'
+  const actions = (canRetry || offersDiscardAll) && (
     <ButtonRow>
-      <Button
-        variant="neutral"
-        label={t('discard.all')}
-        onPress={() => confirmDiscarding(outbox, stuck)}
-      />
-      {refused.some(({ refusal }) => refusal.code !== 'document_deleted') && (
-        <Button label={t('common:retry')} onPress={() => outbox.retry(documentId)} />
+      {offersDiscardAll && (
+        <Button
+          variant="neutral"
+          label={t('discard.all')}
+          onPress={() => confirmDiscarding(outbox, stuck)}
+        />
       )}
+      {canRetry && <Button label={t('common:retry')} onPress={() => outbox.retry(documentId)} />}
     </ButtonRow>
   )
 

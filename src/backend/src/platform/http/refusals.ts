@@ -7,6 +7,11 @@ export function tooLarge(limitBytes: number): Refusal {
   return new Refusal('too_large', { megabytes: Math.ceil(limitBytes / 2 ** 20) })
 }
 
+/** The link died while the body was being read, which is no fault of the server. */
+export function wasCut({ raw }: FastifyRequest): boolean {
+  return raw.readableDidRead && raw.readableAborted
+}
+
 function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error
   const [issue] = error.validation ?? []
@@ -17,6 +22,7 @@ function refusalFor(error: FastifyError | Refusal, request: FastifyRequest): Ref
   }
   if (error.statusCode === 413) return tooLarge(request.routeOptions.bodyLimit)
   if (error.statusCode && error.statusCode < 500) return new Refusal('invalid_request')
+  if (wasCut(request)) return new Refusal('invalid_request')
   request.log.error({ err: error }, 'request failed')
   return new Refusal('server_error')
 }

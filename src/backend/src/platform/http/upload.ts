@@ -5,7 +5,7 @@ import { join } from 'node:path'
 import { Refusal } from '@musarok/domain/api/errors'
 import type { FastifyRequest } from 'fastify'
 import type { z } from 'zod'
-import { tooLarge } from './refusals'
+import { tooLarge, wasCut } from './refusals'
 
 export interface Upload<Form> {
   form: Form
@@ -37,8 +37,7 @@ export async function withUpload<Schema extends z.ZodObject, Result>(
   try {
     request.raw.setTimeout(SILENCE_MS)
     await writeFile(path, part.file, { mode: 0o600 }).catch((error: unknown) => {
-      if (!request.raw.readableAborted) throw error
-      if (!resumable) throw new Refusal('unreachable')
+      if (!(resumable && wasCut(request))) throw error
     })
     request.raw.setTimeout(0)
     if (part.file.truncated) throw tooLarge(maxBytes)

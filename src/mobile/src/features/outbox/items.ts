@@ -83,6 +83,10 @@ export function filesOf(item: Item): { name: string; mimeType: string }[] {
   return item.kind === 'recording' ? item.segments : []
 }
 
+export function isPendingDeletion(item: Item): boolean {
+  return item.kind === 'deletion' && !item.refusal
+}
+
 /** A sealed recording is with the server. Its item stays only to guard the phone's copy. */
 export function isUnsent(item: Item): boolean {
   return !(item.kind === 'recording' && item.seal)

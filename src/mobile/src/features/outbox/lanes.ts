@@ -1,4 +1,4 @@
-import type { Item } from './items'
+import { isPendingDeletion, type Item } from './items'
 
 /** One item of a lane is sent at a time. Each recording has a lane of its own. */
 export function laneOf(item: Item): string {
@@ -16,7 +16,7 @@ export function nextInLanes(items: Item[]): Item[] {
   const documentsWith = (matches: (item: Item) => boolean) =>
     new Set(items.filter(matches).map((item) => item.document.id))
   const uncreated = documentsWith((item) => item.kind === 'create')
-  const doomed = documentsWith((item) => item.kind === 'deletion' && !item.refusal)
+  const doomed = documentsWith(isPendingDeletion)
   const refusedSubjects = new Set<string>()
 
   function mayGo(item: Item): boolean {

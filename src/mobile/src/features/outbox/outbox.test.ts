@@ -3,10 +3,11 @@ import { signOut } from '@musarok/domain/accounts/routes'
 import { finalizeDocument, reopenDocument } from '@musarok/domain/documents/routes'
 import { LIMITS } from '@musarok/domain/limits'
 import { describe, expect } from 'vitest'
-import { draftByAi, edit, hazardRow, sign } from '../../../../../test/support/documents'
+import { draftByAi, edit, hazardRow } from '../../../../../test/support/documents'
 import { newManager } from '../../../../../test/support/fixtures'
 import { test } from '../../../../../test/support/outbox'
 import { queueAudio, queuePhoto } from '../../../../../test/support/phone'
+import { sign } from '../../../../../test/support/signing'
 import { combine } from './kinds/changes'
 import { reviewOf } from './review'
 
@@ -262,6 +263,34 @@ describe('edits', () => {
     const fields = { workSummary: '직접 쓴 내용', instructions: '안전모 착용' }
     expect(await read(id)).toMatchObject({ fields })
     expect(app.outbox.view(id)).toMatchObject({ fields })
+  })
+
+  test("a hazard that is being typed joins the AI's, and replaces none of them", async ({
+    app,
+    id,
+    member,
+    read,
+  }) => {
+    const blank = hazardRow('')
+    app.outbox.edit(id, { hazards: [blank] })
+    await app.outbox.flush(id)
+    app.setOnline(false)
+    app.outbox.edit(id, { hazards: [{ ...blank, hazard: '협' }] })
+    await app.until(() => app.items()[0].unanswered)
+    app.outbox.edit(id, { hazards: [{ ...blank, hazard: '협착' }] })
+    await draftByAi(member, id, {
+      hazards: [{ ...hazardRow('추락'), sentences: [0] }],
+      sentences: [{ recordingId: id, start: 0, end: 2 }],
+    })
+
+    app.setOnline(true)
+    await app.drained()
+
+    expect(app.status(id).phase).toBe('sent')
+    expect((await read(id)).hazards).toMatchObject([
+      { id: blank.id, hazard: '협착' },
+      { hazard: '추락' },
+    ])
   })
 
   test('a slow poll does not undo an edit that overtook it', async ({ app, id }) => {

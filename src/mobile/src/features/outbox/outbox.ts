@@ -5,7 +5,6 @@ import { getPhotoImage } from '@musarok/domain/documents/photoRoutes'
 import type { PhoneSignature } from '@musarok/domain/signing/submission'
 import type { StoreApi } from 'zustand/vanilla'
 import type { PickedPhoto } from '../../device/files'
-import { storageUnder } from '../../device/storage'
 import { startKeptFiles } from '../session/keptFiles'
 import type { Service, Session } from '../session/session'
 import { createDocumentCache, type DocumentCache } from './documents/cache'
@@ -24,6 +23,7 @@ import { queueSignature } from './kinds/signature'
 import { itemsOf, openQueue, type QueueState } from './queue'
 import { createRecordings, type OutboxRecordings } from './recordings'
 import { startSender } from './sender'
+import { noteSignIn } from './stranded'
 
 /** Every change to a document goes through here. It is on disk when the call returns. */
 export interface Outbox extends Service {
@@ -61,11 +61,12 @@ export interface Outbox extends Service {
 
 export function startOutbox(session: Session): Outbox {
   const { api, device } = session
-  const queue = openQueue(storageUnder(session.storage, 'outbox.'), device.files)
+  const queue = openQueue(session.storage, device.files)
   const documents = createDocumentCache(session)
   const keptFiles = session.service(startKeptFiles)
   const context: Context = { api, device, queue, documents, keptFiles }
   const sender = startSender(context)
+  noteSignIn(device, session.account().id)
 
   const hurryAll = () => sender.hurry(queue.items())
   let wasOnline = device.network.isOnline()

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@musarok/domain/api/errors'
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { Files } from '../../device/files'
-import { readStored, storageUnder } from '../../device/storage'
+import { readStored, storageUnder, storeIfRoom } from '../../device/storage'
 import type { Storage } from '../../device/system'
 import { filesOf, FORMAT_VERSION, itemSchema, type Item, type ItemOf } from './items'
 
@@ -39,18 +39,25 @@ export function itemsOf(items: Item[], documentId: string): Item[] {
   return items.filter((item) => item.document.id === documentId)
 }
 
+// A key for each item: a keystroke writes little, and a damaged entry costs no other.
+const ITEMS = 'outbox.item.'
+const TRASH = 'outbox.trash.'
+
+export function readItems(storage: Storage): Pick<QueueState, 'items' | 'unreadable'> {
+  const stored = storageUnder(storage, ITEMS)
+  const keys = stored.keys()
+  const items = keys.flatMap((key) => readStored(stored, key, itemSchema) ?? [])
+  return { items: items.sort((a, b) => a.order - b.order), unreadable: keys.length - items.length }
+}
+
 export function openQueue(storage: Storage, files: Pick<Files, 'remove'>): Queue {
-  // A key for each item: a keystroke writes little, and a damaged entry costs no other.
-  const stored = storageUnder(storage, 'item.')
-  const trash = storageUnder(storage, 'trash.')
+  const stored = storageUnder(storage, ITEMS)
+  const trash = storageUnder(storage, TRASH)
   const unwritten = new Map<string, Item>()
 
-  const keys = stored.keys()
-  const readable = keys.flatMap((key) => readStored(stored, key, itemSchema) ?? [])
   const store = createStore<QueueState>(() => ({
-    items: readable.sort((a, b) => a.order - b.order),
+    ...readItems(storage),
     failures: {},
-    unreadable: keys.length - readable.length,
     unsaved: false,
   }))
   const items = () => store.getState().items
@@ -58,7 +65,7 @@ export function openQueue(storage: Storage, files: Pick<Files, 'remove'>): Queue
   function commit(next: Item[]): void {
     // On a full disk the work is still sent from memory, and sending is what frees space.
     for (const [id, item] of unwritten) {
-      if (succeeds(() => stored.set(id, JSON.stringify(item)))) unwritten.delete(id)
+      if (storeIfRoom(stored, id, JSON.stringify(item))) unwritten.delete(id)
     }
     store.setState({ items: next, unsaved: unwritten.size > 0 })
   }
@@ -98,7 +105,7 @@ export function openQueue(storage: Storage, files: Pick<Files, 'remove'>): Queue
 
     erase(item) {
       const names = filesOf(item).map(({ name }) => name)
-      names.forEach((name) => succeeds(() => trash.set(name, item.id)))
+      names.forEach((name) => storeIfRoom(trash, name, item.id))
       queue.remove(item)
       names.forEach(removeFile)
     },
@@ -106,17 +113,8 @@ export function openQueue(storage: Storage, files: Pick<Files, 'remove'>): Queue
 
   for (const name of trash.keys()) {
     // If its item is still stored, the app was killed before the erasure took effect.
-    if (keys.includes(trash.get(name) ?? '')) trash.remove(name)
+    if (stored.get(trash.get(name) ?? '')) trash.remove(name)
     else removeFile(name)
   }
   return queue
-}
-
-function succeeds(write: () => void): boolean {
-  try {
-    write()
-    return true
-  } catch {
-    return false
-  }
 }

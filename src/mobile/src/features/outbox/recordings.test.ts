@@ -2,10 +2,12 @@ import { randomBytes } from 'node:crypto'
 import { deleteDocument, listDocuments } from '@musarok/domain/documents/routes'
 import { LIMITS } from '@musarok/domain/limits'
 import { expect } from 'vitest'
+import { newSupervisor } from '../../../../../test/support/fixtures'
 import { test } from '../../../../../test/support/outbox'
 import { queueAudio } from '../../../../../test/support/phone'
 import { storedAudio } from '../../../../../test/support/recordings'
 import { shareFiles } from './share'
+import { noteShutOut, strandedRecordings } from './stranded'
 
 const PIECE = /^POST \/recordings$/
 
@@ -105,7 +107,7 @@ test('the audio stays on the phone until the server has decoded it', async ({
   await app.drained()
 
   expect(app.phone.files.has(name)).toBe(false)
-  expect([...app.phone.storage.keys()].filter((key) => key.includes('outbox'))).toEqual([])
+  expect([...app.phone.storage.keys()].filter((key) => key.includes('.outbox.'))).toEqual([])
 })
 
 test('a server that has lost a sealed recording gets it again', async ({ app, id, server }) => {
@@ -194,4 +196,28 @@ test('text typed after a discard keeps the document', async ({ app, id, read }) 
   await app.drained()
 
   expect(await read(id)).toMatchObject({ status: 'draft', fields: { place: '정문 앞' } })
+})
+
+test('a user whom the server shut out can share unsent audio, until someone signs in', async ({
+  app,
+  id,
+  member,
+  server,
+}) => {
+  const { device } = app.session
+  await server.services.db
+    .updateTable('users')
+    .set({ active: false })
+    .where('id', '=', member.id)
+    .execute()
+  const { recordingId } = queueAudio(app, id)
+  await app.until(() => !app.session)
+  expect(strandedRecordings(device, false)).toEqual([])
+
+  noteShutOut(device)
+  expect(strandedRecordings(device, false)).toMatchObject([{ id: recordingId }])
+
+  await app.signIn(await newSupervisor(server))
+  await app.actions.signOut()
+  expect(strandedRecordings(device, false)).toEqual([])
 })

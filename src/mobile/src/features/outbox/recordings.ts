@@ -1,7 +1,8 @@
 import type { Language } from '@musarok/domain/language'
-import type { ItemOf } from './items'
+import { isPendingDeletion, type ItemOf } from './items'
 import { queueDiscard } from './kinds/discard'
 import { addressTo, type Context } from './kinds/kind'
+import { itemsOf } from './queue'
 import type { Sender } from './sender'
 
 export type QueuedRecording = ItemOf<'recording'>
@@ -70,6 +71,12 @@ export function createRecordings(context: Context, sender: Sender): OutboxRecord
 
     discard: (id) => withRecording(id, (recording) => queueDiscard(context, recording)),
 
-    unfinished: () => queue.ofKind('recording').filter(({ finished }) => !finished),
+    unfinished: () =>
+      queue
+        .ofKind('recording')
+        .filter(
+          ({ finished, document }) =>
+            !finished && !itemsOf(queue.items(), document.id).some(isPendingDeletion)
+        ),
   }
 }

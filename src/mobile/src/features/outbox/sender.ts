@@ -141,12 +141,14 @@ export function startSender(context: Context): Sender {
       }
     }
 
-    turn.failures = failure ? turn.failures + 1 : 0
+    // A hurried item gets a fresh attempt at once, and only that one counts.
+    const isSetBack = failure !== undefined && turn.dueAt === Infinity && !!queue.latest(item)
+    turn.failures = isSetBack ? turn.failures + 1 : 0
     if (outcome === 'done') queue.remove(item)
     else turn.dueAt = Math.min(turn.dueAt, clock.now() + outcome.againInMs)
     if (!failure) queue.update(item, { unanswered: false })
     if (!queue.latest(item)) turns.delete(id)
-    noteFailure(id, queue.latest(item) && failure)
+    noteFailure(id, isSetBack ? failure : undefined)
   }
 
   function noteFailure(id: string, failure: ErrorCode | undefined): void {

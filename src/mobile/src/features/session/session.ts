@@ -33,10 +33,14 @@ export interface OpenSession extends Session {
   close(): Promise<void>
 }
 
+export function accountStorage(storage: Storage, accountId: string): Storage {
+  return storageUnder(storage, `account.${accountId}.`)
+}
+
 export function openSession(
   base: Pick<Session, 'device' | 'api' | 'account' | 'onAccountChange'>
 ): OpenSession {
-  const storage = storageUnder(base.device.storage, `account.${base.account().id}.`)
+  const storage = accountStorage(base.device.storage, base.account().id)
   const answers = storageUnder(storage, 'query.')
   const queryClient = createQueryClient()
   const stopPersisting = persistQueries(queryClient, answers, base.device.appVersion)

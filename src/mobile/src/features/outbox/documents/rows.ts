@@ -4,7 +4,7 @@ import {
   type DocumentSummary,
   type SafetyDocument,
 } from '@musarok/domain/documents/document'
-import type { DocumentHead, Item } from '../items'
+import { isPendingDeletion, type DocumentHead, type Item } from '../items'
 import { itemsOf } from '../queue'
 import type { DocumentCache } from './cache'
 import { mentions, newestFirst, passes, summaryOf, type DocumentFilter } from './summaries'
@@ -56,7 +56,7 @@ function unsentRow(
 }
 
 function isBeingDeleted(view: SafetyDocument | undefined, items: Item[]): boolean {
-  if (items.some((item) => item.kind === 'deletion' && !item.refusal)) return true
+  if (items.some(isPendingDeletion)) return true
   const isDiscarding = items.some((item) => item.kind === 'discard')
   return isDiscarding && !items.some((item) => item.refusal) && !!view && isEmptyDocument(view)
 }

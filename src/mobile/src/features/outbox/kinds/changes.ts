@@ -1,6 +1,8 @@
 import {
   changesSchema,
   differingKeys,
+  hasText,
+  type HazardRow,
   type Changes,
   type ContentKey,
   type FieldName,
@@ -9,6 +11,29 @@ import {
 /** Whether `content` has the value of `change`, once the server has tidied its line ends and Unicode. */
 export function holds(content: Changes, change: Changes): boolean {
   return differingKeys(content, changesSchema.safeParse(change).data ?? change).length === 0
+}
+
+function rowsNotIn(others: HazardRow[], rows: HazardRow[]): HazardRow[] {
+  const isAmongOthers = (row: HazardRow) =>
+    holds({ hazards: others.filter(({ id }) => id === row.id) }, { hazards: [row] })
+  return rows.filter((row) => !isAmongOthers(row))
+}
+
+/** My hazard rows with the AI's after them, if adding those is all that happened on the server. */
+export function withDraftedRows(
+  { before, theirs, mine }: Record<'before' | 'theirs' | 'mine', Changes>,
+  newId: () => string
+): Changes | undefined {
+  if (!before.hazards || !theirs.hazards || !mine.hazards) return undefined
+  const seen = before.hazards.filter(hasText)
+  const added = theirs.hazards.filter((row) => !seen.some(({ id }) => id === row.id))
+  const isTyped = (row: HazardRow) => row.sources.length === 0
+  if (rowsNotIn(theirs.hazards, seen).length > 0 || added.filter(hasText).some(isTyped))
+    return undefined
+
+  // The AI may have taken the id of the blank row that is being typed in.
+  const drafted = added.filter(hasText).map((row) => ({ ...row, id: newId() }))
+  return { hazards: [...mine.hazards, ...drafted] }
 }
 
 const SINGLE_VALUED: ContentKey[] = [
@@ -32,9 +57,7 @@ export function combine(
 ): Changes {
   if (field === 'hazards') {
     const kept = theirs.hazards ?? []
-    const added = (mine.hazards ?? [])
-      .filter((row) => !kept.some((other) => holds({ hazards: [other] }, { hazards: [row] })))
-      .map((row) => ({ ...row, id: newId() }))
+    const added = rowsNotIn(kept, mine.hazards ?? []).map((row) => ({ ...row, id: newId() }))
     return { hazards: [...kept, ...added] }
   }
   const linesOf = ({ fields }: Changes) => fields?.[field as FieldName]?.split('\n') ?? []

@@ -10,7 +10,7 @@ import { conflictSchema, editDocument, type Conflict } from '@musarok/domain/doc
 import { isApiError } from '../../../api/ApiError'
 import type { Item, ItemOf } from '../items'
 import type { Queue } from '../queue'
-import { holds } from './changes'
+import { holds, withDraftedRows } from './changes'
 import { addressTo, TYPING_MS, type Context, type Kind } from './kind'
 
 type Edit = ItemOf<'edit'>
@@ -53,7 +53,7 @@ export function overrule({ queue }: Context, edit: Edit, change: Changes): void 
 export const edit: Kind<Edit> = {
   gatherMs: TYPING_MS,
 
-  async send(item, { api, documents, queue }, transfer) {
+  async send(item, { api, device, documents, queue }, transfer) {
     const { id: editId, document, change, before } = item
     // If the server still holds what the user typed over, as after this phone's own last edit,
     // there is nothing to clash with.
@@ -69,8 +69,11 @@ export const edit: Kind<Edit> = {
     } catch (error) {
       if (!isApiError(error, 'edit_conflict')) throw error
       const { revision, theirs } = conflictSchema.parse(error.details)
-      if (!holds(theirs, before) || revision <= baseRevision) throw error
-      queue.update(item, { baseRevision: revision })
+      const merged = holds(theirs, before)
+        ? change
+        : withDraftedRows({ before, theirs, mine: change }, device.randomId)
+      if (!merged || revision <= baseRevision) throw error
+      queue.update(item, { change: merged, before: theirs, baseRevision: revision })
       return { againInMs: 0 }
     }
   },
