@@ -5,6 +5,7 @@ import { onShutdown } from '@musarok/backend/platform/shutdown'
 import type { Services } from '@musarok/backend/services'
 import { readSettings } from '@musarok/backend/settings'
 import { seedDemo } from './demo/seed'
+import { startKakaoStandIn } from './kakao/standIn'
 import { prepareDatabase } from './server/database'
 import { startMailbox } from './server/mailbox'
 import { freePort, localNetworkAddress, LOOPBACK } from './server/network'
@@ -25,15 +26,19 @@ if (problem) {
   process.exit(1)
 }
 
+const host = flags.host ? localNetworkAddress() : LOOPBACK
 const mailbox = await startMailbox()
+const kakao = await startKakaoStandIn(host)
 const port = await freePort(Number(process.env.PORT || 3000))
 const settings = readSettings({
   LOG_LEVEL: 'warn',
   MAIL_FROM: 'no-reply@musarok.example',
+  // A developer who sets a key of their own reaches the real Kakao.
+  ...(!process.env.KAKAO_CLIENT_ID && kakao.env),
   ...process.env,
   // These win over .env, so that the demo's mail and links never leave this machine.
   DATABASE_URL,
-  PUBLIC_URL: `http://${flags.host ? localNetworkAddress() : LOOPBACK}:${port}`,
+  PUBLIC_URL: `http://${host}:${port}`,
   SMTP_URL: mailbox.smtpUrl,
   WEBSITE_DIR: 'data/website',
 })
@@ -53,7 +58,7 @@ await startWorkers(services)
 onShutdown(async () => {
   await Promise.all([preview.close(), website.close(), server.close()])
   await services.close()
-  await mailbox.close()
+  await Promise.all([mailbox.close(), kakao.close()])
 })
 
 console.log(`

@@ -22,3 +22,9 @@ export const COLORS = {
   hairline: '#DEE2E8',
   fieldBorder: '#858E9F',
 } as const
+
+/** Kakao's guidelines fix the look of its sign-in button. */
+export const KAKAO_COLORS = { ink: '#191600', fill: '#FEE500', pressedFill: '#E8D100' } as const
+/** Its speech bubble, as a path in a box of 24. */
+export const KAKAO_SYMBOL =
+  'M12 3C6.5 3 2 6.5 2 10.8c0 2.7 1.8 5.1 4.5 6.5l-1 3.8c-.1.4.3.6.6.4l4.4-3q.7.1 1.5.1c5.5 0 10-3.5 10-7.8S17.5 3 12 3'

@@ -13,6 +13,11 @@ export const LIMITS = {
   emailLength: 254,
   passwordMinLength: 8,
   passwordMaxLength: 200,
+  tokenLength: 100,
+  codeDigits: 6,
+  codeTries: 5,
+  codeSeconds: 15 * MINUTE,
+  kakaoTicketSeconds: 5 * MINUTE,
   sitesPerOrganization: 500,
 
   fieldLength: 20_000,
@@ -59,6 +64,8 @@ export const LIMITS = {
   sessionIdleSeconds: 90 * DAY,
 } as const
 
+export const TRIAL_DAYS = LIMITS.trialSeconds / DAY
+
 export interface Rate {
   count: number
   perSeconds: number
@@ -71,5 +78,8 @@ export const RATES = {
 
   clipsPerUser: { count: 300, perSeconds: 10 * MINUTE },
 
+  codesPerAccount: { count: 5, perSeconds: 15 * MINUTE },
+  dailyCodesPerAccount: { count: 10, perSeconds: DAY },
+  codeTriesPerAccount: { count: 10, perSeconds: 15 * MINUTE },
   passwordTriesPerAccount: { count: 10, perSeconds: 15 * MINUTE },
 } as const satisfies Record<string, Rate>

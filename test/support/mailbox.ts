@@ -1,4 +1,4 @@
-import { once } from 'node:events'
+import { EventEmitter, once } from 'node:events'
 import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
 
@@ -7,6 +7,7 @@ export async function startMailbox() {
   const messages = []
   const refusals = new Map()
 
+  const arrivals = new EventEmitter()
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -20,6 +21,7 @@ export async function startMailbox() {
       const recipients = envelope.rcptTo.map(({ address }) => address)
       simpleParser(stream).then((mail) => {
         messages.push({ ...mail, recipients })
+        recipients.forEach((address) => arrivals.emit(address, mail))
         done()
       }, done)
     },
@@ -30,6 +32,8 @@ export async function startMailbox() {
   return {
     url: `smtp://127.0.0.1:${socket.address().port}`,
     to: (address: string) => messages.filter(({ recipients }) => recipients.includes(address)),
+    /** The next mail to arrive for that address. */
+    next: async (address: string) => (await once(arrivals, address))[0],
     refuseOnce: (address: string, responseCode: number) => refusals.set(address, responseCode),
     close: () => new Promise((resolve) => smtp.close(resolve)),
   }

@@ -4,6 +4,7 @@ import { FEATURES } from './features'
 import { authenticate } from './features/accounts/sessions'
 import { createApi } from './platform/http/api'
 import { createHttpServer } from './platform/http/server'
+import { serveWebsite } from './platform/http/website'
 import type { Services } from './services'
 
 export interface App {
@@ -14,8 +15,9 @@ export interface App {
 /** The API and the website. It holds no state, so any number can run side by side. */
 export async function buildApp(services: Services): Promise<App> {
   const server = await createHttpServer(services.settings, services.log)
-  const api = createApi(server, (token) => authenticate(services, token))
+  const api = createApi(server, (token, route) => authenticate(services, token, route))
   for (const feature of FEATURES) feature.routes?.(api, services)
+  await serveWebsite(server, services.settings.WEBSITE_DIR)
   return { server, routes: api.routes }
 }
 

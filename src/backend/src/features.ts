@@ -5,6 +5,7 @@ import { organizations } from './features/organizations/routes'
 import { processing } from './features/processing/routes'
 import { recordings } from './features/recordings/routes'
 import { signing } from './features/signing/routes'
+import { website } from './features/website/routes'
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -14,4 +15,5 @@ export const FEATURES: Feature[] = [
   processing,
   recordings,
   signing,
+  website,
 ]

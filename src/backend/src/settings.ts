@@ -1,5 +1,7 @@
 import { z } from 'zod'
+import { kakaoSettingsSchema } from './features/accounts/kakao/settings'
 import { minutesSettingsSchema } from './features/minutes/settings'
+import { websiteSettingsSchema } from './features/website/settings'
 import { platformSettingsSchema } from './platform/settings'
 import { speechSettingsSchema } from './speech/settings'
 
@@ -7,6 +9,8 @@ const settingsSchema = z.object({
   ...platformSettingsSchema.shape,
   ...speechSettingsSchema.shape,
   ...minutesSettingsSchema.shape,
+  ...kakaoSettingsSchema.shape,
+  ...websiteSettingsSchema.shape,
 })
 export type Settings = z.infer<typeof settingsSchema>
 

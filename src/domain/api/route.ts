@@ -14,6 +14,8 @@ export interface Route {
   access: Access
   /** A member's write is refused once the subscription has expired, unless this is set. */
   worksWhenExpired?: true
+  /** A deactivated user may call it too, as one with no organisation. */
+  worksWhenInactive?: true
   params?: z.ZodObject
   query?: z.ZodObject
   body?: z.ZodType

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import type { ComponentType, ReactNode } from 'react'
 import { ScreenBannersContext } from './components/screenBanners'
+import { InviteWatcher } from './features/accounts/components/InviteWatcher'
 import { StorageWarning } from './features/outbox/components/StorageWarning'
 import { StrandedAudio } from './features/outbox/components/StrandedAudio'
 import { RecorderWatcher } from './features/recorder/components/RecorderWatcher'
@@ -8,14 +9,20 @@ import { RecordingBar } from './features/recorder/components/RecordingBar'
 import { useStage, type Stage } from './features/session/hooks'
 import type { Routes, ScreenProps } from './navigation/routes'
 import { ConflictScreen } from './screens/ConflictScreen'
+import { CreateOrganizationScreen } from './screens/CreateOrganizationScreen'
+import { DeleteAccountScreen } from './screens/DeleteAccountScreen'
 import { DocumentScreen } from './screens/DocumentScreen'
 import { DocumentsScreen } from './screens/DocumentsScreen'
 import { HomeScreen } from './screens/HomeScreen'
+import { InfoScreen } from './screens/InfoScreen'
 import { NewTrainingScreen } from './screens/NewTrainingScreen'
 import { ProcessingScreen } from './screens/ProcessingScreen'
 import { RecorderScreen } from './screens/RecorderScreen'
+import { ResetPasswordScreen } from './screens/ResetPasswordScreen'
 import { SignHereScreen } from './screens/SignHereScreen'
 import { SigningQrScreen } from './screens/SigningQrScreen'
+import { SignInScreen } from './screens/SignInScreen'
+import { SignUpScreen } from './screens/SignUpScreen'
 import { TranscriptScreen } from './screens/TranscriptScreen'
 
 interface StageContent {
@@ -27,15 +34,17 @@ interface StageContent {
   watchers: ComponentType[]
 }
 
+const ACCOUNT_SCREENS = { Info: InfoScreen, DeleteAccount: DeleteAccountScreen }
+
 const STAGES: Record<Stage, StageContent> = {
   signedOut: {
-    screens: {},
+    screens: { SignIn: SignInScreen, SignUp: SignUpScreen, ResetPassword: ResetPasswordScreen },
     banners: [StrandedAudio],
     watchers: [],
   },
 
   noOrganization: {
-    screens: {},
+    screens: { CreateOrganization: CreateOrganizationScreen, ...ACCOUNT_SCREENS },
     banners: [],
     watchers: [],
   },
@@ -62,11 +71,12 @@ const STAGES: Record<Stage, StageContent> = {
       // Team
       // Subscription
       // Accounts
+      ...ACCOUNT_SCREENS,
     },
 
     banners: [RecordingBar, StorageWarning],
 
-    watchers: [RecorderWatcher],
+    watchers: [InviteWatcher, RecorderWatcher],
   },
 }
 

@@ -1,5 +1,6 @@
 import type { Language } from '@musarok/domain/language'
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test'
+import { startKakaoStandIn, type KakaoStandIn } from '../../../dev/kakao/standIn'
 import { serveBuiltPreview } from '../../../dev/server/preview'
 import { startTestServer, type TestServer, type TestServerOptions } from '../../support/server'
 import { createPhone, type Phone } from './phone'
@@ -23,17 +24,28 @@ interface WorkerFixtures {
   /** Shared by the tests of a worker, so each test makes its own organisation. */
   server: TestServer
   previewUrl: string
+  kakao: KakaoStandIn
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverOptions: [{}, { scope: 'worker', option: true }],
 
+  kakao: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it
+    async ({}, use) => {
+      const kakao = await startKakaoStandIn()
+      await use(kakao)
+      await kakao.close()
+    },
+    { scope: 'worker' },
+  ],
+
   server: [
-    async ({ serverOptions }, use) => {
+    async ({ serverOptions, kakao }, use) => {
       const server = await startTestServer({
         workers: true,
         ...serverOptions,
-        env: { WEBSITE_DIR: process.env.BUILT_WEBSITE, ...serverOptions.env },
+        env: { WEBSITE_DIR: process.env.BUILT_WEBSITE, ...kakao.env, ...serverOptions.env },
         services: { ...serverOptions.services },
       })
       await use(server)

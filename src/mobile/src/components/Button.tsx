@@ -1,5 +1,6 @@
+import { KAKAO_COLORS } from '@musarok/domain/brand'
 import type { LucideIcon } from 'lucide-react-native'
-import { Children, type ReactNode } from 'react'
+import { Children, type ComponentType, type ReactNode } from 'react'
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { colors, DISABLED_OPACITY, radius, sizes, space } from './theme'
@@ -12,6 +13,7 @@ const VARIANTS = {
   danger: { ink: colors.ground, fill: colors.danger, pressedFill: colors.dangerStrong },
   plain: { ink: colors.accent, fill: 'transparent', pressedFill: colors.accentTint },
   plainDanger: { ink: colors.danger, fill: 'transparent', pressedFill: colors.dangerTint },
+  kakao: KAKAO_COLORS,
 }
 
 /** Something that the user can do, for a component that draws the button itself. */
@@ -24,7 +26,8 @@ export interface Action {
   disabled?: boolean
 }
 
-interface Props extends Action {
+interface Props extends Omit<Action, 'icon'> {
+  icon?: ComponentType<{ size: number; color: string }>
   variant?: keyof typeof VARIANTS
   /** For an action inside the content: lower than a main action. */
   compact?: boolean

@@ -6,11 +6,12 @@ import type {
 /** Every screen, with its parameters. */
 export type Routes = {
   // Accounts
-  SignIn: { invite?: string } | undefined
-  SignUp: undefined
-  ResetPassword: undefined
+  SignIn: { email: string } | undefined
+  SignUp: { email: string }
+  ResetPassword: { email: string }
   CreateOrganization: undefined
   Info: undefined
+  DeleteAccount: undefined
 
   // Documents
   Home: undefined

@@ -45,6 +45,7 @@ export async function readAccount(platform: Platform, id: string): Promise<Accou
     email: user.email,
     language: user.language,
     hasPassword: user.passwordHash !== null,
-    membership: user.orgId ? await readMembership(platform, id, user.orgId, user.role) : null,
+    membership:
+      user.orgId && user.active ? await readMembership(platform, id, user.orgId, user.role) : null,
   }
 }

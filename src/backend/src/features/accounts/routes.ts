@@ -1,13 +1,91 @@
-import { getAccount, signIn, signOut } from '@musarok/domain/accounts/routes'
-import type { Feature } from '../../feature'
+import * as routes from '@musarok/domain/accounts/routes'
+import type { FastifyRequest } from 'fastify'
+import { worker, type Feature } from '../../feature'
+import type { Api } from '../../platform/http/api'
+import { languageOf } from '../../platform/http/language'
+import type { Services } from '../../services'
+import { cleanUp, cleanUpJob } from './cleanUp'
+import { mailCode, mailCodeJob, requestCode } from './codes'
+import { signUpByEmail } from './createAccount'
+import { deleteOwnAccount } from './deletion'
+import { kakaoClient } from './kakao/client'
+import { enterByKakao, identifyByKakao } from './kakao/signIn'
+import { finishVisit, spendTicket, startVisit } from './kakao/tickets'
+import { unlinkKakao, unlinkKakaoJob } from './kakao/unlink'
+import { changeOwnPassword, resetPasswordByCode } from './passwords'
+import { updateProfile } from './profile'
 import { readAccount } from './readAccount'
+import { redeemInvite, type CarriedInvite } from './redeemInvite'
 import { closeSession } from './sessions'
-import { signInWithPassword } from './signIn'
+import { enter, identifyByPassword, startSession } from './signIn'
+
+function carried(token: string | undefined, request: FastifyRequest): CarriedInvite | undefined {
+  return token ? { token, address: request.ip } : undefined
+}
+
+function serveEmailEntry(api: Api, services: Services): void {
+  api.handle(routes.requestSignUpCode, ({ body, request }) =>
+    requestCode(services, { ...body, purpose: 'signUp', language: languageOf(request) })
+  )
+  api.handle(routes.signUp, ({ body, request }) =>
+    signUpByEmail(services, body, languageOf(request))
+  )
+  api.handle(routes.requestResetCode, ({ body, request }) =>
+    requestCode(services, { ...body, purpose: 'reset', language: languageOf(request) })
+  )
+  api.handle(routes.resetPassword, ({ body }) => resetPasswordByCode(services, body))
+  api.handle(routes.signIn, async ({ body, request }) =>
+    enter(services, await identifyByPassword(services, body), carried(body.invite, request))
+  )
+}
+
+function serveKakaoEntry(api: Api, services: Services): void {
+  // An incomplete set of keys stops the server now, and not the first user later.
+  if (services.settings.KAKAO_CLIENT_ID) kakaoClient(services.settings)
+
+  api.handle(routes.startKakao, async ({ body }) => startVisit(services, body.starter))
+  api.handle(routes.kakaoCallback, async ({ query, reply }) => {
+    reply.code(302).header('location', await finishVisit(services, query))
+  })
+  api.handle(routes.signInWithKakao, async ({ body, request }) =>
+    enterByKakao(services, await spendTicket(services, body, request.ip), {
+      language: languageOf(request),
+      invite: carried(body.invite, request),
+    })
+  )
+}
+
+function serveOwnAccount(api: Api, services: Services): void {
+  api.handle(routes.signOut, ({ actor }) => closeSession(services, actor))
+  api.handle(routes.getAccount, ({ actor }) => readAccount(services, actor.id))
+  api.handle(routes.updateAccount, async ({ actor, body }) => {
+    await updateProfile(services, actor.id, body)
+    return readAccount(services, actor.id)
+  })
+  api.handle(routes.changePassword, ({ actor, body }) => changeOwnPassword(services, actor, body))
+  api.handle(routes.joinByInvite, async ({ actor, body, request }) => {
+    await redeemInvite(services, actor.id, { token: body.invite, address: request.ip })
+    return readAccount(services, actor.id)
+  })
+  api.handle(routes.signInToDelete, async ({ body, request }) => {
+    const identity =
+      'ticket' in body
+        ? await identifyByKakao(services, await spendTicket(services, body, request.ip))
+        : await identifyByPassword(services, body)
+    return startSession(services, identity, { admitsInactive: true })
+  })
+  api.handle(routes.deleteAccount, ({ actor, body }) => deleteOwnAccount(services, actor, body))
+}
 
 export const accounts: Feature = {
   routes(api, services) {
-    api.handle(signIn, ({ body }) => signInWithPassword(services, body))
-    api.handle(signOut, ({ actor }) => closeSession(services, actor))
-    api.handle(getAccount, ({ actor }) => readAccount(services, actor.id))
+    serveEmailEntry(api, services)
+    serveKakaoEntry(api, services)
+    serveOwnAccount(api, services)
   },
+  workers: [
+    worker(mailCodeJob, mailCode),
+    worker(unlinkKakaoJob, unlinkKakao),
+    worker(cleanUpJob, cleanUp),
+  ],
 }

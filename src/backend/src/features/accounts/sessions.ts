@@ -1,5 +1,6 @@
 import type { SignedIn } from '@musarok/domain/accounts/account'
 import { Refusal } from '@musarok/domain/api/errors'
+import type { Route } from '@musarok/domain/api/route'
 import { LIMITS } from '@musarok/domain/limits'
 import { statusAt } from '@musarok/domain/subscription/status'
 import { differenceInDays, differenceInSeconds } from 'date-fns'
@@ -23,7 +24,11 @@ export async function closeSession({ db }: Platform, actor: Actor): Promise<void
 }
 
 /** Read afresh on every request, so that a deactivation or an expiry holds at once. */
-export async function authenticate(platform: Platform, token: string): Promise<Actor> {
+export async function authenticate(
+  platform: Platform,
+  token: string,
+  route: Route
+): Promise<Actor> {
   const { db } = platform
   const now = platform.now()
   const sessionHash = sha256(token)
@@ -53,7 +58,7 @@ export async function authenticate(platform: Platform, token: string): Promise<A
 
   if (!row || differenceInSeconds(now, row.usedAt) > LIMITS.sessionIdleSeconds)
     throw new Refusal('signed_out')
-  if (!row.active) throw new Refusal('account_inactive')
+  if (!row.active && !route.worksWhenInactive) throw new Refusal('account_inactive')
   if (differenceInDays(now, row.usedAt) > 0) {
     await db
       .updateTable('sessions')
@@ -64,7 +69,7 @@ export async function authenticate(platform: Platform, token: string): Promise<A
 
   const { id, name, role, orgId, timeZone, subStatus, accessEndsAt, siteIds } = row
   const user = { id, name, sessionHash }
-  if (!orgId || !timeZone || !subStatus || !accessEndsAt) return user
+  if (!row.active || !orgId || !timeZone || !subStatus || !accessEndsAt) return user
   return {
     ...user,
     role,

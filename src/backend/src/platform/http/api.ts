@@ -41,7 +41,7 @@ function schemaOf(route: Route): FastifySchema {
 
 export function createApi(
   server: FastifyInstance,
-  authenticate: (token: string) => Promise<Actor>
+  authenticate: (token: string, route: Route) => Promise<Actor>
 ): Api {
   const routes: Route[] = []
   server.decorateRequest('actor')
@@ -56,7 +56,8 @@ export function createApi(
       async onRequest(request) {
         if (route.access === 'public') return
         const actor = await authenticate(
-          request.headers.authorization?.replace(/^Bearer /i, '') ?? ''
+          request.headers.authorization?.replace(/^Bearer /i, '') ?? '',
+          route
         )
         admit(actor, route)
         request.setDecorator('actor', actor)

@@ -36,6 +36,24 @@ export const accounts = /* sql */ `
   );
   create index on sessions (user_id);
 
+  create table mailed_codes (
+    email text not null,
+    purpose text not null check (purpose in ('signUp', 'reset')),
+    code_hash text not null,
+    tries integer not null default 0,
+    expires_at timestamptz not null,
+    primary key (email, purpose, code_hash)
+  );
+
+  create table kakao_tickets (
+    ticket_hash text primary key,
+    secret_hash text not null,
+    kakao_id text not null,
+    name text,
+    email text,
+    expires_at timestamptz not null
+  );
+
   create table sites (
     id uuid primary key default gen_random_uuid(),
     org_id uuid not null references organizations on delete cascade,

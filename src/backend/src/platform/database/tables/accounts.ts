@@ -1,7 +1,10 @@
 import type { Role } from '@musarok/domain/accounts/account'
 import type { Language } from '@musarok/domain/language'
 import type { SubscriptionStatus } from '@musarok/domain/subscription/status'
-import type { Generated } from 'kysely'
+import type { Generated, Selectable } from 'kysely'
+
+export type CodePurpose = 'signUp' | 'reset'
+export type OrganizationRow = Selectable<AccountTables['organizations']>
 
 export interface AccountTables {
   organizations: {
@@ -31,6 +34,21 @@ export interface AccountTables {
     createdAt: Date
   }
   sessions: { tokenHash: string; userId: string; usedAt: Date }
+  mailedCodes: {
+    email: string
+    purpose: CodePurpose
+    codeHash: string
+    tries: Generated<number>
+    expiresAt: Date
+  }
+  kakaoTickets: {
+    ticketHash: string
+    secretHash: string
+    kakaoId: string
+    name: string | null
+    email: string | null
+    expiresAt: Date
+  }
   sites: {
     id: Generated<string>
     orgId: string

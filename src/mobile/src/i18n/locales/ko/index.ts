@@ -1,3 +1,4 @@
+export { default as accounts } from './accounts.json'
 export { default as common } from './common.json'
 export { default as documents } from './documents.json'
 export { default as outbox } from './outbox.json'

@@ -1,0 +1,14 @@
+/** The website's pages. The server answers these paths with it, and any other with a 404. */
+export const PAGES = {
+  // Accounts
+  home: '/',
+  signUp: '/signup',
+  resetPassword: '/reset-password',
+  deleteAccount: '/delete-account',
+  terms: '/terms',
+  privacy: '/privacy',
+  // Team
+  // Reports
+} as const
+
+export type PageName = keyof typeof PAGES

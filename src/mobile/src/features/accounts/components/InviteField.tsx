@@ -1,0 +1,33 @@
+import MailOpen from 'lucide-react-native/icons/mail-open'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { IconButton } from '../../../components/IconButton'
+import { TextField } from '../../../components/TextField'
+import type { PendingInvite } from '../usePendingInvite'
+
+interface Props {
+  invite: PendingInvite
+  /** What happens next, once there is a code. */
+  hint?: string
+}
+
+export function InviteField({ invite, hint }: Props): ReactNode {
+  const { t } = useTranslation('accounts')
+  return (
+    <TextField
+      label={t('invite.label')}
+      hint={invite.token ? hint : t('invite.paste')}
+      icon={MailOpen}
+      value={invite.token}
+      onChangeText={invite.set}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        !!invite.token && (
+          <IconButton plain icon={X} label={t('invite.remove')} onPress={() => invite.set('')} />
+        )
+      }
+    />
+  )
+}

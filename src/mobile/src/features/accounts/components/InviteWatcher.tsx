@@ -1,0 +1,38 @@
+import { inviteTokenIn } from '@musarok/domain/accounts/links'
+import { useEffect, useEffectEvent } from 'react'
+import { useTranslation } from 'react-i18next'
+import { confirm, toast, toastError } from '../../../components/feedback'
+import { useSession } from '../../session/hooks'
+import { useOpenedLinks } from '../useOpenedLinks'
+import { useJoin, usePendingInvite } from '../usePendingInvite'
+
+/** Offers an invite to someone who is a member already, such as a manager given a second site. */
+export function InviteWatcher(): null {
+  const { t } = useTranslation('accounts')
+  const { queryClient } = useSession()
+  const invite = usePendingInvite()
+  const join = useJoin(invite)
+  useOpenedLinks((link) => inviteTokenIn(link) && invite.set(link))
+
+  const offer = useEffectEvent(async (token: string) => {
+    const agreed = await confirm({
+      title: t('invite.question'),
+      message: t('invite.asMember'),
+      confirmLabel: t('invite.accept'),
+    })
+    invite.set('')
+    if (!agreed) return
+    join.mutate(token, {
+      onError: toastError,
+      onSuccess() {
+        toast(t('invite.accepted'))
+        void queryClient.invalidateQueries()
+      },
+    })
+  })
+
+  useEffect(() => {
+    if (invite.token) void offer(invite.token)
+  }, [invite.token])
+  return null
+}
