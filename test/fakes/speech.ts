@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { readFile } from 'node:fs/promises'
+import { readFile, stat } from 'node:fs/promises'
 import { speechSettingsSchema } from '@musarok/backend/speech/settings'
 import {
   createSpeech,
@@ -42,6 +42,14 @@ type Window = TranscribeRequest & { to: number; texts: string[] }
  */
 export function createScriptedSpeech({ bytesPerSecond }: { bytesPerSecond?: number } = {}) {
   const real = createSpeech(speechSettingsSchema.parse({}))
+  const lengths = new Map<string, number>()
+
+  /** Once for each size of a file, since an hour takes seconds. */
+  async function decodedLength(file: string, atMost?: number) {
+    const key = `${file} ${(await stat(file)).size}`
+    if (!lengths.has(key)) lengths.set(key, await real.measure(file, atMost))
+    return lengths.get(key)
+  }
 
   async function read(file: string) {
     const bytes = await readFile(file)
@@ -69,7 +77,7 @@ export function createScriptedSpeech({ bytesPerSecond }: { bytesPerSecond?: numb
     prepare: async () => void (await speech.onPrepare()),
     state: () => speech.modelState,
     measure: async (file: string, atMost?: number) =>
-      (await read(file)).seconds ?? real.measure(file, atMost),
+      (await read(file)).seconds ?? decodedLength(file, atMost),
     clip: real.clip,
     close: real.close,
 
@@ -78,7 +86,7 @@ export function createScriptedSpeech({ bytesPerSecond }: { bytesPerSecond?: numb
       const audio = await read(file)
       // Decoding real audio for every piece would only slow the browser tests down.
       if (audio.seconds === undefined && !complete) return
-      const seconds = audio.seconds ?? (await real.measure(file))
+      const seconds = audio.seconds ?? (await decodedLength(file))
       const textAt = audio.textAt ?? ((second: number) => MEETING[language][second])
 
       for (let { from } = request; complete ? from < seconds : from + WINDOW_SECONDS <= seconds;) {

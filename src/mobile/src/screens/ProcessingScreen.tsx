@@ -1,7 +1,5 @@
-import { DOCUMENT_TYPE_NAMES } from '@musarok/domain/documents/content'
 import { useIsFocused } from '@react-navigation/native'
 import Clock from 'lucide-react-native/icons/clock'
-import FileText from 'lucide-react-native/icons/file-text'
 import FileX from 'lucide-react-native/icons/file-x'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import QrCode from 'lucide-react-native/icons/qr-code'
@@ -21,13 +19,11 @@ import { ProcessingSteps } from '../features/processing/components/ProcessingSte
 import { useOpenEditor } from '../features/processing/useOpenEditor'
 import { useFormat, useReadOnly } from '../features/session/hooks'
 import { errorText } from '../i18n/errorText'
-import { useLanguage } from '../i18n/i18n'
 import type { ScreenProps } from '../navigation/routes'
 
 export function ProcessingScreen({ route, navigation }: ScreenProps<'Processing'>): ReactNode {
   const { documentId } = route.params
   const { t } = useTranslation(['processing', 'recorder'])
-  const language = useLanguage()
   const format = useFormat()
   const isReadOnly = useReadOnly()
   const query = useDocument(documentId)
@@ -56,24 +52,20 @@ export function ProcessingScreen({ route, navigation }: ScreenProps<'Processing'
   }
 
   const actions = query.data && !isReadOnly && (
-    <>
-      <Button
-        label={t('recorder:showQr')}
-        icon={QrCode}
-        onPress={() => navigation.navigate('SigningQr', { documentId })}
-      />
-      <Button label={t('openNow')} variant="neutral" onPress={openEditor} />
-    </>
+    <Button
+      label={t('recorder:showQr')}
+      icon={QrCode}
+      onPress={() => navigation.navigate('SigningQr', { documentId })}
+    />
   )
   return (
     <Screen title={t('title')} offline={!upload.hasAudio && t('offline')} actions={actions}>
       {upload.phase !== 'sending' && <UploadState documentId={documentId} />}
       <QueryState query={query}>
-        {({ type, siteName, recordedSeconds, processing }) => (
+        {({ siteName, recordedSeconds, processing }) => (
           <>
             <FactStrip
               facts={[
-                { icon: FileText, text: DOCUMENT_TYPE_NAMES[type][language] },
                 { icon: MapPin, text: siteName },
                 recordedSeconds > 0 && { icon: Clock, text: format.duration(recordedSeconds) },
               ]}
@@ -82,6 +74,7 @@ export function ProcessingScreen({ route, navigation }: ScreenProps<'Processing'
             <AppText variant="muted">
               {t(processing?.stage === 'preparingModel' ? 'modelHint' : 'hint')}
             </AppText>
+            <Button label={t('openNow')} variant="neutral" compact onPress={openEditor} />
           </>
         )}
       </QueryState>

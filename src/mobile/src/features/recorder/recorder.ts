@@ -130,7 +130,7 @@ export function startRecorder(session: Session): MeetingRecorder {
       await closeSegment()
       outcome = await settle()
     } finally {
-      setState({ ...AT_REST, ...outcome })
+      setState({ ...AT_REST, seconds: getState().seconds, ...outcome })
       hideIndicator(outcome).catch(console.warn)
     }
   }

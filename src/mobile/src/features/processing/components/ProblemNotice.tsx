@@ -3,6 +3,7 @@ import { LIMITS } from '@musarok/domain/limits'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
+import { useUploadStatus } from '../../outbox/hooks'
 import { useReadOnly } from '../../session/hooks'
 import { useRetry } from '../useRetry'
 import { RetrySheet } from './RetrySheet'
@@ -14,7 +15,9 @@ export function ProblemNotice({ document }: { document: SafetyDocument }): React
   const retry = useRetry(document.id)
   const [isChoosing, setChoosing] = useState(false)
   const { problem, status } = document
-  if (!problem || status !== 'draft') return null
+  // The phone that holds the file says this itself, and offers to share or discard it.
+  const isToldByOutbox = useUploadStatus(document.id).refusal?.code === 'recording_too_long'
+  if (!problem || status !== 'draft' || (problem === 'tooLong' && isToldByOutbox)) return null
 
   const actions = {
     action: { label: t('common:retry'), busy: retry.isPending, onPress: () => retry.mutate({}) },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
 import { Button } from '../../../components/Button'
 import { Sheet } from '../../../components/Sheet'
+import { useAfterClose } from '../../../components/useAfterClose'
 import { SpokenLanguage } from '../../recorder/components/SpokenLanguage'
 import { useRetry } from '../useRetry'
 
@@ -19,16 +20,19 @@ export function RetrySheet({ document, visible, onClose }: Props): ReactNode {
   const { t } = useTranslation(['processing', 'common'])
   const [language, setLanguage] = useState<Language>()
   const retry = useRetry(document.id)
+  const { closeThen, onGone } = useAfterClose(onClose)
 
   const action = (
-    <Button
-      label={t('common:retry')}
-      busy={retry.isPending}
-      onPress={() => retry.mutate({ language }, { onSuccess: onClose })}
-    />
+    <Button label={t('common:retry')} onPress={() => closeThen(() => retry.mutate({ language }))} />
   )
   return (
-    <Sheet visible={visible} title={t('again.title')} onClose={onClose} actions={action}>
+    <Sheet
+      visible={visible}
+      title={t('again.title')}
+      onClose={onClose}
+      onGone={onGone}
+      actions={action}
+    >
       <SpokenLanguage value={language ?? document.recordings[0]?.language} onChange={setLanguage} />
       <AppText variant="muted">{t('again.message')}</AppText>
     </Sheet>

@@ -15,13 +15,25 @@ export function RecorderControls(): ReactNode {
   const documentId = useRecorderState((state) => state.recording?.documentId)
   const isPaused = useRecorderState((state) => state.pauseReason !== undefined)
   const isStopping = useRecorderState((state) => state.phase === 'stopping')
-  const disabled = !documentId || isStopping
+  const isStarting = useRecorderState((state) => state.phase === 'starting')
+  const disabled = !documentId || isStarting || isStopping
   const toggle = isPaused
     ? { label: t('resume'), icon: Mic, onPress: recorder.resume }
     : { label: t('pause'), icon: Pause, onPress: recorder.pause }
 
   return (
     <>
+      <ButtonRow>
+        <Button {...toggle} variant="neutral" disabled={disabled} />
+        <Button
+          label={t('stop')}
+          icon={Square}
+          variant="danger"
+          disabled={isStarting}
+          busy={isStopping}
+          onPress={recorder.finish}
+        />
+      </ButtonRow>
       <Button
         label={t('showQr')}
         icon={QrCode}
@@ -29,17 +41,6 @@ export function RecorderControls(): ReactNode {
         disabled={disabled}
         onPress={() => documentId && navigation.navigate('SigningQr', { documentId })}
       />
-      <ButtonRow>
-        <Button {...toggle} variant="neutral" disabled={disabled} />
-        <Button
-          label={t('stop')}
-          icon={Square}
-          variant="danger"
-          disabled={!documentId}
-          busy={isStopping}
-          onPress={recorder.finish}
-        />
-      </ButtonRow>
     </>
   )
 }

@@ -7,15 +7,17 @@ import type { Tone } from '../../../components/theme'
 import { useRecorderState } from '../hooks'
 
 const PAUSED = { text: 'paused', icon: Pause, tone: 'warning' } as const
+const SAVING = { text: 'saving', icon: Hourglass, tone: 'neutral' } as const
 
 const STATUSES = {
-  idle: { text: 'starting', icon: Hourglass, tone: 'neutral' },
   starting: { text: 'starting', icon: Hourglass, tone: 'neutral' },
   recording: { text: 'recording', icon: AudioLines, tone: 'danger' },
   pausing: PAUSED,
   paused: PAUSED,
   resuming: PAUSED,
-  stopping: { text: 'saving', icon: Hourglass, tone: 'neutral' },
+  stopping: SAVING,
+  // Seen only while the screen slides away.
+  idle: SAVING,
 } as const
 
 export function useStatus(): { label: string; icon: LucideIcon; tone: Tone } {
