@@ -118,6 +118,31 @@ test('a training starts with its topic, instructor and minutes', async ({ phone,
   await phone.screenshot('editor-training', { height: 1700 })
 })
 
+test('a long class is recorded in parts, and its minutes are their total', async ({
+  phone,
+  server,
+}) => {
+  const member = await newSupervisor(server)
+  await phone.open(member)
+  await phone.button('New training').click()
+  await phone.field('Topic').fill('Ladder safety')
+
+  for (const start of ['Start recording', 'Add a recording']) {
+    await phone.button(start).click()
+    await expect(phone.text(/59:\d\d left/)).toBeVisible()
+    await phone.advance(50)
+    await phone.button('Stop').click()
+  }
+
+  await expect(phone.text('Recording 2')).toBeVisible()
+  await expect(phone.field('Duration')).toHaveValue('2')
+  await expect(phone.field('Topic')).toHaveValue('Ladder safety')
+  await phone.screenshot('editor-parts', { height: 2100 })
+  await phone.button('Back').click()
+  await expect(phone.text('Not held yet')).toBeVisible()
+  await phone.screenshot('home-not-held')
+})
+
 test('photos are added, captioned and removed offline, and arrive later', async ({
   phone,
   server,
@@ -190,7 +215,7 @@ test.describe('in Korean', () => {
     await draftByAi(member, id, {
       ...(await member.call(getTranscript, { params: { id } })),
       workSummary: [
-        { text: '3층 외부 비계 해체', ...from(0) },
+        { text: '3층 외부 비계 해체', ...from(0, true) },
         { text: '자제 반출', ...from(0, true) },
       ],
       hazards: [
@@ -205,7 +230,7 @@ test.describe('in Korean', () => {
     })
     await phone.open(member)
     await phone.button('회의록 확인하기').click()
-    await expect(phone.text('확인할 곳 3')).toBeVisible()
+    await expect(phone.text('확인할 곳 4')).toBeVisible()
     await phone.screenshot('editor-ai', { height: 1800 })
 
     await phone.button(/^자제 반출/).click()
@@ -222,7 +247,8 @@ test.describe('in Korean', () => {
     await phone.button(/해체 자재 낙하/).click()
     await phone.screenshot('hazard-sheet')
     await phone.answer('맞습니다')
-    await phone.answer('완료')
+    await phone.button(/^3층 외부 비계 해체/).click()
+    await phone.answer('맞습니다')
     await expect(phone.text('확인할 곳')).toBeHidden()
 
     await phone.button(/^말한 내용 전체/).click()

@@ -10,12 +10,14 @@ import { Column } from '../../../components/layout'
 import { colors, space } from '../../../components/theme'
 import type { Editor } from '../editor/useEditor'
 import { countToCheck } from './lines'
+import { useConfirmedLines } from './useConfirmedLines'
 
 /** Says that the AI wrote the form, as the law requires, and how much of it needs a look. */
 export function AiLabel({ editor: { document, isEditable } }: { editor: Editor }): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'checking' })
+  const { checked } = useConfirmedLines(document)
   if (!document.aiDrafted) return null
-  const amount = isEditable ? countToCheck(document) : 0
+  const amount = isEditable ? countToCheck(checked) : 0
 
   return (
     <View style={styles.label}>

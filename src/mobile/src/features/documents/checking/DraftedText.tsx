@@ -14,6 +14,7 @@ import type { Editor } from '../editor/useEditor'
 import { DoubtBadge } from './DoubtBadge'
 import { linesOf, type Line } from './lines'
 import { LineSheet } from './LineSheet'
+import { useConfirmedLines } from './useConfirmedLines'
 
 interface Props {
   editor: Editor
@@ -28,7 +29,8 @@ export function DraftedText({ editor, name }: Props): ReactNode {
   const [opened, setOpened] = useState<Line>()
   const { document, form, isEditable } = editor
   const label = editor.label(name)
-  const lines = linesOf(document, name).filter(({ text }) => text.trim())
+  const { checked } = useConfirmedLines(document)
+  const lines = linesOf(checked, name).filter(({ text }) => text.trim())
   const isCheckable = lines.some((line) => line.evidence) && !form.formState.errors.fields?.[name]
   const isOneLine = name === 'topic' || name === 'instructor'
 

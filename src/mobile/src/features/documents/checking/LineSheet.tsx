@@ -2,13 +2,14 @@ import type { DraftedField } from '@musarok/domain/minutes/draft'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ButtonRow } from '../../../components/Button'
-import { Notice } from '../../../components/Notice'
 import { Sheet } from '../../../components/Sheet'
 import { TextField } from '../../../components/TextField'
 import { errorText } from '../../../i18n/errorText'
 import { ReadField } from '../editor/ReadField'
 import type { Editor } from '../editor/useEditor'
+import { DoubtNotice } from './DoubtNotice'
 import { replaceLine, type Line } from './lines'
+import { useConfirmedLines } from './useConfirmedLines'
 import { WhereSaid } from './WhereSaid'
 
 interface Props {
@@ -24,6 +25,7 @@ export function LineSheet({ editor, name, line, onClose }: Props): ReactNode {
   const { t } = useTranslation(['documents', 'common'])
   const [text, setText] = useState(line.text)
   const { document, form, isEditable } = editor
+  const { confirmLine } = useConfirmedLines(document)
 
   function write(next: string | null): void {
     const whole = replaceLine(form.getValues(`fields.${name}`) ?? '', { ...line, text }, next)
@@ -33,6 +35,11 @@ export function LineSheet({ editor, name, line, onClose }: Props): ReactNode {
   }
   const close = () => (text.trim() === '' ? write(null) : onClose())
 
+  function accept(): void {
+    if (line.evidence) confirmLine(line.evidence)
+    close()
+  }
+
   const actions = (
     <ButtonRow>
       <Button variant="plainDanger" label={t('common:delete')} onPress={() => write(null)} />
@@ -41,9 +48,7 @@ export function LineSheet({ editor, name, line, onClose }: Props): ReactNode {
   )
   return (
     <Sheet visible title={editor.label(name)} actions={isEditable && actions} onClose={close}>
-      {isEditable && line.evidence?.doubtful && (
-        <Notice tone="warning" message={t('checking.doubtfulHint')} />
-      )}
+      {isEditable && line.evidence?.doubtful && <DoubtNotice onConfirm={accept} />}
       {isEditable ? (
         <TextField
           multiline

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ButtonRow } from '../../../components/Button'
 import { confirm } from '../../../components/feedback'
-import { Notice } from '../../../components/Notice'
 import { Sheet } from '../../../components/Sheet'
 import { TextField } from '../../../components/TextField'
 import { SwitchRow } from '../../../components/ToggleRows'
 import { useLanguage } from '../../../i18n/i18n'
+import { DoubtNotice } from '../checking/DoubtNotice'
 import { WhereSaid } from '../checking/WhereSaid'
 import { ChoiceField } from '../editor/ChoiceField'
 import { ReadField } from '../editor/ReadField'
@@ -49,6 +49,11 @@ export function HazardSheet({ editor, rowId, onClose }: Props): ReactNode {
   }
   const close = hasText(row) ? onClose : discard
 
+  function accept(): void {
+    save({ ...row, doubtful: false })
+    onClose()
+  }
+
   async function askToDiscard(): Promise<void> {
     const question = {
       title: t('hazards.remove'),
@@ -66,16 +71,7 @@ export function HazardSheet({ editor, rowId, onClose }: Props): ReactNode {
   )
   return (
     <Sheet visible title={title} actions={actions} onClose={close}>
-      {row.doubtful && (
-        <Notice
-          tone="warning"
-          message={t('checking.doubtfulHint')}
-          action={{
-            label: t('checking.correct'),
-            onPress: () => save({ ...row, doubtful: false }),
-          }}
-        />
-      )}
+      {row.doubtful && <DoubtNotice onConfirm={accept} />}
       <TextField {...textProps(row, 'hazard')} label={t('hazards.hazard')} autoFocus={index < 0} />
       <TextField {...textProps(row, 'countermeasure')} label={t('hazards.countermeasure')} />
       {source}
