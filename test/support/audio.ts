@@ -1,10 +1,6 @@
 import { writeFile } from 'node:fs/promises'
-import { fileURLToPath } from 'node:url'
 import { runFfmpeg } from '@musarok/backend/speech/audio/ffmpeg'
 import { SAMPLE_RATE } from '@musarok/backend/speech/audio/samples'
-
-export const sampleMeeting = (name: string): string =>
-  fileURLToPath(new URL(`../../dev/samples/${name}.ogg`, import.meta.url))
 
 /** Writes `source` to `target` with ffmpeg's output options, such as `-t 20 -f adts`. */
 export async function encode(source: string, target: string, options: string): Promise<string> {

@@ -1,4 +1,8 @@
+import { fileURLToPath } from 'node:url'
 import { SAMPLE_RATE } from '@musarok/backend/speech/audio/samples'
+
+export const sampleMeeting = (name: string): string =>
+  fileURLToPath(new URL(`../../dev/samples/${name}.ogg`, import.meta.url))
 
 function sound(seconds: number, at: (second: number) => number): Float32Array {
   return new Float32Array(Math.round(seconds * SAMPLE_RATE)).map((_, index) =>
@@ -42,14 +46,4 @@ export const mix = (samples: Float32Array, background: Float32Array): Float32Arr
 export const amplify = (samples: Float32Array, decibels: number): Float32Array => {
   const gain = 10 ** (decibels / 20)
   return samples.map((value) => value * gain)
-}
-
-export function inTurn(...parts: Float32Array[]): Float32Array {
-  const joined = new Float32Array(parts.reduce((length, part) => length + part.length, 0))
-  let offset = 0
-  for (const part of parts) {
-    joined.set(part, offset)
-    offset += part.length
-  }
-  return joined
 }

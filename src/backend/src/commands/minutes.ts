@@ -62,6 +62,8 @@ const writer = createMinutesWriter(settings)
 async function hear(file: string): Promise<HeardSentence[]> {
   if (extname(file).toLowerCase() === '.txt')
     return sentencesOf(await readFile(file, 'utf8'), language)
+  // The model loads while the file is decoded. If it cannot, transcribing says why.
+  speech.prepare().catch(() => undefined)
   const sentences: HeardSentence[] = []
   for await (const stretch of speech.transcribe({
     file,

@@ -6,6 +6,8 @@ import type { Recogniser, Utterance, Word } from './recogniser'
 const SHORTEST_GAP_SECONDS = 2
 const LEAST_SOUND_SECONDS = 1.2
 
+const textOf = (words: Word[]): string => words.map(({ text }) => text).join(' ')
+
 /** The stretches between words that are long and lively enough to hold a sentence. */
 function unexplained(samples: Float32Array, words: Word[]): Span[] {
   const ends = [0, ...words.map(({ end }) => end)]
@@ -36,6 +38,8 @@ export async function listen(
     const found = collapseLoops(await recogniser.recognise(again, signal))
     // One word does not explain that much sound: it is a grunt read into a noise.
     if (found.length < 2) continue
+    const loopsAgain = textOf(words.filter(({ end }) => end <= gap.start)).endsWith(textOf(found))
+    if (loopsAgain) continue
     words.push(
       ...found.map((word) => ({
         ...word,

@@ -26,7 +26,7 @@ const hann = Float32Array.from(
   (_, i) => Math.sin((Math.PI * i) / FFT_SIZE) ** 2
 )
 
-export interface Activity {
+interface Activity {
   /** The parts that may hold speech, in order and apart. The rest is silence or steady noise. */
   spans: Span[]
   /** How far each frame stands out from its background, in decibels. */
@@ -54,36 +54,41 @@ function bandPowers(samples: Float32Array): Float32Array[] {
   return bands
 }
 
-/** Each value combined with those up to `reach` frames before and after it. */
-function around(
-  values: Float32Array,
-  reach: number,
-  combine: (a: number, b: number) => number
-): Float32Array {
-  return values.map((_, frame) => {
+/** For each frame, the largest value up to `reach` frames before and after it. */
+function largestAround(values: Float32Array, reach: number): Float32Array {
+  return values.map((largest, frame) => {
     const last = Math.min(values.length - 1, frame + reach)
-    let result = values[last]!
-    for (let i = Math.max(0, frame - reach); i < last; i++) result = combine(result, values[i]!)
-    return result
+    for (let i = Math.max(0, frame - reach); i <= last; i++)
+      if (values[i]! > largest) largest = values[i]!
+    return largest
+  })
+}
+
+const negated = (values: Float32Array): Float32Array => values.map((value) => -value)
+
+/** For each frame, the highest level that is held for a whole second around it. */
+function backgroundOf(levels: Float32Array): Float32Array {
+  const held = negated(largestAround(negated(levels), BACKGROUND_FRAMES))
+  return largestAround(held, BACKGROUND_FRAMES)
+}
+
+function smoothDecibels(powers: Float32Array): Float32Array {
+  return powers.map((power, frame) => {
+    let sum = 0
+    for (let i = frame - SMOOTHING_FRAMES; i <= frame + SMOOTHING_FRAMES; i++)
+      sum += powers[i] ?? power
+    return Math.max(SILENT_DB, 10 * Math.log10(sum / (2 * SMOOTHING_FRAMES + 1)))
   })
 }
 
 function risesOf(samples: Float32Array): Float32Array {
-  const bands = bandPowers(samples).map((powers) =>
-    around(powers, SMOOTHING_FRAMES, (a, b) => a + b).map((sum) =>
-      Math.max(SILENT_DB, 10 * Math.log10(sum / (2 * SMOOTHING_FRAMES + 1)))
-    )
-  )
+  const bands = bandPowers(samples).map(smoothDecibels)
   const loudest = (rows: Float32Array[]): Float32Array =>
     rows.reduce((a, b) => a.map((value, frame) => Math.max(value, b[frame]!)))
   const level = loudest(bands)
-  const nearby = around(level, MASKING_FRAMES, Math.max)
+  const nearby = largestAround(level, MASKING_FRAMES)
   const rises = bands.map((levels) => {
-    const background = around(
-      around(levels, BACKGROUND_FRAMES, Math.min),
-      BACKGROUND_FRAMES,
-      Math.max
-    )
+    const background = backgroundOf(levels)
     return levels.map((value, frame) => value - background[frame]!)
   })
   return loudest(rises).map((rise, frame) =>
@@ -94,7 +99,7 @@ function risesOf(samples: Float32Array): Float32Array {
 /** Finds where a sound comes and goes as speech does. It errs towards calling a sound speech. */
 export function findActivity(samples: Float32Array): Activity {
   const rise = risesOf(samples)
-  const clearness = around(rise, MASKING_FRAMES, Math.max)
+  const clearness = largestAround(rise, MASKING_FRAMES)
   const kept = new Uint8Array(rise.length)
   rise.forEach((value, frame) => {
     if (value < RISE_DB) return

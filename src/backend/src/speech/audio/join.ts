@@ -1,32 +1,20 @@
-import { lengthOf, samplesIn, type Span } from './samples'
+import { inTurn, lengthOf, levelOf, samplesIn, type Span } from './samples'
 
 /** The loudness (root mean square) of ordinary recorded speech. */
 const LEVEL = 0.06
 /** How much more than its window a far voice is raised. */
 const MOST_EXTRA_GAIN = 8
 
-function levelOf(samples: Float32Array): number {
-  let squares = 0
-  for (let index = 0; index < samples.length; index++) squares += samples[index]! * samples[index]!
-  return Math.sqrt(squares / samples.length)
-}
-
 /** The spans of some audio one after the other, each brought to the same loudness. */
 export function joinSpans(samples: Float32Array, spans: Span[]): Float32Array {
   const parts = spans.map((span) => samplesIn(samples, span))
   const levels = parts.map(levelOf)
   const lowestLevel = Math.max(...levels) / MOST_EXTRA_GAIN
-  const joined = new Float32Array(parts.reduce((length, part) => length + part.length, 0))
-  let offset = 0
-  parts.forEach((part, index) => {
+  const raised = parts.map((part, index) => {
     const gain = LEVEL / Math.max(levels[index]!, lowestLevel)
-    joined.set(
-      part.map((sample) => sample * gain),
-      offset
-    )
-    offset += part.length
+    return part.map((sample) => sample * gain)
   })
-  return joined
+  return inTurn(...raised)
 }
 
 /** Where a word of joined audio lies in the audio that the spans came from. */

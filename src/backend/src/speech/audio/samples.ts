@@ -18,3 +18,20 @@ export function samplesIn(samples: Float32Array, { start, end }: Span): Float32A
 export function lengthOf({ start, end }: Span): number {
   return end - start
 }
+
+/** Loudness, as the root mean square. */
+export function levelOf(samples: Float32Array): number {
+  let squares = 0
+  for (let index = 0; index < samples.length; index++) squares += samples[index]! * samples[index]!
+  return Math.sqrt(squares / samples.length)
+}
+
+export function inTurn(...parts: Float32Array[]): Float32Array {
+  const joined = new Float32Array(parts.reduce((length, part) => length + part.length, 0))
+  let offset = 0
+  for (const part of parts) {
+    joined.set(part, offset)
+    offset += part.length
+  }
+  return joined
+}
