@@ -83,6 +83,7 @@ test.describe('in Korean', () => {
     const form = signPageOf(phone.page, 'ko')
     await form.submit()
     await expect(phone.page.getByRole('alert')).toHaveCount(3)
+    await expect(phone.text('직종을 골라 주세요.')).toBeInViewport()
     await form.fill()
     await phone.screenshot('sign-here', { height: 1400 })
     await form.submit()

@@ -24,6 +24,6 @@ export function signProblemOf(code: string): SignProblem {
 }
 
 export function signDateText(date: CalendarDate, language: SignLanguage): string {
-  const parts = { year: 'numeric', month: 'long', day: 'numeric', weekday: 'short' } as const
+  const parts = { year: 'numeric', month: 'long', day: 'numeric', weekday: 'long' } as const
   return new Date(date).toLocaleDateString(language, { ...parts, timeZone: 'UTC' })
 }

@@ -88,6 +88,14 @@ export const getSignatureImages = defineRoute({
   summary: 'Every drawn signature of a document and its editions, as base64 PNG by signature id',
   access: 'member',
   params: idParams,
+  query: z.object({
+    /** Ids with commas between them, for a phone that holds the others. */
+    only: z
+      .string()
+      .transform((ids) => ids.split(','))
+      .pipe(z.array(idSchema).max(LIMITS.pageSize))
+      .optional(),
+  }),
   response: z.record(z.string(), z.string()),
 })
 

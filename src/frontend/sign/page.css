@@ -26,7 +26,8 @@ body {
     sans-serif;
   overflow-wrap: anywhere;
 }
-body:lang(ko) {
+body:lang(ko),
+.occasion {
   word-break: keep-all;
 }
 h1 {
@@ -178,4 +179,15 @@ button {
 .message p {
   margin-bottom: 16px;
   color: var(--muted);
+}
+
+/* Both answers must be in view, or a namesake presses the only one there is. */
+@media (max-height: 740px) {
+  .question {
+    gap: 8px;
+    padding-top: 0;
+  }
+  .question .icon {
+    display: none;
+  }
 }

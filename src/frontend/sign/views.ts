@@ -90,7 +90,11 @@ export function samePersonView(
     button.addEventListener('click', () => onAnswer(samePerson))
     return button
   }
-  const view = message({ icon: 'person', tone: 'warning' }, (texts) => texts.samePerson, ownName)
+  const view = message(
+    { icon: 'person', tone: 'warning question' },
+    (texts) => texts.samePerson,
+    ownName
+  )
   view.append(
     choice('yes', 'primary', true),
     choice('no', 'secondary', false),

@@ -13,7 +13,8 @@ const VIEWS = [
 async function show(page: Page, size: { width: number; height: number }, textScale: number) {
   await page.setViewportSize(size)
   await page.evaluate(async (textScale) => {
-    window.phone?.simulate({ textScale })
+    if (window.phone) window.phone.simulate({ textScale })
+    else document.documentElement.style.fontSize = `${textScale * 100}%`
     await document.fonts.ready
     // Lists measure their rows, and sheets slide in, over several frames.
     for (let frame = 0; frame < 12; frame++) await new Promise(requestAnimationFrame)

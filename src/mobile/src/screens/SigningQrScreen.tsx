@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { Button, ButtonRow } from '../components/Button'
 import { toast } from '../components/feedback'
 import { Notice } from '../components/Notice'
@@ -15,6 +16,9 @@ import { useSigningRefusal } from '../features/signing/useSigningRefusal'
 import { errorText } from '../i18n/errorText'
 import type { ScreenProps } from '../navigation/routes'
 
+/** On a lower screen, the action card and a recording's bar would leave no room for the code. */
+const LEAST_HEIGHT_FOR_CARD = 700
+
 export function SigningQrScreen({ route, navigation }: ScreenProps<'SigningQr'>): ReactNode {
   const { t } = useTranslation('signing')
   const { documentId } = route.params
@@ -25,6 +29,8 @@ export function SigningQrScreen({ route, navigation }: ScreenProps<'SigningQr'>)
   const session = useSignSession(documentId, takesSignatures && isOnline)
   const closing = useCloseSigning()
   const shown = isOnline && session.state === 'open' && session.opened
+  const { height } = useWindowDimensions()
+  const actionsScroll = !!shown && height < LEAST_HEIGHT_FOR_CARD
 
   function leave(): void {
     toast(t('qr.closed'))
@@ -50,7 +56,12 @@ export function SigningQrScreen({ route, navigation }: ScreenProps<'SigningQr'>)
   )
 
   return (
-    <Screen title={t('qr.title')} scroll={!query.data} offline={false} actions={actions}>
+    <Screen
+      title={t('qr.title')}
+      scroll={!query.data}
+      offline={false}
+      actions={!actionsScroll && actions}
+    >
       <QueryState query={query}>
         {(document) => (
           <LiveList
@@ -59,7 +70,10 @@ export function SigningQrScreen({ route, navigation }: ScreenProps<'SigningQr'>)
               refusal ? (
                 <Notice icon={Lock} title={t('qr.closed')} message={errorText(refusal)} />
               ) : (
-                <QrPanel documentId={documentId} session={session} />
+                <>
+                  <QrPanel documentId={documentId} session={session} />
+                  {actionsScroll && actions}
+                </>
               )
             }
           />

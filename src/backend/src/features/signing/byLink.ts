@@ -4,13 +4,14 @@ import type { SessionState, SigningOutcome } from '@musarok/domain/signing/route
 import type { PageSignature } from '@musarok/domain/signing/submission'
 import { publicTopic } from '@musarok/domain/signing/topic'
 import { statusAt } from '@musarok/domain/subscription/status'
-import type { Database } from '../../platform/database/database'
+import type { Database, Trx } from '../../platform/database/database'
 import type { Platform } from '../../platform/platform'
 import { throttle } from '../../platform/throttle'
 import { sha256 } from '../../platform/tokens'
 import { lockDocumentRow } from '../documents/access'
 import { drawSubmission, isRecorded, recordSignature } from './record'
 import { stateAt } from './sessions'
+import { inTurn } from './turns'
 
 /** Who follows a link. The address counts only when the token is bad. */
 interface Visit {
@@ -67,10 +68,11 @@ export async function signByLink(
   const linked = await followLink(platform, visit)
   if (!linked) throw new Refusal('not_found')
   await throttle(platform, 'submissionsPerSignSession', linked.id)
+  const { documentId } = linked
   const drawn = drawSubmission(submission)
 
-  return platform.db.transaction().execute(async (trx) => {
-    const document = await lockDocumentRow(trx, linked.documentId)
+  async function record(trx: Trx): Promise<SigningOutcome> {
+    const document = await lockDocumentRow(trx, documentId)
     // Read again, because Finalize or Close signing may have held the lock meanwhile.
     const session = await findSession(trx, visit.token, at)
     if (!document || !session) throw new Refusal('not_found')
@@ -80,5 +82,6 @@ export async function signByLink(
     const browserKey = sha256(document.orgId + browserId + drawn.nameKey)
     const arrival = { ...drawn, method: 'qr', browserKey, signedAt: at } as const
     return recordSignature(trx, document, arrival, { at, actorId: null })
-  })
+  }
+  return inTurn(documentId, () => platform.db.transaction().execute(record))
 }

@@ -7,7 +7,8 @@ import type { Database } from '../../platform/database/database'
  */
 export async function readSignatureImages(
   db: Database,
-  documentId: string
+  documentId: string,
+  only?: string[]
 ): Promise<Record<string, string>> {
   const isInAnEdition = sql<boolean>`id::text in (
     select json_array_elements(snapshot -> 'form' -> 'signatures') ->> 'id'
@@ -19,6 +20,7 @@ export async function readSignatureImages(
     .select(['id', 'png'])
     .where('documentId', '=', documentId)
     .where((where) => where('voidedAt', 'is', null).or(isInAnEdition))
+    .$if(!!only, (query) => query.where('id', 'in', only ?? []))
     .execute()
   return Object.fromEntries(images.map(({ id, png }) => [id, png.toString('base64')]))
 }

@@ -47,9 +47,9 @@ export const signing: Feature = {
       await signByPhone(services, actor, params.id, body)
       return readDocument(db, actor, params.id)
     })
-    api.handle(getSignatureImages, async ({ actor, params }) => {
+    api.handle(getSignatureImages, async ({ actor, params, query }) => {
       await findDocument(db, actor, params.id)
-      return readSignatureImages(db, params.id)
+      return readSignatureImages(db, params.id, query.only)
     })
 
     api.handle(listCandidates, ({ actor, params, query }) =>

@@ -205,7 +205,7 @@ describe("on the manager's phone", () => {
 })
 
 test('images are drawn from the strokes, and a voided one is given only for an edition', async () => {
-  const images = () => manager.call(routes.getSignatureImages, { params: draft })
+  const images = (query) => manager.call(routes.getSignatureImages, { params: draft, query })
   const kept = await sign(manager, draft.id)
   await manager.call(routes.voidSignature, {
     params: await sign(manager, draft.id, { name: '王伟' }),
@@ -217,6 +217,9 @@ test('images are drawn from the strokes, and a voided one is given only for an e
   await manager.call(reopenDocument, { params: draft })
   await manager.call(routes.voidSignature, { params: kept })
   expect(await images()).toEqual(expected)
+
+  await sign(manager, draft.id, { name: '이서준' })
+  expect(await images({ only: kept.id })).toEqual(expected)
 })
 
 test("another site's manager and another organisation reach none of it", async () => {

@@ -1,4 +1,5 @@
 import type { Form } from '@musarok/domain/documents/document'
+import { LIMITS } from '@musarok/domain/limits'
 import { drawSignature } from '@musarok/domain/signing/draw'
 import { getSignatureImages } from '@musarok/domain/signing/routes'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
@@ -29,8 +30,13 @@ function heldImages(session: Session, documentId: string): SignatureImages {
 /** The images of a form's signatures. It needs the network only if one is not on the phone yet. */
 export async function signatureImagesOf(session: Session, form: Signed): Promise<SignatureImages> {
   const held = heldImages(session, form.id)
-  if (form.signatures.every(({ id }) => held[id])) return held
-  const fetched = await session.api.call(getSignatureImages, { params: { id: form.id } })
+  const missing = form.signatures.map(({ id }) => id).filter((id) => !held[id])
+  if (missing.length === 0) return held
+  const only = missing.length <= LIMITS.pageSize ? missing.join(',') : undefined
+  const fetched = await session.api.call(getSignatureImages, {
+    params: { id: form.id },
+    query: { only },
+  })
   const images = { ...held, ...fetched }
   session.queryClient.setQueryData(imagesKey(form.id), images)
   return images

@@ -24,6 +24,8 @@ interface Props {
   texts: SignTexts
   /** Their names are offered, which spares a gloved hand the keyboard. */
   crew: CrewMember[]
+  /** How far down the screen's content the pad lies. */
+  onPadPlaced(y: number): void
 }
 
 function namesToOffer(crew: CrewMember[], typed: string): CrewMember[] {
@@ -36,7 +38,7 @@ function namesToOffer(crew: CrewMember[], typed: string): CrewMember[] {
 }
 
 /** The sign page's fields, in the worker's language rather than the app's. */
-export function AttendanceFields({ form, texts, crew }: Props): ReactNode {
+export function AttendanceFields({ form, texts, crew, onPadPlaced }: Props): ReactNode {
   const { control, getValues } = form
   const { errors } = useFormState({ control })
   const {
@@ -90,24 +92,26 @@ export function AttendanceFields({ form, texts, crew }: Props): ReactNode {
         />
       </Field>
 
-      <Field label={texts.signature} hideLabel error={problemOf('strokes')}>
-        <Row spread>
-          <AppText variant="label" color={colors.muted}>
-            {texts.signature}
-          </AppText>
-          <Button
-            compact
-            variant="plain"
-            label={texts.clear}
-            onPress={() => strokes.onChange([])}
+      <Column onLayout={({ nativeEvent }) => onPadPlaced(nativeEvent.layout.y)}>
+        <Field label={texts.signature} hideLabel error={problemOf('strokes')}>
+          <Row spread>
+            <AppText variant="label" color={colors.muted}>
+              {texts.signature}
+            </AppText>
+            <Button
+              compact
+              variant="plain"
+              label={texts.clear}
+              onPress={() => strokes.onChange([])}
+            />
+          </Row>
+          <SignaturePad
+            hint={texts.signHere}
+            strokes={strokes.value}
+            onStroke={(stroke) => strokes.onChange([...getValues('strokes'), stroke])}
           />
-        </Row>
-        <SignaturePad
-          hint={texts.signHere}
-          strokes={strokes.value}
-          onStroke={(stroke) => strokes.onChange([...getValues('strokes'), stroke])}
-        />
-      </Field>
+        </Field>
+      </Column>
 
       <TextField
         multiline

@@ -18,9 +18,10 @@ import Check from 'lucide-react-native/icons/check'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
 import Globe from 'lucide-react-native/icons/globe'
 import MapPin from 'lucide-react-native/icons/map-pin'
-import { useState, type ReactNode } from 'react'
-import { useForm } from 'react-hook-form'
+import { useRef, useState, type ReactNode } from 'react'
+import { useForm, type FieldErrors } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import type { ScrollView } from 'react-native'
 import { Button } from '../../../components/Button'
 import { Chip } from '../../../components/Chip'
 import { EmptyState } from '../../../components/EmptyState'
@@ -56,6 +57,8 @@ export function SignerTurn({ document, onNext }: Props): ReactNode {
   const [language, setLanguage] = useState<SignLanguage>(currentLanguage)
   const [sheet, setSheet] = useState<'language' | 'samePerson'>()
   const [ending, setEnding] = useState<'signed' | 'merged'>()
+  const [padTop, setPadTop] = useState(0)
+  const scroller = useRef<ScrollView>(null)
   const form = useForm<Attendance>({
     resolver: zodResolver(attendanceSchema),
     defaultValues: { name: '', jobType: undefined, strokes: [], suggestion: '' },
@@ -63,6 +66,10 @@ export function SignerTurn({ document, onNext }: Props): ReactNode {
   const { isDirty, isSubmitting } = form.formState
   useLeaveGuard(isDirty && !ending)
   const texts = SIGN_TEXTS[language]
+
+  function showProblems({ name, jobType }: FieldErrors<Attendance>): void {
+    scroller.current?.scrollTo({ y: name || jobType ? 0 : padTop, animated: false })
+  }
 
   function submit(samePerson?: boolean): void {
     void form.handleSubmit((attendance) => {
@@ -78,7 +85,7 @@ export function SignerTurn({ document, onNext }: Props): ReactNode {
         samePerson,
       })
       setEnding(samePerson ? 'merged' : 'signed')
-    })()
+    }, showProblems)()
   }
 
   if (ending) {
@@ -100,6 +107,7 @@ export function SignerTurn({ document, onNext }: Props): ReactNode {
     <Screen
       title={texts.signature}
       offline={false}
+      scrollRef={scroller}
       trailing={
         <Chip
           icon={Globe}
@@ -119,7 +127,7 @@ export function SignerTurn({ document, onNext }: Props): ReactNode {
           },
         ]}
       />
-      <AttendanceFields form={form} texts={texts} crew={crew} />
+      <AttendanceFields form={form} texts={texts} crew={crew} onPadPlaced={setPadTop} />
       <Button label={texts.submit} busy={isSubmitting} onPress={submit} />
 
       <OptionSheet
