@@ -63,3 +63,11 @@ export function monthOf(date: string): Period {
   const nextStart = `${addDays(start, 31).slice(0, 7)}-01`
   return { start, end: addDays(nextStart, -1) }
 }
+
+/** January to June, or July to December: the one that holds `date`, a day or a month. */
+export function halfYearOf(date: string): Period {
+  const year = date.slice(0, 4)
+  return date < `${year}-07`
+    ? { start: `${year}-01-01`, end: `${year}-06-30` }
+    : { start: `${year}-07-01`, end: `${year}-12-31` }
+}

@@ -36,3 +36,8 @@ export const emailSchema = z
   .max(LIMITS.emailLength, { error: 'too_long', abort: true })
   .refine((typed) => typed.split('@').length <= 2, { error: 'email_several', abort: true })
   .regex(z.regexes.email, 'email_invalid')
+
+/** Facts in one line: "Today · 3 min · Draft". Empty parts are left out. */
+export function factLine(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ')
+}

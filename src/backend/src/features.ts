@@ -1,6 +1,7 @@
 import type { Feature } from './feature'
 import { accounts } from './features/accounts/routes'
 import { documents } from './features/documents/routes'
+import { exporting } from './features/exports/routes'
 import { organizations } from './features/organizations/routes'
 import { processing } from './features/processing/routes'
 import { recordings } from './features/recordings/routes'
@@ -11,6 +12,7 @@ import { website } from './features/website/routes'
 export const FEATURES: Feature[] = [
   accounts,
   documents,
+  exporting,
   organizations,
   processing,
   recordings,

@@ -1,5 +1,6 @@
 import { accountErrors } from '../accounts/errors'
 import { documentErrors } from '../documents/errors'
+import { exportErrors } from '../exports/errors'
 import type { Language } from '../language'
 import { organizationErrors } from '../organizations/errors'
 import { processingErrors } from '../processing/errors'
@@ -11,6 +12,7 @@ const ERRORS = {
   ...accountErrors,
   ...commonErrors,
   ...documentErrors,
+  ...exportErrors,
   ...organizationErrors,
   ...processingErrors,
   ...recordingErrors,

@@ -1,3 +1,4 @@
+import { startKeepingReady } from './features/exports/form/keepReady'
 import { startOutbox } from './features/outbox/outbox'
 import { startRecorder } from './features/recorder/recorder'
 import { startKeptFiles } from './features/session/keptFiles'
@@ -11,4 +12,6 @@ export const ACCOUNT_SERVICES: StartService[] = [
   startOutbox,
   // Recovers a recording that was cut off.
   startRecorder,
+  // Fetches what an export with no signal will need.
+  startKeepingReady,
 ]

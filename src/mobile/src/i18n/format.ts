@@ -91,7 +91,4 @@ export function timerText(seconds: number): string {
   return [Math.floor(whole / 60), whole % 60].map((part) => String(part).padStart(2, '0')).join(':')
 }
 
-/** The muted line of a row: "Today · 3 min · Draft". Empty parts are left out. */
-export function factLine(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ')
-}
+export { factLine } from '@musarok/domain/text'

@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MenuButton } from '../../../components/MenuSheet'
+import { useExportDocument } from '../../exports/form/useExport'
 import { RetrySheet } from '../../processing/components/RetrySheet'
 import { useStartRecording } from '../../recorder/useStartRecording'
 import { useDeleteDraft } from '../api/useDeleteDraft'
@@ -17,9 +18,11 @@ export function DocumentMenu({ editor: { document, isEditable } }: { editor: Edi
   const { id: documentId, status, transcript, recordings, signatures } = document
   const startRecording = useStartRecording()
   const deleteDraft = useDeleteDraft(documentId, signatures.length)
+  const exportAction = useExportDocument(documentId)
   const [isRetrying, setRetrying] = useState(false)
 
   const items = [
+    isEditable && exportAction,
     transcript !== '' && {
       label: t('transcript.title'),
       icon: TextQuote,

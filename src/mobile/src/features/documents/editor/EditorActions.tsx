@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button, ButtonRow } from '../../../components/Button'
 import { toastError } from '../../../components/feedback'
 import { Row } from '../../../components/layout'
+import { useExportDocument } from '../../exports/form/useExport'
 import { useReadOnly } from '../../session/hooks'
 import { useFinalize, useReopen } from '../api/useFinalize'
 import { useIsNarrow } from '../useIsNarrow'
@@ -49,11 +50,13 @@ export function DraftActions({ editor: { document, form } }: { editor: Editor })
 export function LockedActions({ editor: { document } }: { editor: Editor }): ReactNode {
   const isReadOnly = useReadOnly()
   const reopen = useReopen(document.id)
+  const exportAction = useExportDocument(document.id)
   return (
     <ButtonRow>
       {document.status === 'final' && (
         <Button {...reopen} variant="neutral" icon={LockOpen} disabled={isReadOnly} />
       )}
+      <Button {...exportAction} />
     </ButtonRow>
   )
 }

@@ -11,6 +11,7 @@ import { Icon } from '../../../components/Icon'
 import { Column, Row } from '../../../components/layout'
 import { colors, radius, sizes, space } from '../../../components/theme'
 import { factLine } from '../../../i18n/format'
+import { useExportDocument } from '../../exports/form/useExport'
 import { useUploadStatus } from '../../outbox/hooks'
 import { useFormat, useReadOnly } from '../../session/hooks'
 
@@ -65,14 +66,15 @@ function useNextStep(stage: Stage, documentId: string): Action | undefined {
   const { t } = useTranslation('documents')
   const navigation = useNavigation()
   const isReadOnly = useReadOnly()
+  const exportAction = useExportDocument(documentId)
   const open = (screen: 'Document' | 'Processing' | 'SigningQr') => () =>
     navigation.navigate(screen, { documentId })
 
   if (stage === 'none' || stage === 'recording') return undefined
   if (stage === 'processing')
     return { label: t('today.next.progress'), onPress: open('Processing') }
-  if (stage === 'final' || isReadOnly)
-    return { label: t('today.next.view'), onPress: open('Document') }
+  if (stage === 'final') return exportAction
+  if (isReadOnly) return { label: t('today.next.view'), onPress: open('Document') }
   if (stage === 'signed') return { label: t('today.next.review'), onPress: open('Document') }
   return { label: t('editor.showQr'), icon: QrCode, onPress: open('SigningQr') }
 }

@@ -1,6 +1,7 @@
 export { default as accounts } from './accounts.json'
 export { default as common } from './common.json'
 export { default as documents } from './documents.json'
+export { default as exporting } from './exporting.json'
 export { default as outbox } from './outbox.json'
 export { default as processing } from './processing.json'
 export { default as recorder } from './recorder.json'

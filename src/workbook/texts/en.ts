@@ -1,0 +1,88 @@
+import type { Texts } from './ko'
+
+const WEEKDAYS = 'Sun Mon Tue Wed Thu Fri Sat'.split(' ')
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
+
+export const en: Texts = {
+  date: ({ year, month, day, weekday }) =>
+    `${WEEKDAYS[weekday]} ${day} ${MONTHS[month - 1]} ${year}`,
+  minutes: (count) => `${count} min`,
+  people: (count) => String(count),
+  yes: 'Yes',
+  no: 'No',
+
+  approval: 'Approval',
+  approvers: ['Prepared', 'Reviewed', 'Approved'],
+  number: (number) => `No. ${number}`,
+  documentNumber: 'Document',
+  revision: (edition) => `Revision ${edition}`,
+  draft: 'DRAFT',
+  draftAlert: 'DRAFT — this document has not been finalized',
+  changedAfterFinal: 'Changed after it was first final',
+  aiMark: 'Drafted by AI',
+  aiNote: 'Contains text that AI drafted from the recording.',
+
+  site: 'Site',
+  meetingTime: 'Date and time',
+  meetingPlace: 'Place',
+  hazard: 'Potential hazard',
+  countermeasure: 'Countermeasure',
+  keyHazard: 'Key hazard',
+  chosen: 'Hazard',
+  keyCountermeasure: 'Control',
+  leader: 'Meeting leader',
+  team: 'Team',
+  position: 'Role',
+  fullName: 'Name',
+  signHere: '(sign)',
+  checks: 'Safety measures checked before work',
+  actionTaken: 'In place',
+  actionNote: 'If no, what was done',
+
+  writtenOn: 'Written on',
+  author: 'Written by',
+  trainingTime: 'Date and time',
+  trainingPlace: 'Place',
+  headcount: 'Headcount',
+  due: 'Due',
+  attended: 'Attended',
+  absent: 'Absent',
+  jobTitle: 'Position',
+
+  attendees: 'Attendees',
+  serial: 'No',
+  name: 'Name',
+  jobType: 'Job type',
+  signature: 'Signature',
+  endOfList: 'End of list',
+  methods: { qr: 'QR', managerPhone: 'Phone' },
+  methodsNote:
+    "Signed electronically by each attendee. QR: through the QR code. Phone: on the manager's phone.",
+
+  photos: 'Site photos',
+  photo: 'Photo',
+  takenAt: 'Taken',
+
+  hours: 'Training hours by worker',
+  hoursNote: 'These are the recorded hours of final documents, not a ruling on legal compliance.',
+  meetingsCounted: 'Meeting time is part of the counted hours.',
+  meetingsNotCounted: 'Meeting time is not part of the counted hours.',
+  employer: 'Employer',
+  period: 'Period',
+  halfYear: (year, half) => `${half === 1 ? 'Jan–Jun' : 'Jul–Dec'} ${year}`,
+  required: 'Required',
+  counted: 'Counted',
+  shortfall: 'Shortfall',
+  meetingHours: 'Meetings',
+  hoursUnit: 'In hours:minutes',
+  credits: 'Credits',
+  kind: 'Type',
+  subject: 'Subject',
+  length: 'Length',
+
+  pack: 'Inspection pack',
+  contents: 'List of documents',
+  signers: 'Signed',
+  revisionHead: 'Revision',
+  everything: 'All records',
+}
