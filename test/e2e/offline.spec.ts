@@ -1,6 +1,6 @@
 import { deleteDocument, getDocument } from '@musarok/domain/documents/routes'
 import { edit, newFilledDraft } from '../support/documents'
-import { newSupervisor } from '../support/fixtures'
+import { newManager, newSupervisor } from '../support/fixtures'
 import { expect, test } from './support/test'
 
 async function recordOffline(phone) {
@@ -87,4 +87,26 @@ test('text for a document that was deleted elsewhere can be shared, then discard
   await phone.screenshot('refused-settled')
   await phone.button('Done').click()
   await expect(phone.text('No records yet — start your first meeting')).toBeVisible()
+})
+
+test('a manager who has lost access can still share an unsent recording', async ({
+  phone,
+  server,
+}) => {
+  const manager = await newManager(await newSupervisor(server))
+  await phone.open(manager)
+  await recordOffline(phone)
+  await server.services.db
+    .updateTable('users')
+    .set({ active: false })
+    .where('id', '=', manager.id)
+    .execute()
+
+  await phone.set({ airplane: false })
+  await expect(phone.text('A recording was not sent')).toBeVisible()
+  await phone.kill()
+
+  const shared = await phone.sharedFile(() => phone.button('Share recording').click())
+  expect(shared.bytes.length).toBeGreaterThan(10_000)
+  await phone.screenshot('stranded')
 })

@@ -1,5 +1,6 @@
 import { once } from 'node:events'
 import { createServer, request as forward, type IncomingMessage } from 'node:http'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 /**
  * `drop`: the request never arrives. `loseReply`: the server acts on it, and the phone hears
@@ -16,6 +17,17 @@ export type Fault =
   | { holdUntil: Promise<unknown> }
 
 export type Link = Awaited<ReturnType<typeof openLink>>
+
+const PACKET_BYTES = 2_500
+const PACKET_MS = 10
+
+/** A link that is about to die is a mobile one, of 2 Mbit/s. */
+async function* trickle(body: AsyncIterable<Buffer>) {
+  for await (const chunk of body) {
+    for (let start = 0; start < chunk.length; start += PACKET_BYTES)
+      yield sleep(PACKET_MS, chunk.subarray(start, start + PACKET_BYTES))
+  }
+}
 
 /** A loopback proxy between a phone and the test server, which fails on command. */
 export async function openLink(serverUrl: string) {
@@ -41,14 +53,17 @@ export async function openLink(serverUrl: string) {
     upstream.on('error', () => response.destroy()).on('close', () => link.pending.delete(passed))
     response.on('close', () => upstream.destroy())
 
-    const limit = fault?.cutAfter ?? Infinity
-    request.on('data', (chunk: Buffer) => {
-      const part = chunk.subarray(0, Math.min(chunk.length, limit - passed.bytes))
-      passed.bytes += part.length
-      request.pause()
-      upstream.write(part, () => (passed.bytes < limit ? request.resume() : response.destroy()))
-    })
-    request.on('end', () => passed.bytes < limit && upstream.end())
+    async function passBody() {
+      const limit = fault?.cutAfter ?? Infinity
+      for await (const packet of fault?.cutAfter ? trickle(request) : request) {
+        const part = packet.subarray(0, Math.min(packet.length, limit - passed.bytes))
+        passed.bytes += part.length
+        await new Promise((resolve) => upstream.write(part, resolve))
+        if (passed.bytes === limit) throw new Error('The link was cut')
+      }
+      upstream.end()
+    }
+    passBody().catch(() => response.destroy())
   })
   await once(proxy.listen(0, '127.0.0.1'), 'listening')
 

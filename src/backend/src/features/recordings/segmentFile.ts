@@ -61,7 +61,8 @@ function newCopy(): Copy {
 async function extend(source: Source, segmentId: string, copy: Copy): Promise<SegmentFile> {
   const { path } = copy
   await writeFile(path, '', { flag: 'a', mode: 0o600 })
-  // Drops what a failed call left at the end.
+  // The system may have cleaned the file away, or a failed call left something at its end.
+  copy.bytes = Math.min(copy.bytes, (await stat(path)).size)
   await truncate(path, copy.bytes)
   const file = createWriteStream(path, { flags: 'a' })
   await pipeline(readSegment(source, segmentId, copy.bytes), file)

@@ -1,12 +1,12 @@
 import { randomBytes, randomUUID } from 'node:crypto'
-import { readdir, readFile, truncate } from 'node:fs/promises'
+import { once } from 'node:events'
+import { readdir, readFile, rm, truncate } from 'node:fs/promises'
+import { request } from 'node:http'
 import { join } from 'node:path'
 import { LIMITS } from '@musarok/domain/limits'
 import fc from 'fast-check'
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest'
-import { createClient } from '../../../../../test/support/client'
 import { newDraft, newSupervisor } from '../../../../../test/support/fixtures'
-import { openLink } from '../../../../../test/support/link'
 import { newRecording, storedAudio } from '../../../../../test/support/recordings'
 import { startTestServer } from '../../../../../test/support/server'
 import { compactRecording } from './compact'
@@ -36,9 +36,9 @@ async function filesIn(folder) {
   return entries.filter((entry) => entry.isFile()).map((file) => join(file.parentPath, file.name))
 }
 
-async function localCopy(recordingId) {
+async function localCopy(recordingId, act = readFile) {
   const [segment] = await segmentsOf(server.services.db, recordingId)
-  return withSegmentFile(server.services, segment.id, ({ path }) => readFile(path))
+  return withSegmentFile(server.services, segment.id, ({ path }) => act(path))
 }
 
 test('repeats, overlaps and gaps, in any order, leave the start of the file', async () => {
@@ -73,14 +73,18 @@ test('the same piece sent eight times at once is stored once', async () => {
 test('what arrived of a cut piece is kept, and the upload goes on from there', async () => {
   const { id, documentId, ...recording } = await begin()
   const audio = randomBytes(3_000_000)
-  const link = await openLink(server.url)
-  link.fault = () => ({ cutAfter: 2_700_000 })
-  const cutOff = newRecording({ ...member, ...createClient(link.url, member.token) }, documentId, {
-    id,
-  })
+  const body = new FormData()
+  const form = { id, documentId, language: 'ko', startedAt: new Date().toISOString() }
+  for (const entry of Object.entries({ ...form, file: new Blob([audio]) })) body.append(...entry)
+  const encoded = new Response(body)
+  const headers = {
+    authorization: `Bearer ${member.token}`,
+    'content-type': encoded.headers.get('content-type'),
+  }
 
-  await expect(cutOff.send(audio)).rejects.toThrow()
-  await link.close()
+  const cutOff = request(`${server.url}/recordings`, { method: 'POST', headers })
+  cutOff.write(Buffer.from(await encoded.arrayBuffer(), 0, 2_700_000), () => cutOff.destroy())
+  await once(cutOff, 'error')
 
   const askHeld = () => recording.send(Buffer.alloc(0))
   await expect.poll(askHeld).toBeGreaterThan(2_000_000)
@@ -179,7 +183,7 @@ test("a worker's copy of a growing segment fetches each piece once", async () =>
   expect(fetches).toHaveBeenCalledTimes(3)
 })
 
-test('a copy recovers from a failed fetch, and a damaged piece is an error', async () => {
+test('a copy recovers from a failed fetch or a lost file, and a damaged piece is an error', async () => {
   const [recording, damaged] = [await begin(), await begin()]
   const audio = randomBytes(200)
   await recording.send(audio.subarray(0, 100))
@@ -190,6 +194,8 @@ test('a copy recovers from a failed fetch, and a damaged piece is an error', asy
     .mockRejectedValueOnce(new Error('no answer'))
 
   await expect(localCopy(recording.id)).rejects.toThrow('no answer')
+  expect(await localCopy(recording.id)).toEqual(audio)
+  await localCopy(recording.id, rm)
   expect(await localCopy(recording.id)).toEqual(audio)
 
   await damaged.send(audio)

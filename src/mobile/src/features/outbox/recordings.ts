@@ -27,9 +27,9 @@ export interface OutboxRecordings {
 export function createRecordings(context: Context, sender: Sender): OutboxRecordings {
   const { device, queue } = context
 
-  function withRecording(id: string, use: (recording: QueuedRecording) => void): void {
+  function withRecording(id: string, act: (recording: QueuedRecording) => void): void {
     const recording = queue.ofKind('recording').find((each) => each.id === id)
-    if (recording) use(recording)
+    if (recording) act(recording)
   }
 
   return {
