@@ -65,6 +65,8 @@ export const LIMITS = {
 } as const
 
 export const TRIAL_DAYS = LIMITS.trialSeconds / DAY
+export const SESSION_IDLE_DAYS = LIMITS.sessionIdleSeconds / DAY
+export const CODE_MINUTES = LIMITS.codeSeconds / MINUTE
 
 export interface Rate {
   count: number

@@ -1,11 +1,13 @@
+import react from '@vitejs/plugin-react'
 import { defineConfig } from 'vite'
+import { compression } from 'vite-plugin-compression2'
 import { signPage } from './signPagePlugin'
 
 export default defineConfig({
-  plugins: [signPage()],
-  build: {
-    outDir: '../../dist/website',
-    emptyOutDir: true,
-    rolldownOptions: { input: 'assets/mark.svg' },
-  },
+  plugins: [
+    react(),
+    signPage(),
+    compression({ algorithms: ['gzip'], include: /assets\/.*\.(js|css)$/ }),
+  ],
+  build: { outDir: '../../dist/website', emptyOutDir: true, reportCompressedSize: false },
 })

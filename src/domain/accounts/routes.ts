@@ -49,6 +49,8 @@ export const requestResetCode = defineRoute({
   body: z.object({ email: emailSchema }),
 })
 
+export type CodeRoute = typeof requestSignUpCode | typeof requestResetCode
+
 export const resetPassword = defineRoute({
   method: 'POST',
   path: '/auth/password-reset',

@@ -9,16 +9,16 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../components/AppText'
 import { Wordmark } from '../components/Brand'
-import { Button } from '../components/Button'
 import { FormTextField } from '../components/FormTextField'
 import { IconButton } from '../components/IconButton'
 import { Column } from '../components/layout'
-import { ErrorNotice, Notice } from '../components/Notice'
+import { Notice } from '../components/Notice'
 import { Screen } from '../components/Screen'
 import { Segmented } from '../components/Segmented'
 import { useDevice } from '../device/context'
 import { useAccountChange } from '../features/accounts/api'
 import { InviteField } from '../features/accounts/components/InviteField'
+import { SubmitButton } from '../features/accounts/components/SubmitButton'
 import { useOpenedLinks } from '../features/accounts/useOpenedLinks'
 import { useJoin, usePendingInvite } from '../features/accounts/usePendingInvite'
 import { useAccount } from '../features/session/hooks'
@@ -63,11 +63,11 @@ export function CreateOrganizationScreen({
       }
       actions={
         way === 'create' ? (
-          <Button label={t('start.create.action')} busy={create.isPending} onPress={submit} />
+          <SubmitButton label={t('start.create.action')} mutation={create} onPress={submit} />
         ) : (
-          <Button
+          <SubmitButton
             label={t('invite.accept')}
-            busy={join.isPending}
+            mutation={join}
             onPress={() => join.mutate(invite.token)}
           />
         )
@@ -105,7 +105,6 @@ export function CreateOrganizationScreen({
             hint={t('start.create.siteHint')}
             onSubmitEditing={submit}
           />
-          <ErrorNotice error={create.error} />
           <Notice
             tone="accent"
             icon={Gift}
@@ -114,10 +113,7 @@ export function CreateOrganizationScreen({
           />
         </>
       ) : (
-        <>
-          <InviteField invite={invite} />
-          <ErrorNotice error={join.error} />
-        </>
+        <InviteField invite={invite} />
       )}
     </Screen>
   )

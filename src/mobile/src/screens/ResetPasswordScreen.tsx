@@ -9,11 +9,10 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../components/AppText'
-import { Button } from '../components/Button'
 import { FormTextField } from '../components/FormTextField'
-import { ErrorNotice } from '../components/Notice'
 import { Screen } from '../components/Screen'
 import { CodeSent } from '../features/accounts/components/CodeSent'
+import { SubmitButton } from '../features/accounts/components/SubmitButton'
 import { useMailedCode, useRedeemCode } from '../features/accounts/useMailedCode'
 import type { ScreenProps } from '../navigation/routes'
 
@@ -37,7 +36,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     return (
       <Screen
         title={t('reset.title')}
-        actions={<Button label={t('code.send')} busy={request.isPending} onPress={sendCode} />}
+        actions={<SubmitButton label={t('code.send')} mutation={request} onPress={sendCode} />}
       >
         <AppText variant="muted">{t('reset.intro')}</AppText>
         <FormTextField
@@ -48,7 +47,6 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
           enterKeyHint="send"
           onSubmitEditing={sendCode}
         />
-        <ErrorNotice error={request.error} />
       </Screen>
     )
   }
@@ -58,7 +56,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     <Screen
       title={t('reset.title')}
       onBack={changeAddress}
-      actions={<Button label={t('password.change')} busy={reset.isPending} onPress={finish} />}
+      actions={<SubmitButton label={t('password.change')} mutation={reset} onPress={finish} />}
     >
       <CodeSent email={sentTo} request={request}>
         <FormTextField
@@ -76,7 +74,6 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
           hint={t('password.hint', { length: LIMITS.passwordMinLength })}
           onSubmitEditing={finish}
         />
-        <ErrorNotice error={reset.error} />
       </CodeSent>
     </Screen>
   )

@@ -54,7 +54,6 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         </AppText>
       </Column>
 
-      <ErrorNotice error={flow.error} />
       {showsInvite && <InviteField invite={invite} hint={t('invite.signInToAccept')} />}
       <FormTextField
         control={control}
@@ -72,6 +71,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
+      <ErrorNotice error={flow.error} />
       <Column gap="sm">
         <Button label={t('signIn.action')} busy={flow.busyWith === 'password'} onPress={submit} />
         {hasKakao && <KakaoButton busy={flow.busyWith === 'kakao'} onPress={flow.beginKakao} />}

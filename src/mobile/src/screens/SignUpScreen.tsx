@@ -2,18 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { requestSignUpCode, signUp } from '@musarok/domain/accounts/routes'
 import type { RouteInput } from '@musarok/domain/api/route'
 import { LIMITS } from '@musarok/domain/limits'
-import type { ReactNode } from 'react'
+import { useRef, type ReactNode } from 'react'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { Button } from '../components/Button'
+import type { ScrollView } from 'react-native'
 import { Field } from '../components/Field'
 import { FormTextField } from '../components/FormTextField'
 import { Column } from '../components/layout'
-import { ErrorNotice } from '../components/Notice'
 import { Screen } from '../components/Screen'
 import { CheckboxRow } from '../components/ToggleRows'
 import { CodeSent } from '../features/accounts/components/CodeSent'
 import { LegalLinks } from '../features/accounts/components/LegalLinks'
+import { SubmitButton } from '../features/accounts/components/SubmitButton'
 import { useMailedCode, useRedeemCode } from '../features/accounts/useMailedCode'
 import { errorText } from '../i18n/errorText'
 import type { ScreenProps } from '../navigation/routes'
@@ -34,7 +34,15 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
     (api, body: RouteInput<typeof signUp>['body']) => api.call(signUp, { body }),
     t('signUp.done')
   )
-  const sendCode = handleSubmit(({ email }) => request.mutate(email))
+  const scroll = useRef<ScrollView>(null)
+  const sendCode = () =>
+    handleSubmit(
+      ({ email }) => request.mutate(email),
+      ({ name, email, password }) => {
+        // A text field with an error takes the focus. The box cannot, and may be under the keyboard.
+        if (!name && !email && !password) scroll.current?.scrollToEnd()
+      }
+    )()
   const finish = codeForm.handleSubmit(({ code }) => create.mutate({ ...getValues(), code }))
   useLeaveGuard(formState.isDirty)
 
@@ -43,7 +51,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
       <Screen
         title={t('signUp.title')}
         onBack={changeAddress}
-        actions={<Button label={t('signUp.finish')} busy={create.isPending} onPress={finish} />}
+        actions={<SubmitButton label={t('signUp.finish')} mutation={create} onPress={finish} />}
       >
         <CodeSent email={sentTo} request={request}>
           <FormTextField
@@ -54,7 +62,6 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
             autoFocus
             onSubmitEditing={finish}
           />
-          <ErrorNotice error={create.error} />
         </CodeSent>
       </Screen>
     )
@@ -63,9 +70,9 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
   return (
     <Screen
       title={t('signUp.title')}
-      actions={<Button label={t('code.send')} busy={request.isPending} onPress={sendCode} />}
+      scrollRef={scroll}
+      actions={<SubmitButton label={t('code.send')} mutation={request} onPress={sendCode} />}
     >
-      <ErrorNotice error={request.error} />
       <FormTextField
         control={control}
         name="name"

@@ -1,7 +1,6 @@
 import type { Language, Translated } from '@musarok/domain/language'
-import { LIMITS } from '@musarok/domain/limits'
+import { CODE_MINUTES } from '@musarok/domain/limits'
 import { PAGES } from '@musarok/domain/website/pages'
-import { secondsToMinutes } from 'date-fns'
 import type { CodePurpose } from '../../platform/database/tables/accounts'
 import { layOutMail, type Block } from '../../platform/mail/layout'
 import type { Mail } from '../../platform/mail/mailer'
@@ -11,8 +10,6 @@ export interface CodeRequest {
   purpose: CodePurpose
   language: Language
 }
-
-const MINUTES = secondsToMinutes(LIMITS.codeSeconds)
 
 const CODE_TITLES: Record<CodePurpose, Translated> = {
   signUp: { ko: '회원가입 인증번호', en: 'Your sign-up code' },
@@ -25,8 +22,8 @@ const ENTER_IT: Translated = {
 }
 
 const KEEP_IT: Translated = {
-  ko: `${MINUTES}분 동안 한 번만 쓸 수 있습니다. 다른 사람에게 알려 주지 마세요.`,
-  en: `It works once, for ${MINUTES} minutes. Do not tell it to anyone.`,
+  ko: `${CODE_MINUTES}분 동안 한 번만 쓸 수 있습니다. 다른 사람에게 알려 주지 마세요.`,
+  en: `It works once, for ${CODE_MINUTES} minutes. Do not tell it to anyone.`,
 }
 
 const NOT_YOU: Translated = {

@@ -1,9 +1,4 @@
-import {
-  signIn,
-  type PasswordProof,
-  type requestResetCode,
-  type requestSignUpCode,
-} from '@musarok/domain/accounts/routes'
+import { signIn, type PasswordProof, type CodeRoute } from '@musarok/domain/accounts/routes'
 import { useNavigation } from '@react-navigation/native'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -19,9 +14,7 @@ export interface MailedCode {
   changeAddress(): void
 }
 
-export function useMailedCode(
-  route: typeof requestSignUpCode | typeof requestResetCode
-): MailedCode {
+export function useMailedCode(route: CodeRoute): MailedCode {
   const api = useApi()
   const [sentTo, setSentTo] = useState<string>()
   const request = useMutation({
@@ -43,12 +36,13 @@ export function useRedeemCode<Form extends PasswordProof>(
     async mutationFn(form: Form) {
       await redeem(api, form)
       const { email, password } = form
-      await api
-        .call(signIn, { body: { email, password } })
-        .then(session.signIn)
+      try {
+        await session.signIn(await api.call(signIn, { body: { email, password } }))
+      } catch {
         // The code is spent, so trying again is for the sign-in screen.
-        .catch(() => navigation.popTo('SignIn', { email }))
-      toast(doneMessage)
+        toast(doneMessage)
+        navigation.popTo('SignIn', { email })
+      }
     },
   })
 }

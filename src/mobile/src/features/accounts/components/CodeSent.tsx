@@ -1,12 +1,9 @@
-import { LIMITS } from '@musarok/domain/limits'
-import { secondsToMinutes } from 'date-fns/secondsToMinutes'
-import MailCheck from 'lucide-react-native/icons/mail-check'
+import { CODE_MINUTES } from '@musarok/domain/limits'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
 import { Button } from '../../../components/Button'
 import { toast, toastError } from '../../../components/feedback'
-import { IconDisc } from '../../../components/Icon'
 import { Column } from '../../../components/layout'
 import type { MailedCode } from '../useMailedCode'
 
@@ -24,7 +21,6 @@ export function CodeSent({ email, request, children }: Props): ReactNode {
     request.mutate(email, { onSuccess: () => toast(t('code.resent')), onError: toastError })
   return (
     <>
-      <IconDisc icon={MailCheck} tone="accent" size={56} />
       <Column gap="xs">
         <AppText variant="title" role="heading">
           {t('code.title')}
@@ -32,9 +28,7 @@ export function CodeSent({ email, request, children }: Props): ReactNode {
         <AppText variant="muted">{t('code.sentTo', { email })}</AppText>
       </Column>
       {children}
-      <AppText variant="caption">
-        {t('code.help', { minutes: secondsToMinutes(LIMITS.codeSeconds) })}
-      </AppText>
+      <AppText variant="caption">{t('code.help', { minutes: CODE_MINUTES })}</AppText>
       <Button
         compact
         variant="neutral"

@@ -7,12 +7,11 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import type { Api } from '../../../api/client'
-import { Button } from '../../../components/Button'
 import { FormTextField } from '../../../components/FormTextField'
 import { ListRow } from '../../../components/ListRow'
-import { ErrorNotice } from '../../../components/Notice'
 import { Sheet } from '../../../components/Sheet'
 import { useAccountChange } from '../api'
+import { SubmitButton } from './SubmitButton'
 
 const resolver = zodResolver(z.object({ name: nameSchema }))
 
@@ -48,7 +47,7 @@ export function NameRow({ icon, label, hint, name, readOnly, rename }: Props): R
         title={label}
         unsaved={formState.isDirty}
         onClose={close}
-        actions={<Button label={t('save')} busy={change.isPending} onPress={save} />}
+        actions={<SubmitButton label={t('save')} mutation={change} onPress={save} />}
       >
         <FormTextField
           control={control}
@@ -59,7 +58,6 @@ export function NameRow({ icon, label, hint, name, readOnly, rename }: Props): R
           autoFocus
           onSubmitEditing={save}
         />
-        <ErrorNotice error={change.error} />
       </Sheet>
     </>
   )

@@ -7,13 +7,12 @@ import { useState, type ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
-import { Button } from '../../../components/Button'
 import { toast } from '../../../components/feedback'
 import { FormTextField } from '../../../components/FormTextField'
 import { ListRow } from '../../../components/ListRow'
-import { ErrorNotice } from '../../../components/Notice'
 import { Sheet } from '../../../components/Sheet'
 import { useApi } from '../../session/hooks'
+import { SubmitButton } from './SubmitButton'
 
 const EMPTY = { currentPassword: '', password: '' }
 
@@ -48,7 +47,7 @@ export function PasswordRow(): ReactNode {
         title={t('password.change')}
         unsaved={formState.isDirty}
         onClose={() => setOpen(false)}
-        actions={<Button label={t('common:save')} busy={change.isPending} onPress={save} />}
+        actions={<SubmitButton label={t('common:save')} mutation={change} onPress={save} />}
       >
         <AppText variant="muted">{t('password.endsOthers')}</AppText>
         <FormTextField
@@ -67,7 +66,6 @@ export function PasswordRow(): ReactNode {
           hint={t('password.hint', { length: LIMITS.passwordMinLength })}
           onSubmitEditing={save}
         />
-        <ErrorNotice error={change.error} />
       </Sheet>
     </>
   )

@@ -1,0 +1,6 @@
+.loading {
+  display: grid;
+  place-items: center;
+  min-height: 70dvh;
+  color: var(--muted);
+}
