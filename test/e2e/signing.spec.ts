@@ -14,7 +14,7 @@ async function openEditor(phone, member) {
   await phone.button(/^Strip the formwork/).click()
 }
 
-test('check 4: a name signed on a second phone appears in the live list', async ({
+test('check 4: a name signed on a second phone appears in the live list within 5 seconds', async ({
   phone,
   server,
   newBrowser,
@@ -22,13 +22,19 @@ test('check 4: a name signed on a second phone appears in the live list', async 
   const member = await newSupervisor(server)
   await newFinalDocument(member, { ...EARLIER, signers: ['김민수', '王伟'] })
   await newFilledDraft(member, WORK)
+  const { clock } = phone.page
+  await clock.install()
   await openEditor(phone, member)
   await phone.button('Show signing QR').click()
   await expect(phone.text('Valid for 2 h')).toBeVisible()
   await expect(phone.text('Not yet 2')).toBeVisible()
 
+  // The phone's timers get 4 of the 5 seconds, however busy this machine is.
+  await clock.pauseAt(Date.now() + 60_000)
   const attendee = await newBrowser()
   await signByQr(phone, attendee, { name: '김민수' })
+  await Promise.all([phone.page.waitForRequest(/signatures$/), clock.fastForward(4_000)])
+  await clock.resume()
 
   await expect(phone.text('김민수')).toBeVisible()
   await phone.screenshot('signing-qr')

@@ -5,7 +5,7 @@ import type { Conflict, editDocument } from '@musarok/domain/documents/routes'
 import type { FieldMarks } from '../../platform/database/tables/documents'
 import { requireSite, type Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
-import { joinSite } from '../signing/crew'
+import { moveCrew } from '../signing/crew'
 import { lockDocument } from './access'
 import { contentColumns, recordChange } from './update'
 
@@ -47,7 +47,7 @@ export async function applyEdit(
       },
       contentColumns(document, changes, { keys, byPerson: true })
     )
-    if (changes.siteId) await joinSite(trx, { id, siteId: changes.siteId })
+    if (changes.siteId) await moveCrew(trx, document, changes.siteId)
   })
 }
 

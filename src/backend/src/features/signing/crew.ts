@@ -44,9 +44,22 @@ async function addToCrew(trx: Trx, siteId: string, who: RawBuilder<boolean>): Pr
   `.execute(trx)
 }
 
-/** For a document that moves to another site: its signers join the crew there. */
-export function joinSite(trx: Trx, document: Pick<DocumentRow, 'id' | 'siteId'>): Promise<void> {
-  return addToCrew(trx, document.siteId, hasSigned(document.id))
+/** Whoever still has a signature at the site stays. */
+async function dropFromCrew(trx: Trx, siteId: string, who: RawBuilder<boolean>): Promise<void> {
+  await sql`
+    delete from site_workers using workers w
+    where site_id = ${siteId} and w.id = worker_id and ${who}
+      and not exists (
+        select from signatures s join documents d on d.id = s.document_id
+        where s.worker_id = w.id and s.voided_at is null and d.site_id = ${siteId}
+      )
+  `.execute(trx)
+}
+
+/** Signers follow a document that has just moved to another site. `before` is its earlier row. */
+export async function moveCrew(trx: Trx, before: DocumentRow, siteId: string): Promise<void> {
+  await addToCrew(trx, siteId, hasSigned(before.id))
+  await dropFromCrew(trx, before.siteId, sql`${hasSigned(before.id)} and not w.on_roster`)
 }
 
 /** Makes a worker from their first signature. Does nothing when the id is taken. */
@@ -87,13 +100,6 @@ export async function releaseWorker(
   if (!workerId) return
   await forgetUnsignedWorkers(trx, [workerId])
   // The flag shows that this signature, and not the roster, brought the worker to the site.
-  await sql`
-    delete from site_workers using workers w
-    where site_id = ${siteId} and worker_id = ${workerId} and w.id = worker_id
-      and (not w.on_roster or ${review === 'otherSite'})
-      and not exists (
-        select from signatures s join documents d on d.id = s.document_id
-        where s.worker_id = w.id and s.voided_at is null and d.site_id = ${siteId}
-      )
-  `.execute(trx)
+  const cameBySigning = sql`(not w.on_roster or ${review === 'otherSite'})`
+  await dropFromCrew(trx, siteId, sql`w.id = ${workerId} and ${cameBySigning}`)
 }

@@ -153,6 +153,7 @@ test('signers follow their document to another site', async () => {
   const { documentId, workerId } = await attend()
   await edit(manager, { id: documentId, revision: 0 }, { siteId })
   expect(await crewIds(siteId)).toEqual([workerId])
+  expect(await crewIds()).toEqual([])
 })
 
 describe('moving a signature', () => {

@@ -45,10 +45,11 @@ export async function signatureImagesOf(session: Session, form: Signed): Promise
 /** As many as can be had. Showing them also keeps them for an export with no signal. */
 export function useSignatureImages({ id, signatures }: Signed): SignatureImages {
   const session = useSession()
+  const load = (): Promise<SignatureImages> =>
+    signatureImagesOf(session, { id, signatures }).catch(() => heldImages(session, id))
   const { data } = useQuery({
     queryKey: ['shownSignatureImages', id, signatures],
-    queryFn: () =>
-      signatureImagesOf(session, { id, signatures }).catch(() => heldImages(session, id)),
+    queryFn: load,
     placeholderData: keepPreviousData,
     meta: { persist: false },
     gcTime: 0,

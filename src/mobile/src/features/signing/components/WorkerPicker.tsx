@@ -1,5 +1,7 @@
 import { LIMITS } from '@musarok/domain/limits'
+import type { Candidate } from '@musarok/domain/signing/routes'
 import type { Signature } from '@musarok/domain/signing/signature'
+import { matchKey } from '@musarok/domain/text'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -23,6 +25,20 @@ export function WorkerPicker({ signature, corrections }: Props): ReactNode {
   const [newId] = useState(() => device.randomId())
   const [search, setSearch] = useState('')
   const candidates = useCandidates(signature, search)
+  const isNamesake = ({ name }: Candidate): boolean => matchKey(name) === matchKey(signature.name)
+
+  function rowOf(candidate: Candidate): ReactNode {
+    const isCurrent = candidate.id === signature.workerId
+    return (
+      <CandidateRow
+        key={candidate.id}
+        candidate={candidate}
+        isCurrent={isCurrent}
+        disabled={corrections.isBusy}
+        onPress={isCurrent ? undefined : () => corrections.move({ workerId: candidate.id })}
+      />
+    )
+  }
 
   return (
     <>
@@ -31,6 +47,7 @@ export function WorkerPicker({ signature, corrections }: Props): ReactNode {
         {(found) => (
           <>
             <Column gap="none">
+              {found.filter(isNamesake).map(rowOf)}
               <ListRow
                 icon={UserRoundPlus}
                 tone="accent"
@@ -39,20 +56,7 @@ export function WorkerPicker({ signature, corrections }: Props): ReactNode {
                 disabled={corrections.isBusy}
                 onPress={() => corrections.move({ workerId: newId, isNew: true })}
               />
-              {found.map((candidate) => {
-                const isCurrent = candidate.id === signature.workerId
-                return (
-                  <CandidateRow
-                    key={candidate.id}
-                    candidate={candidate}
-                    isCurrent={isCurrent}
-                    disabled={corrections.isBusy}
-                    onPress={
-                      isCurrent ? undefined : () => corrections.move({ workerId: candidate.id })
-                    }
-                  />
-                )
-              })}
+              {found.filter((candidate) => !isNamesake(candidate)).map(rowOf)}
             </Column>
             {found.length === 0 && <AppText variant="muted">{t('picker.nobody')}</AppText>}
             {found.length === LIMITS.pageSize && (
