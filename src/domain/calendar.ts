@@ -71,3 +71,13 @@ export function halfYearOf(date: string): Period {
     ? { start: `${year}-01-01`, end: `${year}-06-30` }
     : { start: `${year}-07-01`, end: `${year}-12-31` }
 }
+
+/** Records are kept for five years. */
+const MONTHS_OFFERED = 61
+
+/** The months to choose from, newest first. */
+export function monthsUpTo(today: CalendarDate): string[] {
+  const months = [today.slice(0, 7)]
+  while (months.length < MONTHS_OFFERED) months.push(addDays(`${months.at(-1)}-01`, -1).slice(0, 7))
+  return months
+}

@@ -54,6 +54,12 @@ export const LIMITS = {
   /** All suggestions of someone who signs a document again. */
   joinedSuggestionsLength: 2_000,
 
+  /** How long an inspection pack or an export of everything can be downloaded. */
+  archiveSeconds: 3 * DAY,
+  /** Past either, the next document begins another zip. */
+  archivePartBytes: 1024 * MB,
+  archivePartFiles: 50_000,
+
   minSeats: 1,
   maxSeats: 50,
   trialSeats: 5,
@@ -77,6 +83,9 @@ export interface Rate {
 export const RATES = {
   badTokensPerAddress: { count: 60, perSeconds: 10 * MINUTE },
   submissionsPerSignSession: { count: 4_000, perSeconds: 10 * MINUTE },
+
+  packsPerUser: { count: 60, perSeconds: HOUR },
+  fullExportsPerUser: { count: 5, perSeconds: HOUR },
 
   clipsPerUser: { count: 300, perSeconds: 10 * MINUTE },
 

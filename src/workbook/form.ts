@@ -8,7 +8,7 @@ import type { Printing } from './forms/printing'
 import { trainingBlocks } from './forms/training'
 import { drawPages } from './layout/draw'
 import { COLUMN_WIDTH, COLUMNS } from './layout/grid'
-import { filledOut, paginate } from './layout/paginate'
+import { paginate } from './layout/paginate'
 import { addPaper } from './layout/paper'
 import { dateText, TEXTS } from './texts/texts'
 import { writeWorkbook, type WorkbookFile } from './workbook'
@@ -30,16 +30,19 @@ export function writeForm(printing: Printing): Promise<WorkbookFile> {
   const { form, finalization, language } = printing
   const t = TEXTS[language]
   const title = DOCUMENT_TYPE_NAMES[form.type][language]
-  const hasPhotos = form.photos.length > 0
   const paper = {
     columns: Array<number>(COLUMNS).fill(COLUMN_WIDTH),
     header: factLine(!finalization && t.draft, form.siteName, dateText(form.date, language)),
     footer: footer(printing),
   }
 
-  return writeWorkbook(formName(printing), hasPhotos ? 'STORE' : 'DEFLATE', (workbook) => {
-    const pages = filledOut(paginate(BLOCKS[form.type](printing)))
-    drawPages(addPaper(workbook, { ...paper, name: title }), pages)
-    if (hasPhotos) drawPages(addPaper(workbook, { ...paper, name: t.photos }), photoPages(printing))
+  return writeWorkbook(formName(printing), (workbook) => {
+    const sheets = [
+      { name: title, pages: paginate(BLOCKS[form.type](printing)) },
+      { name: t.photos, pages: photoPages(printing) },
+    ]
+    return sheets
+      .filter(({ pages }) => pages.length > 0)
+      .flatMap(({ name, pages }) => drawPages(addPaper(workbook, { ...paper, name }), pages))
   })
 }

@@ -13,8 +13,11 @@ import { CreateOrganizationScreen } from './screens/CreateOrganizationScreen'
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen'
 import { DocumentScreen } from './screens/DocumentScreen'
 import { DocumentsScreen } from './screens/DocumentsScreen'
+import { FullExportScreen } from './screens/FullExportScreen'
+import { HistoryScreen } from './screens/HistoryScreen'
 import { HomeScreen } from './screens/HomeScreen'
 import { InfoScreen } from './screens/InfoScreen'
+import { InspectionPackScreen } from './screens/InspectionPackScreen'
 import { NewTrainingScreen } from './screens/NewTrainingScreen'
 import { ProcessingScreen } from './screens/ProcessingScreen'
 import { RecorderScreen } from './screens/RecorderScreen'
@@ -67,6 +70,9 @@ const STAGES: Record<Stage, StageContent> = {
       SignHere: SignHereScreen,
       // Hours
       // Export
+      History: HistoryScreen,
+      InspectionPack: InspectionPackScreen,
+      FullExport: FullExportScreen,
       // Reports
       // Team
       // Subscription

@@ -19,7 +19,7 @@ const SHADE = '#EDEFF2'
 const DARK_SHADE = '#D5DAE0'
 
 const LOOKS = {
-  title: { size: 20, bold: true, align: 'center', unruled: true },
+  title: { size: 19, bold: true, align: 'center', unruled: true },
   band: { size: 10, bold: true, align: 'center', fill: DARK_SHADE },
   label: { size: 9, bold: true, align: 'center', fill: SHADE },
   text: { size: 9 },
@@ -30,7 +30,7 @@ const LOOKS = {
   note: { size: 8, color: COLORS.muted, unruled: true },
   noteRight: { size: 8, align: 'right', color: COLORS.muted, unruled: true },
   alert: {
-    size: 10,
+    size: 9,
     bold: true,
     align: 'center',
     color: COLORS.dangerStrong,

@@ -4,11 +4,11 @@ import { wrap } from './wrap'
 
 // Lengths are in points.
 const LINE_SPACING = 1.5
-const PADDING = { across: 4, indent: 10, down: 6 }
+const PADDING = { across: 4, indent: 10, down: 5 }
 const BOLD_WIDENING = 1.04
 
-/** Excel lowers a taller row to this. */
-export const TALLEST_ROW = 409
+/** Excel allows a row 409 points. */
+export const TALLEST_ROW = 408
 
 /** Merged cells do not grow with their text, so every row's height is worked out here. */
 export function linesOf(text: string, look: LookName, width: number): string[] {

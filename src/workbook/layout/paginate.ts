@@ -5,6 +5,8 @@ import { PAGE } from './paper'
 /** A lower row moves to the next page whole, and no lower piece is cut from a taller one. */
 const LOWEST_PIECE = 100
 const MOST_STRETCH = 1.35
+/** A form this much taller than a page is still printed on one, a little smaller. */
+const MOST_OVERRUN = 1.15
 
 interface SetBox {
   box: Box
@@ -49,7 +51,7 @@ function cut({ boxes }: SetRow, room: number): [SetRow, SetRow] {
   ]
 }
 
-export function paginate(blocks: Block[]): Page[] {
+function breakPages(blocks: Block[], pageHeight: number): Page[] {
   let page: Page = []
   const pages = [page]
 
@@ -57,7 +59,7 @@ export function paginate(blocks: Block[]): Page[] {
     const head = block.head?.map(setRow) ?? []
     const foot = block.foot?.map(setRow) ?? []
     let body: SetRow[] = []
-    const room = () => PAGE.height - heightOfRows([...page, ...head, ...body, ...foot])
+    const room = () => pageHeight - heightOfRows([...page, ...head, ...body, ...foot])
     const closeBody = () => {
       if (body.length > 0) page.push(...head, ...body, ...foot)
       body = []
@@ -81,11 +83,11 @@ export function paginate(blocks: Block[]): Page[] {
   return pages
 }
 
-/** A short form would leave the foot of its only page bare. */
-export function filledOut(pages: Page[]): Page[] {
-  if (pages.length > 1) return pages
-  return pages.map((page) => {
-    const stretch = Math.min(MOST_STRETCH, PAGE.height / heightOfRows(page))
-    return page.map((row) => ({ ...row, height: row.height * stretch }))
-  })
+export function paginate(blocks: Block[]): Page[] {
+  const [page = [], second] = breakPages(blocks, PAGE.height * MOST_OVERRUN)
+  if (second) return breakPages(blocks, PAGE.height)
+
+  // A short form would leave the foot of its page bare.
+  const stretch = Math.max(1, Math.min(MOST_STRETCH, PAGE.height / heightOfRows(page)))
+  return [page.map((row) => ({ ...row, height: row.height * stretch }))]
 }

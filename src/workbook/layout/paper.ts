@@ -3,7 +3,7 @@ import type { Cell, Workbook, Worksheet } from 'exceljs'
 import { styleOf, TYPEFACE, type LookName } from './looks'
 
 /** What an upright A4 page holds, in points, less some height for printers that round rows up. */
-export const PAGE = { width: 522, height: 725 }
+export const PAGE = { width: 522, height: 735 }
 
 const A4 = 9
 const MARGIN_INCHES = { left: 0.5, right: 0.5, top: 0.6, bottom: 0.75, header: 0.3, footer: 0.3 }

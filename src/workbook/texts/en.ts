@@ -6,6 +6,7 @@ const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ')
 export const en: Texts = {
   date: ({ year, month, day, weekday }) =>
     `${WEEKDAYS[weekday]} ${day} ${MONTHS[month - 1]} ${year}`,
+  month: (year, month) => `${MONTHS[month - 1]} ${year}`,
   minutes: (count) => `${count} min`,
   people: (count) => String(count),
   yes: 'Yes',
@@ -69,14 +70,17 @@ export const en: Texts = {
   meetingsNotCounted: 'Meeting time is not part of the counted hours.',
   employer: 'Employer',
   period: 'Period',
-  halfYear: (year, half) => `${half === 1 ? 'Jan–Jun' : 'Jul–Dec'} ${year}`,
+  halfYear: (year, month) => `${month < 7 ? 'Jan–Jun' : 'Jul–Dec'} ${year}`,
   required: 'Required',
   counted: 'Counted',
   shortfall: 'Shortfall',
   meetingHours: 'Meetings',
   hoursUnit: 'In hours:minutes',
   credits: 'Credits',
+  asOf: (date) => `As of ${date}`,
+  day: 'Date',
   kind: 'Type',
+  kinds: { tbm: 'Meeting', training: 'Training' },
   subject: 'Subject',
   length: 'Length',
 

@@ -10,6 +10,7 @@ interface Day {
 export const ko = {
   date: ({ year, month, day, weekday }: Day): string =>
     `${year}년 ${month}월 ${day}일 (${'일월화수목금토'[weekday]})`,
+  month: (year: number, month: number): string => `${year}년 ${month}월`,
   minutes: (count: number): string => `${count}분`,
   people: (count: number): string => `${count}명`,
   yes: '예',
@@ -73,14 +74,17 @@ export const ko = {
   meetingsNotCounted: 'TBM 시간은 인정 시간에 포함되지 않았습니다.',
   employer: '소속',
   period: '기간',
-  halfYear: (year: string, half: 1 | 2): string => `${year}년 ${half === 1 ? '상' : '하'}반기`,
+  halfYear: (year: number, month: number): string => `${year}년 ${month < 7 ? '상' : '하'}반기`,
   required: '필요 시간',
   counted: '인정 시간',
   shortfall: '부족 시간',
   meetingHours: 'TBM 시간',
   hoursUnit: '단위: 시간:분',
   credits: '교육 이수 내역',
+  asOf: (date: string): string => `${date} 기준`,
+  day: '일자',
   kind: '구분',
+  kinds: { tbm: 'TBM', training: '교육' },
   subject: '내용',
   length: '시간',
 

@@ -1,4 +1,5 @@
-import { utcMidnight, type CalendarDate } from '@musarok/domain/calendar'
+import { utcMidnight, type CalendarDate, type Period } from '@musarok/domain/calendar'
+import { spanOf } from '@musarok/domain/exports/archive'
 import type { Language } from '@musarok/domain/language'
 import { en } from './en'
 import { ko, type Texts } from './ko'
@@ -14,4 +15,10 @@ export function dateText(date: CalendarDate, language: Language): string {
     day: moment.getUTCDate(),
     weekday: moment.getUTCDay(),
   })
+}
+
+/** The name of a month or a half-year. */
+export function periodText(period: Period, language: Language): string {
+  const start = utcMidnight(period.start)
+  return TEXTS[language][spanOf(period)](start.getUTCFullYear(), start.getUTCMonth() + 1)
 }

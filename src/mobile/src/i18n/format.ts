@@ -26,6 +26,8 @@ export interface Format {
   date(date: CalendarDate): string
   /** "January 2027", from a month or any day in it. */
   month(month: string): string
+  /** "First half of 2027", from a month or any day in it. */
+  halfYear(date: string): string
   /** "4 Jan – 10 Jan", with years unless both days are in this one. */
   period(period: Period): string
   /** "07:05" */
@@ -60,6 +62,8 @@ export function createFormat(
     day,
     date: (date) => write(date, 'day'),
     month: (month) => write(month, 'month'),
+    halfYear: (date) =>
+      t(date.slice(5) < '07' ? 'firstHalf' : 'secondHalf', { year: date.slice(0, 4) }),
     period({ start, end }) {
       const pattern = isThisYear(start) && isThisYear(end) ? 'dateInYear' : 'date'
       return t('period', { start: write(start, pattern), end: write(end, pattern) })

@@ -38,6 +38,8 @@ export type Routes = {
 
   // Export
   History: { documentId: string }
+  InspectionPack: { siteId?: string; month?: string } | undefined
+  FullExport: undefined
 
   // Reports
   Reports: undefined

@@ -17,6 +17,7 @@ import { Section } from '../components/Section'
 import { AccountFacts } from '../features/accounts/components/AccountFacts'
 import { HandOverRow } from '../features/accounts/components/HandOverRow'
 import { useDeleteAccount, useUnsentCount } from '../features/accounts/useLeaving'
+import { FullExportRow } from '../features/exports/archives/FullExportRow'
 import { useAccount } from '../features/session/hooks'
 
 export function DeleteAccountScreen(): ReactNode {
@@ -53,6 +54,7 @@ export function DeleteAccountScreen(): ReactNode {
       {count > 0 && <Notice tone="warning" message={t('deletion.unsent', { count })} />}
       {!!organization && (
         <Section title={t('deletion.keepRecords')}>
+          <FullExportRow />
           <HandOverRow subtitle={t('deletion.handOver')} />
         </Section>
       )}

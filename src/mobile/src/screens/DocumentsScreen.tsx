@@ -1,8 +1,10 @@
 import { LIMITS } from '@musarok/domain/limits'
+import FolderArchive from 'lucide-react-native/icons/folder-archive'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { EmptyState } from '../components/EmptyState'
+import { IconButton } from '../components/IconButton'
 import { List } from '../components/List'
 import { ErrorNotice } from '../components/Notice'
 import { QueryState } from '../components/QueryState'
@@ -16,9 +18,10 @@ import { useSettled } from '../features/documents/list/useSettled'
 import type { DocumentFilter } from '../features/outbox/documents/summaries'
 import { useDocumentList } from '../features/outbox/useDocumentList'
 import { useMembership } from '../features/session/hooks'
+import type { ScreenProps } from '../navigation/routes'
 
-export function DocumentsScreen(): ReactNode {
-  const { t } = useTranslation(['documents', 'common'])
+export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): ReactNode {
+  const { t } = useTranslation(['documents', 'common', 'exporting'])
   const { sites } = useMembership()
   const isOnline = useOnline()
   const [filter, setFilter] = useState<DocumentFilter>({})
@@ -44,7 +47,18 @@ export function DocumentsScreen(): ReactNode {
   )
 
   return (
-    <Screen title={t('list.title')} scroll={false} offline={t('list.offline')}>
+    <Screen
+      title={t('list.title')}
+      trailing={
+        <IconButton
+          icon={FolderArchive}
+          label={t('exporting:pack.title')}
+          onPress={() => navigation.navigate('InspectionPack', filter)}
+        />
+      }
+      scroll={false}
+      offline={t('list.offline')}
+    >
       <Pinned>
         <SearchField
           label={t('list.search')}

@@ -1,10 +1,10 @@
 import { Refusal } from '@musarok/domain/api/errors'
 import type { Database, Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
-import { requireSite, type Member } from '../../platform/http/actor'
+import { requireSite, type Member, type Viewer } from '../../platform/http/actor'
 
 /** 410 for a document that this member could have seen before it was deleted, else 404. */
-export async function missingDocument(db: Database, member: Member, id: string): Promise<Refusal> {
+export async function missingDocument(db: Database, member: Viewer, id: string): Promise<Refusal> {
   const tombstone = await db
     .selectFrom('tombstones')
     .select('siteId')

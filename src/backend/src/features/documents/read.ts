@@ -1,7 +1,7 @@
 import type { Finalization, Form, SafetyDocument } from '@musarok/domain/documents/document'
 import { sql } from 'kysely'
 import type { Database } from '../../platform/database/database'
-import { requireSite, type Member } from '../../platform/http/actor'
+import { requireSite, type Viewer } from '../../platform/http/actor'
 import { processingOf } from '../processing/progress'
 import { missingDocument } from './access'
 import { contentDigest } from './contentDigest'
@@ -33,7 +33,7 @@ const editionDigests = sql<string[]>`
 /** One statement, because phones poll it, and so that all of its parts are of the same moment. */
 export async function readDocument(
   db: Database,
-  member: Member,
+  member: Viewer,
   id: string
 ): Promise<SafetyDocument> {
   const row = await db

@@ -7,6 +7,7 @@ import { recordings } from './migrations/050-recordings'
 import { processing } from './migrations/055-processing'
 import { workers } from './migrations/060-workers'
 import { signing } from './migrations/070-signing'
+import { exporting } from './migrations/090-exports'
 
 /** Run in the order of their names. A released migration is never edited. */
 const MIGRATIONS = {
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '055-processing': processing,
   '060-workers': workers,
   '070-signing': signing,
+  '090-exports': exporting,
 }
 
 /** Safe when several processes start together: Kysely migrates under an advisory lock. */

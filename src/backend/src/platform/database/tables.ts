@@ -1,5 +1,6 @@
 import type { AccountTables } from './tables/accounts'
 import type { DocumentTables } from './tables/documents'
+import type { ExportTables } from './tables/exports'
 import type { PlatformTables } from './tables/platform'
 import type { ProcessingTables } from './tables/processing'
 import type { RecordingTables } from './tables/recordings'
@@ -8,6 +9,7 @@ import type { WorkerTables } from './tables/workers'
 
 export type Tables = AccountTables &
   DocumentTables &
+  ExportTables &
   PlatformTables &
   ProcessingTables &
   RecordingTables &

@@ -18,6 +18,9 @@ export interface Member extends SignedInUser {
   siteIds: string[]
 }
 
+/** All that reading a site's records needs, so that a job can read them too. */
+export type Viewer = Pick<Member, 'siteIds'>
+
 export type Actor = SignedInUser | Member
 
 /** Applies the route's declared access. Which site's records it reaches is the handler's check. */
@@ -31,6 +34,6 @@ export function admit(actor: Actor, route: Route): void {
 }
 
 /** Another organisation's or another manager's site looks like one that does not exist. */
-export function requireSite(member: Member, siteId: string): void {
+export function requireSite(member: Viewer, siteId: string): void {
   if (!member.siteIds.includes(siteId)) throw new Refusal('not_found')
 }

@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/ListRow'
 import { OptionSheet } from '../../../components/OptionSheet'
 import { Section } from '../../../components/Section'
 import { useLanguage } from '../../../i18n/i18n'
+import { FullExportRow } from '../../exports/archives/FullExportRow'
 import { useReadOnly } from '../../session/hooks'
 import { useAccountChange } from '../api'
 import { HandOverRow } from './HandOverRow'
@@ -43,6 +44,7 @@ export function OrganizationSection({ role, organization }: Membership): ReactNo
         value={OFFERED_TIME_ZONES[timeZone]?.[language] ?? timeZone}
         onPress={readOnly ? undefined : () => setChoosingZone(true)}
       />
+      {role === 'supervisor' && <FullExportRow />}
       {role === 'supervisor' && <HandOverRow />}
       <OptionSheet
         visible={isChoosingZone}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import FileClock from 'lucide-react-native/icons/file-clock'
 import Mic from 'lucide-react-native/icons/mic'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import TextQuote from 'lucide-react-native/icons/text-quote'
@@ -7,22 +8,29 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MenuButton } from '../../../components/MenuSheet'
 import { useExportDocument } from '../../exports/form/useExport'
+import { useIsOnServer } from '../../outbox/hooks'
 import { RetrySheet } from '../../processing/components/RetrySheet'
 import { useStartRecording } from '../../recorder/useStartRecording'
 import { useDeleteDraft } from '../api/useDeleteDraft'
 import type { Editor } from './useEditor'
 
 export function DocumentMenu({ editor: { document, isEditable } }: { editor: Editor }): ReactNode {
-  const { t } = useTranslation(['documents', 'common', 'processing'])
+  const { t } = useTranslation(['documents', 'common', 'exporting', 'processing'])
   const navigation = useNavigation()
   const { id: documentId, status, transcript, recordings, signatures } = document
   const startRecording = useStartRecording()
   const deleteDraft = useDeleteDraft(documentId, signatures.length)
   const exportAction = useExportDocument(documentId)
+  const isOnServer = useIsOnServer(documentId)
   const [isRetrying, setRetrying] = useState(false)
 
   const items = [
     isEditable && exportAction,
+    isOnServer && {
+      label: t('exporting:history.title'),
+      icon: FileClock,
+      onPress: () => navigation.navigate('History', { documentId }),
+    },
     transcript !== '' && {
       label: t('transcript.title'),
       icon: TextQuote,

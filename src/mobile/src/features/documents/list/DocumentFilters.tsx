@@ -1,4 +1,4 @@
-import { addDays, type CalendarDate } from '@musarok/domain/calendar'
+import { monthsUpTo } from '@musarok/domain/calendar'
 import { documentTypeSchema } from '@musarok/domain/documents/content'
 import { useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -7,15 +7,6 @@ import type { DocumentFilter } from '../../outbox/documents/summaries'
 import { useFormat } from '../../session/hooks'
 import { SideScroller } from '../SideScroller'
 import { useSiteOptions } from '../useSiteOptions'
-
-/** Records are kept for five years. */
-const MONTHS_OFFERED = 61
-
-function monthsUpTo(today: CalendarDate): string[] {
-  const months = [today.slice(0, 7)]
-  while (months.length < MONTHS_OFFERED) months.push(addDays(`${months.at(-1)}-01`, -1).slice(0, 7))
-  return months
-}
 
 interface Props {
   filter: DocumentFilter

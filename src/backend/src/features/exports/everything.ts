@@ -1,0 +1,60 @@
+import { Readable } from 'node:stream'
+import type { Finalization, Form } from '@musarok/domain/documents/document'
+import { fileName } from '@musarok/workbook/fileName'
+import { fileTypeStream } from 'file-type/node'
+import { readDocument } from '../documents/read'
+import { readSegment } from '../recordings/readSegment'
+import { segmentsOf } from '../recordings/segments'
+import { GUIDE } from './guide'
+import { readEditions, readImages, type Packing } from './packing'
+import { addRecords } from './records'
+
+/** As it was recorded: one file for each stretch between pauses. */
+async function addAudio(packing: Packing, folder: string, { recordings }: Form): Promise<void> {
+  for (const [index, recording] of recordings.entries()) {
+    for (const { id, position } of await segmentsOf(packing.db, recording.id)) {
+      const audio = await fileTypeStream(
+        Readable.from(readSegment(packing, id, 0), { objectMode: false })
+      )
+      const name = `${index + 1}-${position + 1}.${audio.fileType?.ext ?? 'bin'}`
+      await packing.zip.addStream(`${folder}audio/${name}`, audio)
+    }
+  }
+}
+
+async function addDocument(packing: Packing, id: string, siteId: string): Promise<void> {
+  const { db, zip } = packing
+  const document = await readDocument(db, { siteIds: [siteId] }, id)
+  const folder = `documents/${fileName(document.siteName)}/${document.date}_${document.number}/`
+  const added = new Set<string>()
+
+  async function addForm(form: Form, finalization: Finalization | null): Promise<void> {
+    const images = await readImages(packing, form)
+    await packing.addWorkbook(folder, { form, finalization, images })
+    for (const [imageId, image] of Object.entries(images)) {
+      if (added.has(imageId)) continue
+      added.add(imageId)
+      const isPhoto = form.photos.some((photo) => photo.id === imageId)
+      await zip.add(
+        folder + (isPhoto ? `photos/${imageId}.jpg` : `signatures/${imageId}.png`),
+        image
+      )
+    }
+  }
+
+  if (document.status !== 'final') await addForm(document, null)
+  for (const { form, finalization, snapshot } of await readEditions(packing, id)) {
+    await addForm(form, finalization)
+    await zip.add(`${folder}revision-${finalization.edition}.json`, snapshot)
+  }
+  if (document.transcript !== '') await zip.add(`${folder}transcript.txt`, document.transcript)
+  await addAudio(packing, folder, document)
+}
+
+export async function fillEverything(packing: Packing): Promise<void> {
+  if (packing.part === 1) {
+    await packing.zip.add('README.txt', GUIDE[packing.archive.language])
+    await addRecords(packing)
+  }
+  for await (const { id, siteId } of packing.documents) await addDocument(packing, id, siteId)
+}

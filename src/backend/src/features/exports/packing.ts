@@ -1,0 +1,62 @@
+import type { Finalization, Form } from '@musarok/domain/documents/document'
+import type { HoursStatement } from '@musarok/domain/hours/statement'
+import type { Contents } from '@musarok/workbook/contents'
+import type { Printing } from '@musarok/workbook/forms/printing'
+import { sql } from 'kysely'
+import type { Snapshot } from '../../platform/database/tables/documents'
+import type { ArchiveRow } from '../../platform/database/tables/exports'
+import type { Platform } from '../../platform/platform'
+import { finalizationJson } from '../documents/json'
+import { readSignatureImages } from '../signing/images'
+import type { Zip } from './zip'
+
+export type WorkbookOrder =
+  Omit<Printing, 'language'> | { hours: HoursStatement } | { contents: Contents }
+
+/** One part of an archive, while it is being filled. */
+export interface Packing extends Pick<Platform, 'db' | 'files'> {
+  archive: ArchiveRow
+  part: number
+  zip: Zip
+  /** The documents that are still due, until the part is full. */
+  documents: AsyncIterable<{ id: string; siteId: string }>
+  /** `folder` is empty, or ends in a slash. */
+  addWorkbook(folder: string, order: WorkbookOrder): Promise<void>
+}
+
+interface StoredEdition {
+  form: Form
+  finalization: Finalization
+  /** The very text that was hashed. */
+  snapshot: string
+}
+
+/** Newest first. */
+export async function readEditions({ db }: Packing, documentId: string): Promise<StoredEdition[]> {
+  const rows = await db
+    .selectFrom('editions')
+    .select([sql<string>`snapshot::text`.as('snapshot'), finalizationJson.as('finalization')])
+    .where('documentId', '=', documentId)
+    .orderBy('edition', 'desc')
+    .execute()
+  return rows.map((row) => ({ ...row, form: (JSON.parse(row.snapshot) as Snapshot).form }))
+}
+
+/** The form's own photos and signatures. */
+export async function readImages({ db, files }: Packing, form: Form): Promise<Printing['images']> {
+  const shown = new Set([...form.photos, ...form.signatures].map(({ id }) => id))
+  const [signatures, photos] = await Promise.all([
+    readSignatureImages(db, form.id),
+    db.selectFrom('photos').select(['id', 'fileKey']).where('documentId', '=', form.id).execute(),
+  ])
+  const images: Printing['images'] = {}
+  for (const [id, png] of Object.entries(signatures)) {
+    if (shown.has(id)) images[id] = Buffer.from(png, 'base64')
+  }
+  await Promise.all(
+    photos.map(async ({ id, fileKey }) => {
+      if (fileKey && shown.has(id)) images[id] = await files.bytes(fileKey)
+    })
+  )
+  return images
+}
