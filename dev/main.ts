@@ -33,6 +33,8 @@ const port = await freePort(Number(process.env.PORT || 3000))
 const settings = readSettings({
   LOG_LEVEL: 'warn',
   MAIL_FROM: 'no-reply@musarok.example',
+  OPERATOR_NAME: '무사록 데모',
+  OPERATOR_EMAIL: 'help@musarok.example',
   // A developer who sets a key of their own reaches the real Kakao.
   ...(!process.env.KAKAO_CLIENT_ID && kakao.env),
   ...process.env,

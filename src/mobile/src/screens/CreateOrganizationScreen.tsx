@@ -9,6 +9,8 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../components/AppText'
 import { Wordmark } from '../components/Brand'
+import { Button } from '../components/Button'
+import { toastError } from '../components/feedback'
 import { FormTextField } from '../components/FormTextField'
 import { IconButton } from '../components/IconButton'
 import { Column } from '../components/layout'
@@ -18,7 +20,6 @@ import { Segmented } from '../components/Segmented'
 import { useDevice } from '../device/context'
 import { useAccountChange } from '../features/accounts/api'
 import { InviteField } from '../features/accounts/components/InviteField'
-import { SubmitButton } from '../features/accounts/components/SubmitButton'
 import { useOpenedLinks } from '../features/accounts/useOpenedLinks'
 import { useJoin, usePendingInvite } from '../features/accounts/usePendingInvite'
 import { useAccount } from '../features/session/hooks'
@@ -42,12 +43,11 @@ export function CreateOrganizationScreen({
   const create = useAccountChange((api, names: typeof EMPTY) =>
     api.call(createOrganization, { body: { id, ...names } })
   )
-  const submit = handleSubmit((names) => create.mutate(names))
+  const submit = handleSubmit((names) => create.mutate(names, { onError: toastError }))
 
   useOpenedLinks((link) => {
     if (!inviteTokenIn(link)) return
     invite.set(link)
-    join.reset()
     setWay('join')
   })
 
@@ -63,11 +63,11 @@ export function CreateOrganizationScreen({
       }
       actions={
         way === 'create' ? (
-          <SubmitButton label={t('start.create.action')} mutation={create} onPress={submit} />
+          <Button label={t('start.create.action')} busy={create.isPending} onPress={submit} />
         ) : (
-          <SubmitButton
+          <Button
             label={t('invite.accept')}
-            mutation={join}
+            busy={join.isPending}
             onPress={() => join.mutate(invite.token)}
           />
         )
@@ -113,7 +113,7 @@ export function CreateOrganizationScreen({
           />
         </>
       ) : (
-        <InviteField invite={invite} />
+        <InviteField invite={invite} error={join.variables === invite.token && join.error} />
       )}
     </Screen>
   )

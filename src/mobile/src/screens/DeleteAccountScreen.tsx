@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../components/Button'
-import { confirm, toastError } from '../components/feedback'
+import { confirm } from '../components/feedback'
 import { FormTextField } from '../components/FormTextField'
 import { ListRow } from '../components/ListRow'
 import { Notice } from '../components/Notice'
@@ -16,6 +16,7 @@ import { Screen } from '../components/Screen'
 import { Section } from '../components/Section'
 import { AccountFacts } from '../features/accounts/components/AccountFacts'
 import { HandOverRow } from '../features/accounts/components/HandOverRow'
+import { refusalAt } from '../features/accounts/refusalAt'
 import { useDeleteAccount, useUnsentCount } from '../features/accounts/useLeaving'
 import { FullExportRow } from '../features/exports/archives/FullExportRow'
 import { useAccount } from '../features/session/hooks'
@@ -27,7 +28,7 @@ export function DeleteAccountScreen(): ReactNode {
   const organization = membership?.role === 'supervisor' ? membership.organization.name : undefined
   const count = useUnsentCount()
   const deletion = useDeleteAccount()
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(deletionFormSchema(account)),
     defaultValues: { organizationName: '', password: '' },
   })
@@ -40,7 +41,7 @@ export function DeleteAccountScreen(): ReactNode {
       confirmLabel: t('deletion.confirm'),
       destructive: true,
     })
-    if (agreed) deletion.mutate(confirmation, { onError: toastError })
+    if (agreed) deletion.mutate(confirmation, refusalAt(setError, 'password', 'wrong_password'))
   })
 
   return (

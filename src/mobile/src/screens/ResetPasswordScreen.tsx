@@ -9,10 +9,11 @@ import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../components/AppText'
+import { Button } from '../components/Button'
 import { FormTextField } from '../components/FormTextField'
 import { Screen } from '../components/Screen'
 import { CodeSent } from '../features/accounts/components/CodeSent'
-import { SubmitButton } from '../features/accounts/components/SubmitButton'
+import { refusalAt } from '../features/accounts/refusalAt'
 import { useMailedCode, useRedeemCode } from '../features/accounts/useMailedCode'
 import type { ScreenProps } from '../navigation/routes'
 
@@ -25,7 +26,10 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     resolver: zodResolver(requestResetCode.body),
     defaultValues: route.params,
   })
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { code: '', password: '' } })
+  const { control, handleSubmit, setError } = useForm({
+    resolver,
+    defaultValues: { code: '', password: '' },
+  })
   const reset = useRedeemCode(
     (api, body: CodeWithPassword) => api.call(resetPassword, { body }),
     t('password.changed')
@@ -36,7 +40,7 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     return (
       <Screen
         title={t('reset.title')}
-        actions={<SubmitButton label={t('code.send')} mutation={request} onPress={sendCode} />}
+        actions={<Button label={t('code.send')} busy={request.isPending} onPress={sendCode} />}
       >
         <AppText variant="muted">{t('reset.intro')}</AppText>
         <FormTextField
@@ -51,12 +55,14 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     )
   }
 
-  const finish = handleSubmit((form) => reset.mutate({ ...form, email: sentTo }))
+  const finish = handleSubmit((form) =>
+    reset.mutate({ ...form, email: sentTo }, refusalAt(setError, 'code', 'code_wrong'))
+  )
   return (
     <Screen
       title={t('reset.title')}
       onBack={changeAddress}
-      actions={<SubmitButton label={t('password.change')} mutation={reset} onPress={finish} />}
+      actions={<Button label={t('password.change')} busy={reset.isPending} onPress={finish} />}
     >
       <CodeSent email={sentTo} request={request}>
         <FormTextField

@@ -7,13 +7,14 @@ import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { ScrollView } from 'react-native'
 import { Field } from '../components/Field'
+import { Button } from '../components/Button'
 import { FormTextField } from '../components/FormTextField'
 import { Column } from '../components/layout'
 import { Screen } from '../components/Screen'
 import { CheckboxRow } from '../components/ToggleRows'
 import { CodeSent } from '../features/accounts/components/CodeSent'
 import { LegalLinks } from '../features/accounts/components/LegalLinks'
-import { SubmitButton } from '../features/accounts/components/SubmitButton'
+import { refusalAt } from '../features/accounts/refusalAt'
 import { useMailedCode, useRedeemCode } from '../features/accounts/useMailedCode'
 import { errorText } from '../i18n/errorText'
 import type { ScreenProps } from '../navigation/routes'
@@ -43,7 +44,9 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
         if (!name && !email && !password) scroll.current?.scrollToEnd()
       }
     )()
-  const finish = codeForm.handleSubmit(({ code }) => create.mutate({ ...getValues(), code }))
+  const finish = codeForm.handleSubmit(({ code }) =>
+    create.mutate({ ...getValues(), code }, refusalAt(codeForm.setError, 'code', 'code_wrong'))
+  )
   useLeaveGuard(formState.isDirty)
 
   if (sentTo) {
@@ -51,7 +54,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
       <Screen
         title={t('signUp.title')}
         onBack={changeAddress}
-        actions={<SubmitButton label={t('signUp.finish')} mutation={create} onPress={finish} />}
+        actions={<Button label={t('signUp.finish')} busy={create.isPending} onPress={finish} />}
       >
         <CodeSent email={sentTo} request={request}>
           <FormTextField
@@ -71,7 +74,7 @@ export function SignUpScreen({ route }: ScreenProps<'SignUp'>): ReactNode {
     <Screen
       title={t('signUp.title')}
       scrollRef={scroll}
-      actions={<SubmitButton label={t('code.send')} mutation={request} onPress={sendCode} />}
+      actions={<Button label={t('code.send')} busy={request.isPending} onPress={sendCode} />}
     >
       <FormTextField
         control={control}

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { getAccount } from '@musarok/domain/accounts/routes'
 import { getDocument } from '@musarok/domain/documents/routes'
 import { LIMITS } from '@musarok/domain/limits'
-import { createOrganization } from '@musarok/domain/organizations/routes'
+import { createOrganization, updateOrganization } from '@musarok/domain/organizations/routes'
+import { OFFERED_TIME_ZONES, timeZoneSchema } from '@musarok/domain/organizations/timeZones'
 import { afterAll, afterEach, expect, test } from 'vitest'
 import { newDraft, newSupervisor, newUser } from '../../../../../test/support/fixtures'
 import { startTestServer } from '../../../../../test/support/server'
@@ -47,4 +48,23 @@ test('records become read-only when the trial ends', async () => {
   expect((await supervisor.call(getAccount)).membership.organization.subStatus).toBe('expired')
   await expect(newDraft(supervisor)).rejects.toMatchObject({ code: 'subscription_expired' })
   expect(await supervisor.call(getDocument, { params: { id } })).toMatchObject({ id, number: 1 })
+})
+
+test('the supervisor changes the name and the time zone', async () => {
+  const supervisor = await newSupervisor(server)
+  const body = { name: '한빛이앤씨', timeZone: 'Asia/Kolkata' }
+  expect(
+    (await supervisor.call(updateOrganization, { body })).membership.organization
+  ).toMatchObject(body)
+
+  for (const timeZone of ['+09:00', 'KST', 'Asia/Pangyo', 'Asia/SEOUL']) {
+    await expect(supervisor.call(updateOrganization, { body: { timeZone } })).rejects.toMatchObject(
+      { code: 'time_zone_unknown' }
+    )
+  }
+})
+
+test('every time zone that the app offers is a valid one', () => {
+  const zones = Object.keys(OFFERED_TIME_ZONES)
+  expect(zones.filter((zone) => timeZoneSchema.safeParse(zone).success)).toEqual(zones)
 })

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 import { useState } from 'react'
 import type { Api } from '../../api/client'
-import { toast } from '../../components/feedback'
+import { toast, toastError } from '../../components/feedback'
 import type { Navigation } from '../../navigation/routes'
 import { useApi, useSessionActions } from '../session/hooks'
 
@@ -20,6 +20,7 @@ export function useMailedCode(route: CodeRoute): MailedCode {
   const request = useMutation({
     mutationFn: (email: string) => api.call(route, { body: { email } }),
     onSuccess: (_, email) => setSentTo(email),
+    onError: toastError,
   })
   return { sentTo, request, changeAddress: () => setSentTo(undefined) }
 }

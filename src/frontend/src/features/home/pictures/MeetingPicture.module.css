@@ -1,5 +1,5 @@
 .scene {
-  height: 34em;
+  height: 34.6em;
 
   > * {
     position: absolute;

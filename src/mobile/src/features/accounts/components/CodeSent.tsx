@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
 import { Button } from '../../../components/Button'
-import { toast, toastError } from '../../../components/feedback'
+import { toast } from '../../../components/feedback'
 import { Column } from '../../../components/layout'
 import type { MailedCode } from '../useMailedCode'
 
@@ -17,8 +17,7 @@ interface Props {
 /** The second step of sign-up and of a reset: where the code went, and how to get another. */
 export function CodeSent({ email, request, children }: Props): ReactNode {
   const { t } = useTranslation('accounts')
-  const resend = () =>
-    request.mutate(email, { onSuccess: () => toast(t('code.resent')), onError: toastError })
+  const resend = () => request.mutate(email, { onSuccess: () => toast(t('code.resent')) })
   return (
     <>
       <Column gap="xs">

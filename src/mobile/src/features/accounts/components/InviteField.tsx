@@ -4,20 +4,23 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../../../components/IconButton'
 import { TextField } from '../../../components/TextField'
+import { errorText } from '../../../i18n/errorText'
 import type { PendingInvite } from '../usePendingInvite'
 
 interface Props {
   invite: PendingInvite
   /** What happens next, once there is a code. */
   hint?: string
+  error?: unknown
 }
 
-export function InviteField({ invite, hint }: Props): ReactNode {
+export function InviteField({ invite, hint, error }: Props): ReactNode {
   const { t } = useTranslation('accounts')
   return (
     <TextField
       label={t('invite.label')}
       hint={invite.token ? hint : t('invite.paste')}
+      error={error ? errorText(error) : undefined}
       icon={MailOpen}
       value={invite.token}
       onChangeText={invite.set}

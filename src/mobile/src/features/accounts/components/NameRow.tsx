@@ -7,11 +7,12 @@ import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import type { Api } from '../../../api/client'
+import { Button } from '../../../components/Button'
+import { toastError } from '../../../components/feedback'
 import { FormTextField } from '../../../components/FormTextField'
 import { ListRow } from '../../../components/ListRow'
 import { Sheet } from '../../../components/Sheet'
 import { useAccountChange } from '../api'
-import { SubmitButton } from './SubmitButton'
 
 const resolver = zodResolver(z.object({ name: nameSchema }))
 
@@ -31,11 +32,12 @@ export function NameRow({ icon, label, hint, name, readOnly, rename }: Props): R
   const { control, handleSubmit, reset, formState } = useForm({ resolver, defaultValues: { name } })
   const change = useAccountChange(rename)
   const close = () => setOpen(false)
-  const save = handleSubmit((body) => change.mutate(body, { onSuccess: close }))
+  const save = handleSubmit((body) =>
+    change.mutate(body, { onSuccess: close, onError: toastError })
+  )
 
   function open(): void {
     reset({ name })
-    change.reset()
     setOpen(true)
   }
 
@@ -47,7 +49,7 @@ export function NameRow({ icon, label, hint, name, readOnly, rename }: Props): R
         title={label}
         unsaved={formState.isDirty}
         onClose={close}
-        actions={<SubmitButton label={t('save')} mutation={change} onPress={save} />}
+        actions={<Button label={t('save')} busy={change.isPending} onPress={save} />}
       >
         <FormTextField
           control={control}

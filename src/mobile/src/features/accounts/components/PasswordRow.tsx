@@ -7,12 +7,13 @@ import { useState, type ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '../../../components/AppText'
+import { Button } from '../../../components/Button'
 import { toast } from '../../../components/feedback'
 import { FormTextField } from '../../../components/FormTextField'
 import { ListRow } from '../../../components/ListRow'
 import { Sheet } from '../../../components/Sheet'
 import { useApi } from '../../session/hooks'
-import { SubmitButton } from './SubmitButton'
+import { refusalAt } from '../refusalAt'
 
 const EMPTY = { currentPassword: '', password: '' }
 
@@ -20,7 +21,7 @@ export function PasswordRow(): ReactNode {
   const { t } = useTranslation(['accounts', 'common'])
   const api = useApi()
   const [isOpen, setOpen] = useState(false)
-  const { control, handleSubmit, reset, setFocus, formState } = useForm({
+  const { control, handleSubmit, reset, setError, setFocus, formState } = useForm({
     resolver: zodResolver(changePassword.body),
     defaultValues: EMPTY,
   })
@@ -31,11 +32,12 @@ export function PasswordRow(): ReactNode {
       toast(t('password.changed'))
     },
   })
-  const save = handleSubmit((body) => change.mutate(body))
+  const save = handleSubmit((body) =>
+    change.mutate(body, refusalAt(setError, 'currentPassword', 'wrong_password'))
+  )
 
   function open(): void {
     reset()
-    change.reset()
     setOpen(true)
   }
 
@@ -47,7 +49,7 @@ export function PasswordRow(): ReactNode {
         title={t('password.change')}
         unsaved={formState.isDirty}
         onClose={() => setOpen(false)}
-        actions={<SubmitButton label={t('common:save')} mutation={change} onPress={save} />}
+        actions={<Button label={t('common:save')} busy={change.isPending} onPress={save} />}
       >
         <AppText variant="muted">{t('password.endsOthers')}</AppText>
         <FormTextField
