@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, radius, sizes, tones, type Tone } from './theme'
 
@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** An icon beside text: screen readers skip it, and long text cannot squeeze it. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = sizes.icon,
   color = colors.muted,
@@ -19,7 +19,7 @@ export function Icon({
       <Glyph size={size} color={color} />
     </View>
   )
-}
+})
 
 export function IconDisc({
   icon,

@@ -47,14 +47,15 @@ export function createFormat(
 ): Format {
   const t = i18n.getFixedT(language, 'common', 'format')
   const today = () => localDate(clock.now(), timeZone)
-  const isThisYear = (date: CalendarDate) => date.slice(0, 4) === today().slice(0, 4)
+  const isThisYear = (date: CalendarDate, now = today()) => date.slice(0, 4) === now.slice(0, 4)
   const write = (date: string, pattern: Pattern) =>
     format(parseISO(date), t(pattern), { locale: LOCALES[language] })
 
   function day(date: CalendarDate): string {
-    if (date === today()) return t('today')
-    if (date === addDays(today(), -1)) return t('yesterday')
-    return write(date, isThisYear(date) ? 'dayInYear' : 'day')
+    const now = today()
+    if (date === now) return t('today')
+    if (date === addDays(now, -1)) return t('yesterday')
+    return write(date, isThisYear(date, now) ? 'dayInYear' : 'day')
   }
 
   return {

@@ -7,6 +7,7 @@ import type { Action } from '../../../components/Button'
 import { confirm, toastError } from '../../../components/feedback'
 import { useOnline } from '../../../device/useOnline'
 import { errorText } from '../../../i18n/errorText'
+import { listKey } from '../../outbox/documents/cache'
 import { useOutbox } from '../../outbox/hooks'
 import { useApi } from '../../session/hooks'
 
@@ -19,7 +20,10 @@ function useStatusChange(route: StatusRoute, id: string): () => Promise<void> {
   return async () => {
     documents.remember(await api.call(route, { params: { id } }))
     // Hours, history and signing all follow from which documents are final.
-    void queryClient.invalidateQueries()
+    // Lists have the change already, and would fetch every loaded page again.
+    void queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => queryKey[0] !== listKey({})[0],
+    })
   }
 }
 
