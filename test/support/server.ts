@@ -21,6 +21,10 @@ export interface TestServerOptions {
   realSpeech?: boolean
 }
 
+const modelSettings = Object.entries(process.env).filter(([name]) =>
+  /^(SPEECH|MINUTES)_/.test(name)
+)
+
 /** A clock that keeps running, and can be moved. */
 function createClock() {
   let offset = 0
@@ -48,6 +52,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     MAIL_FROM: 'no-reply@musarok.example',
     FILES_DIR: folder,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    ...(options.realSpeech && Object.fromEntries(modelSettings)),
     ...options.env,
   }
   const settings = readSettings(env)

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
+import Calendar from 'lucide-react-native/icons/calendar'
 import Clock from 'lucide-react-native/icons/clock'
 import FileX from 'lucide-react-native/icons/file-x'
 import MapPin from 'lucide-react-native/icons/map-pin'
@@ -62,10 +63,11 @@ export function ProcessingScreen({ route, navigation }: ScreenProps<'Processing'
     <Screen title={t('title')} offline={!upload.hasAudio && t('offline')} actions={actions}>
       {upload.phase !== 'sending' && <UploadState documentId={documentId} />}
       <QueryState query={query}>
-        {({ siteName, recordedSeconds, processing }) => (
+        {({ date, siteName, recordedSeconds, processing }) => (
           <>
             <FactStrip
               facts={[
+                { icon: Calendar, text: format.day(date) },
                 { icon: MapPin, text: siteName },
                 recordedSeconds > 0 && { icon: Clock, text: format.duration(recordedSeconds) },
               ]}

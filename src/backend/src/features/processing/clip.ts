@@ -12,10 +12,10 @@ export async function clipOf(
 ): Promise<Uint8Array> {
   const last = Math.min(wanted.end, wanted.start + LIMITS.clipSeconds)
   const clips: Uint8Array[] = []
-  for (const { id, offset, seconds = 0 } of withOffsets(part)) {
+  for (const { id, offset, end } of withOffsets(part)) {
     const span = {
       start: Math.max(0, wanted.start - offset),
-      end: Math.min(seconds, last - offset),
+      end: Math.min(end, last) - offset,
     }
     if (span.start < span.end)
       clips.push(

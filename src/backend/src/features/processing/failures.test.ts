@@ -7,6 +7,7 @@ import { newDraft } from '../../../../../test/support/fixtures'
 import { hazardsOf, processingSuite } from '../../../../../test/support/processingSuite'
 import { SpeechError } from '../../speech/errors'
 import { MinutesError } from '../minutes/writer'
+import { sweep } from './sweep'
 
 const suite = processingSuite()
 const { speech } = suite
@@ -66,12 +67,10 @@ test('a writer that hangs holds up no other meeting', async () => {
 })
 
 test('a passing fault of the file store is tried again', async () => {
-  const gate = suite.gate()
-  speech.onPrepare = gate.wait
+  // Keeps the piece from starting any work, so that the fault meets the stopped meeting.
+  speech.modelState = { status: 'unavailable', reason: 'Not yet' }
   const bytes = vi.spyOn(suite.server.services.files, 'bytes')
-  bytes.mockImplementationOnce(() =>
-    Promise.reject(new Error('Connection reset')).finally(gate.open)
-  )
+  bytes.mockRejectedValueOnce(new Error('Connection reset'))
   expect(await suite.process(audio)).toMatchObject({ problem: null, transcript: 'early\nlate' })
   expect(bytes.mock.settledResults[0].type).toBe('rejected')
 })
@@ -85,6 +84,16 @@ test('a fault that does not pass ends in a draft too', async () => {
 
   bytes.mockRestore()
   expect(await suite.retry(id)).toMatchObject({ problem: null, recordings: [{ state: 'stored' }] })
+})
+
+test('the sweep replaces a job that was lost', async () => {
+  const { services, clock } = suite.server
+  const send = vi.spyOn(services.jobs, 'send').mockResolvedValue()
+  const id = await suite.upload(audio)
+  send.mockRestore()
+  clock.advance(60)
+  await sweep(services)
+  expect((await suite.processed(id)).transcript).toBe('early\nlate')
 })
 
 test('a draft that is deleted during Retry brings back no row or file', async () => {

@@ -92,12 +92,12 @@ export function unheardSeconds(segment: Segment): number {
   return Math.min(LIMITS.recordingMaxSeconds, UNSETTLED_SECONDS + arrived)
 }
 
-/** Each segment with the second of its recording at which it starts. */
-export function withOffsets({ segments }: Part): (Segment & { offset: number })[] {
+/** Each segment with the seconds of its recording that it is known to cover. */
+export function withOffsets({ segments }: Part): (Segment & { offset: number; end: number })[] {
   let end = 0
   return segments.map((segment) => {
     const offset = end
     end += segment.seconds ?? heardSeconds(segment)
-    return { ...segment, offset }
+    return { ...segment, offset, end }
   })
 }

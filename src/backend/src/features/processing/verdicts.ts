@@ -1,5 +1,6 @@
 import { isTooLong, isTooShort } from '@musarok/domain/processing/length'
 import type { RecordingState } from '@musarok/domain/recordings/recording'
+import { sql } from 'kysely'
 import type { Platform } from '../../platform/platform'
 import { lockDocumentRow } from '../documents/access'
 import { updateDocument } from '../documents/update'
@@ -39,6 +40,12 @@ function passVerdict(platform: Platform, part: Part, seconds: number): Promise<v
       .set({ state, durationSec })
       .where('id', '=', part.id)
       .execute()
-    await updateDocument(trx, document.id, platform.now())
+    if (document.status === 'final') return
+    const total = await trx
+      .selectFrom('recordings')
+      .select(sql<number>`coalesce(sum(duration_sec), 0)`.as('recordedSeconds'))
+      .where('documentId', '=', document.id)
+      .executeTakeFirstOrThrow()
+    await updateDocument(trx, document.id, platform.now(), total)
   })
 }

@@ -26,7 +26,7 @@ function Bar(): ReactNode {
   const recorder = useRecorder()
   const isStopping = useRecorderState((state) => state.phase === 'stopping')
   const left = t('left', { time: timerText(useRecorderState(secondsLeft)) })
-  const { label, icon, tone } = useStatus()
+  const { label, tone } = useStatus()
   const { ink, tint } = tones[tone]
 
   return (
@@ -38,7 +38,6 @@ function Bar(): ReactNode {
           onPress={() => navigation.navigate('Recorder', undefined, { pop: true })}
           style={({ pressed }) => [styles.link, pressed && styles.pressed]}
         >
-          <Icon icon={icon} color={ink} />
           <View style={styles.text}>
             <AppText variant="label" color={ink}>
               {label}
@@ -50,7 +49,8 @@ function Bar(): ReactNode {
           <Icon icon={ChevronRight} color={ink} size={sizes.smallIcon} />
         </Pressable>
         <Button
-          label={t('stop')}
+          label={t('stopShort')}
+          accessibilityLabel={t('stop')}
           variant="danger"
           compact
           busy={isStopping}
@@ -68,9 +68,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.sm,
+    paddingLeft: space.sm,
   },
   pressed: { opacity: 0.6 },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 2 * sizes.touch },
 })
