@@ -30,10 +30,18 @@
   font-size: clamp(1.0625rem, 1.6vw, 1.25rem);
 }
 
-.start {
+.start,
+.start > div {
   display: flex;
   flex-wrap: wrap;
   gap: 10px;
+
+  &:empty {
+    display: none;
+  }
+}
+
+.start {
   margin-top: 32px;
 }
 
@@ -60,7 +68,7 @@
 }
 
 @media (max-width: 479px) {
-  .start > * {
+  .start :is(a, div) {
     flex: 1 1 auto;
   }
 }

@@ -17,7 +17,9 @@ function Start(): ReactNode {
         {t('hero.start', FIGURES)}
         <ArrowRight size={20} />
       </LinkButton>
-      <StoreLinks />
+      <div>
+        <StoreLinks />
+      </div>
     </div>
   )
 }

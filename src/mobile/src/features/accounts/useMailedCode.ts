@@ -10,7 +10,7 @@ import { useApi, useSessionActions } from '../session/hooks'
 export interface MailedCode {
   /** Set once a code is on its way. */
   sentTo: string | undefined
-  request: UseMutationResult<void, Error, string>
+  request: UseMutationResult<void, unknown, string>
   changeAddress(): void
 }
 
