@@ -5,6 +5,7 @@ import { i18n } from '../i18n/i18n'
 
 interface AnyInput {
   params?: object
+  query?: Record<string, string>
   body?: unknown
   token?: string
 }
@@ -14,8 +15,9 @@ export async function call<R extends Route>(
   route: R,
   input: RouteInput<R> & Pick<AnyInput, 'token'>
 ): Promise<RouteOutput<R>> {
-  const { params, body, token } = input as AnyInput
-  const response = await fetch(routePath(route, params), {
+  const { params, query, body, token } = input as AnyInput
+  const search = query ? `?${new URLSearchParams(query)}` : ''
+  const response = await fetch(routePath(route, params) + search, {
     method: route.method,
     headers: {
       'accept-language': i18n.language,

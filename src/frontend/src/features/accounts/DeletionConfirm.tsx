@@ -11,6 +11,7 @@ import { Button } from '../../components/Button'
 import { CardPage } from '../../components/CardPage'
 import { TextField } from '../../components/Fields'
 import { ErrorNotice, Notice } from '../../components/Notice'
+import { FullExport } from '../exports/FullExport'
 import type { DeletionSession } from './DeletionSignIn'
 import { HandOver } from './HandOver'
 
@@ -55,6 +56,7 @@ export function DeletionConfirm({ session, onChange }: Props): ReactNode {
           <Notice icon={Download} title={t('deletion.export')}>
             {t('deletion.exportDetail')}
           </Notice>
+          <FullExport token={token} />
           <HandOver token={token} onHandedOver={(account) => onChange({ ...session, account })} />
           <h2>{t('deletion.whatHappens')}</h2>
           <Notice tone="danger" icon={Building2} title={t('deletion.organization')}>
