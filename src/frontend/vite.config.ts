@@ -1,7 +1,7 @@
 import react from '@vitejs/plugin-react'
 import { defineConfig } from 'vite'
 import { compression } from 'vite-plugin-compression2'
-import { signPage } from './signPagePlugin'
+import { signPage } from './signPagePlugin.ts'
 
 export default defineConfig({
   plugins: [
