@@ -2,7 +2,7 @@ import { openSession } from '@musarok/backend/features/accounts/sessions'
 import { signOut } from '@musarok/domain/accounts/routes'
 import { finalizeDocument, reopenDocument } from '@musarok/domain/documents/routes'
 import { LIMITS } from '@musarok/domain/limits'
-import { describe, expect } from 'vitest'
+import { describe, expect, onTestFinished, vi } from 'vitest'
 import { draftByAi, edit, hazardRow } from '../../../../../test/support/documents'
 import { newManager } from '../../../../../test/support/fixtures'
 import { test } from '../../../../../test/support/outbox'
@@ -156,6 +156,8 @@ describe('the queue', () => {
     id,
     read,
   }) => {
+    const warnings = vi.spyOn(console, 'warn').mockReturnValue()
+    onTestFinished(() => warnings.mockRestore())
     app.phone.freeBytes = 0
     app.outbox.edit(id, summary('공간 부족'))
     expect(app.outbox.store.getState().unsaved).toBe(true)
