@@ -2,6 +2,7 @@ import type { Services } from '@musarok/backend/services'
 import { idSchema } from '@musarok/domain/api/schemas'
 import { languageSchema } from '@musarok/domain/language'
 import { z } from 'zod'
+import { askStore } from './billing/store'
 
 export type DevAction = (services: Services, input: unknown) => Promise<unknown>
 
@@ -23,4 +24,5 @@ const setSpokenLanguage: DevAction = async ({ db }, input) => {
 /** What the preview may ask of the server's side, by `runAction`. The API serves none of these. */
 export const DEV_ACTIONS: Record<string, DevAction> = {
   setSpokenLanguage,
+  store: askStore,
 }

@@ -4,6 +4,10 @@ import { openServices } from '@musarok/backend/openServices'
 import { onShutdown } from '@musarok/backend/platform/shutdown'
 import type { Services } from '@musarok/backend/services'
 import { readSettings } from '@musarok/backend/settings'
+import { STORE_PATH } from './billing/protocol'
+import { askStore, keepSubscribed } from './billing/store'
+import { fakeStoreVerifier } from './billing/verifier'
+import { DEMO_ORGANIZATION } from './demo/logins'
 import { seedDemo } from './demo/seed'
 import { startKakaoStandIn } from './kakao/standIn'
 import { prepareDatabase } from './server/database'
@@ -48,12 +52,15 @@ const settings = readSettings({
 const website = await watchWebsite(settings.WEBSITE_DIR)
 const services: Services = {
   ...(await openServices(settings)),
+  storeVerifiers: [fakeStoreVerifier],
 }
 await seedDemo(services)
+await keepSubscribed(services, DEMO_ORGANIZATION.id)
 
 const preview = await startPreview(services, `http://${LOOPBACK}:${port}`, mailbox.url)
 const { server } = await buildApp(services)
 returnAppLinksToPreview(server, preview.url)
+server.post(STORE_PATH, ({ body }) => askStore(services, body))
 await server.listen({ host: flags.host ? '0.0.0.0' : LOOPBACK, port })
 await startWorkers(services)
 

@@ -64,7 +64,12 @@ export const LIMITS = {
   maxSeats: 50,
   trialSeats: 5,
   trialSeconds: 7 * DAY,
+  /** Access outlasts a billing date by this much, since the store's word of it can be late. */
+  renewalWaitSeconds: DAY,
+  storeProofLength: 100_000,
 
+  /** Active members come first, so only deactivated ones can be left out. */
+  listedMembers: 1_000,
   inviteSeconds: 7 * DAY,
   /** A session ends when it has not been used for this long. */
   sessionIdleSeconds: 90 * DAY,
@@ -83,6 +88,8 @@ export interface Rate {
 export const RATES = {
   badTokensPerAddress: { count: 60, perSeconds: 10 * MINUTE },
   submissionsPerSignSession: { count: 4_000, perSeconds: 10 * MINUTE },
+
+  badProofsPerSender: { count: 60, perSeconds: 10 * MINUTE },
 
   packsPerUser: { count: 60, perSeconds: HOUR },
   fullExportsPerUser: { count: 5, perSeconds: HOUR },

@@ -2,10 +2,12 @@ import type { ComponentType } from 'react'
 import { ConditionsPanel } from './panels/ConditionsPanel'
 import { DisplayPanel } from './panels/DisplayPanel'
 import { LinksPanel } from './panels/LinksPanel'
+import { StorePanel } from './panels/StorePanel'
 
 /** The panels to the right of the phone, from the top. */
 export const PANELS: { title: string; Content: ComponentType }[] = [
   { title: 'On site', Content: ConditionsPanel },
   { title: 'Display', Content: DisplayPanel },
   { title: 'Mail and links', Content: LinksPanel },
+  { title: 'Store', Content: StorePanel },
 ]

@@ -6,6 +6,8 @@ import { organizations } from './features/organizations/routes'
 import { processing } from './features/processing/routes'
 import { recordings } from './features/recordings/routes'
 import { signing } from './features/signing/routes'
+import { subscription } from './features/subscription/routes'
+import { team } from './features/team/routes'
 import { website } from './features/website/routes'
 
 // prettier-ignore
@@ -17,5 +19,7 @@ export const FEATURES: Feature[] = [
   processing,
   recordings,
   signing,
+  subscription,
+  team,
   website,
 ]

@@ -1,6 +1,7 @@
 import { pino } from 'pino'
 import { FEATURES } from './features'
 import { createMinutesWriter } from './features/minutes/createWriter'
+import { createAppleVerifier } from './features/subscription/apple/verifier'
 import { openDatabase } from './platform/database/database'
 import { migrate } from './platform/database/migrate'
 import { openFileStore } from './platform/fileStore'
@@ -28,6 +29,7 @@ export async function openServices(settings: Settings): Promise<Services> {
     files: openFileStore(settings),
     mailer: openMailer(settings),
     minutesWriter: createMinutesWriter(settings),
+    storeVerifiers: [createAppleVerifier(settings)],
     now: () => new Date(),
     async close() {
       await jobs.close()

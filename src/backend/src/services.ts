@@ -1,4 +1,5 @@
 import type { MinutesWriter } from './features/minutes/writer'
+import type { StoreVerifier } from './features/subscription/verifier'
 import type { Platform } from './platform/platform'
 import type { Settings } from './settings'
 import type { Speech } from './speech/speech'
@@ -8,5 +9,6 @@ export interface Services extends Platform {
   settings: Settings
   speech: Speech
   minutesWriter: MinutesWriter
+  storeVerifiers: StoreVerifier[]
   close(): Promise<void>
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import { kakaoSettingsSchema } from './features/accounts/kakao/settings'
 import { minutesSettingsSchema } from './features/minutes/settings'
+import { appleSettingsSchema } from './features/subscription/apple/settings'
 import { websiteSettingsSchema } from './features/website/settings'
 import { platformSettingsSchema } from './platform/settings'
 import { speechSettingsSchema } from './speech/settings'
@@ -10,6 +11,7 @@ const settingsSchema = z.object({
   ...speechSettingsSchema.shape,
   ...minutesSettingsSchema.shape,
   ...kakaoSettingsSchema.shape,
+  ...appleSettingsSchema.shape,
   ...websiteSettingsSchema.shape,
 })
 export type Settings = z.infer<typeof settingsSchema>

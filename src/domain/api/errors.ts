@@ -6,6 +6,8 @@ import { organizationErrors } from '../organizations/errors'
 import { processingErrors } from '../processing/errors'
 import { recordingErrors } from '../recordings/errors'
 import { signingErrors } from '../signing/errors'
+import { subscriptionErrors } from '../subscription/errors'
+import { teamErrors } from '../team/errors'
 import { commonErrors } from './commonErrors'
 
 const ERRORS = {
@@ -17,6 +19,8 @@ const ERRORS = {
   ...processingErrors,
   ...recordingErrors,
   ...signingErrors,
+  ...subscriptionErrors,
+  ...teamErrors,
 }
 
 export type ErrorCode = keyof typeof ERRORS

@@ -8,6 +8,7 @@ export const PAGES = {
   terms: '/terms',
   privacy: '/privacy',
   // Team
+  invite: '/invite/:token',
   // Reports
 } as const
 

@@ -15,6 +15,7 @@ const COMPONENTS: Record<PageName, ComponentType> = {
   terms: lazy(() => import('./pages/TermsPage')),
   privacy: lazy(() => import('./pages/PrivacyPage')),
   // Team
+  invite: lazy(() => import('./pages/InvitePage')),
   // Reports
 }
 

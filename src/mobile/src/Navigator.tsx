@@ -7,6 +7,7 @@ import { StrandedAudio } from './features/outbox/components/StrandedAudio'
 import { RecorderWatcher } from './features/recorder/components/RecorderWatcher'
 import { RecordingBar } from './features/recorder/components/RecordingBar'
 import { useStage, type Stage } from './features/session/hooks'
+import { PurchaseWatcher } from './features/subscription/components/PurchaseWatcher'
 import type { Routes, ScreenProps } from './navigation/routes'
 import { ConflictScreen } from './screens/ConflictScreen'
 import { CreateOrganizationScreen } from './screens/CreateOrganizationScreen'
@@ -26,6 +27,8 @@ import { SignHereScreen } from './screens/SignHereScreen'
 import { SigningQrScreen } from './screens/SigningQrScreen'
 import { SignInScreen } from './screens/SignInScreen'
 import { SignUpScreen } from './screens/SignUpScreen'
+import { SubscriptionScreen } from './screens/SubscriptionScreen'
+import { TeamScreen } from './screens/TeamScreen'
 import { TranscriptScreen } from './screens/TranscriptScreen'
 
 interface StageContent {
@@ -75,14 +78,16 @@ const STAGES: Record<Stage, StageContent> = {
       FullExport: FullExportScreen,
       // Reports
       // Team
+      Team: TeamScreen,
       // Subscription
+      Subscription: SubscriptionScreen,
       // Accounts
       ...ACCOUNT_SCREENS,
     },
 
     banners: [RecordingBar, StorageWarning],
 
-    watchers: [InviteWatcher, RecorderWatcher],
+    watchers: [InviteWatcher, PurchaseWatcher, RecorderWatcher],
   },
 }
 

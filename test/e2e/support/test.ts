@@ -1,5 +1,6 @@
 import type { Language } from '@musarok/domain/language'
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test'
+import { fakeStoreVerifier } from '../../../dev/billing/verifier'
 import { startKakaoStandIn, type KakaoStandIn } from '../../../dev/kakao/standIn'
 import { serveBuiltPreview } from '../../../dev/server/preview'
 import { startTestServer, type TestServer, type TestServerOptions } from '../../support/server'
@@ -46,7 +47,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
         workers: true,
         ...serverOptions,
         env: { WEBSITE_DIR: process.env.BUILT_WEBSITE, ...kakao.env, ...serverOptions.env },
-        services: { ...serverOptions.services },
+        services: { storeVerifiers: [fakeStoreVerifier], ...serverOptions.services },
       })
       await use(server)
       await server.close()

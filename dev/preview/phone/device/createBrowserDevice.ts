@@ -1,7 +1,7 @@
 import { version } from '../../../../src/mobile/package.json'
-import type { Unavailable } from '../../../../src/mobile/src/device/billing'
 import type { Device } from '../../../../src/mobile/src/device/device'
-import { API_PATH } from '../../protocol'
+import { createFakeBilling } from '../../../billing/fakeBilling'
+import { ACTIONS_PATH, API_PATH } from '../../protocol'
 import { simulator } from '../../simulator'
 import { createRecorder } from '../recorder/recorder'
 import { clock } from './clock'
@@ -20,8 +20,6 @@ import {
   secrets,
   storage,
 } from './system'
-
-const noStore = async (): Promise<Unavailable> => ({ outcome: 'unavailable' })
 
 export async function createBrowserDevice(): Promise<Device> {
   const disk = await openDisk()
@@ -45,7 +43,7 @@ export async function createBrowserDevice(): Promise<Device> {
     permissions,
     links,
     DatePicker: DateInput,
-    billing: { getPrice: noStore, purchase: noStore, restore: noStore, status: noStore },
+    billing: createFakeBilling({ storeUrl: `${ACTIONS_PATH}/store`, storage }),
     notifier,
   }
 }

@@ -18,6 +18,7 @@ import { useDocumentList } from '../features/outbox/useDocumentList'
 import { useStartRecording } from '../features/recorder/useStartRecording'
 import { useSessionActions, useSite } from '../features/session/hooks'
 import { ReadOnlyNotice } from '../features/session/ReadOnlyNotice'
+import { SubscriptionNotice } from '../features/subscription/components/SubscriptionNotice'
 import type { ScreenProps } from '../navigation/routes'
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
@@ -54,6 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
     >
       {site && <SitePicker site={site} />}
       <ReadOnlyNotice />
+      <SubscriptionNotice />
       {site ? (
         <QueryState query={list}>
           {(documents) => <SiteOverview documents={documents} />}

@@ -4,6 +4,7 @@ import { worker, type Feature } from '../../feature'
 import type { Api } from '../../platform/http/api'
 import { languageOf } from '../../platform/http/language'
 import type { Services } from '../../services'
+import { acceptInvite, type CarriedInvite } from '../team/acceptInvite'
 import { cleanUp, cleanUpJob } from './cleanUp'
 import { mailCode, mailCodeJob, requestCode } from './codes'
 import { signUpByEmail } from './createAccount'
@@ -15,7 +16,6 @@ import { unlinkKakao, unlinkKakaoJob } from './kakao/unlink'
 import { changeOwnPassword, resetPasswordByCode } from './passwords'
 import { updateProfile } from './profile'
 import { readAccount } from './readAccount'
-import { redeemInvite, type CarriedInvite } from './redeemInvite'
 import { closeSession } from './sessions'
 import { enter, identifyByPassword, startSession } from './signIn'
 
@@ -64,7 +64,7 @@ function serveOwnAccount(api: Api, services: Services): void {
   })
   api.handle(routes.changePassword, ({ actor, body }) => changeOwnPassword(services, actor, body))
   api.handle(routes.joinByInvite, async ({ actor, body, request }) => {
-    await redeemInvite(services, actor.id, { token: body.invite, address: request.ip })
+    await acceptInvite(services, actor.id, { token: body.invite, address: request.ip })
     return readAccount(services, actor.id)
   })
   api.handle(routes.signInToDelete, async ({ body, request }) => {

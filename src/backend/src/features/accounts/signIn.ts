@@ -6,7 +6,7 @@ import type { Database } from '../../platform/database/database'
 import type { Platform } from '../../platform/platform'
 import { resetThrottle, throttle } from '../../platform/throttle'
 import type { Services } from '../../services'
-import { redeemInvite, type CarriedInvite } from './redeemInvite'
+import { acceptInvite, type CarriedInvite } from '../team/acceptInvite'
 import { openSession } from './sessions'
 
 /** A user as they were when they proved who they are. */
@@ -68,6 +68,6 @@ export async function enter(
   identity: Identity,
   invite: CarriedInvite | undefined
 ): Promise<SignedIn> {
-  if (invite) await redeemInvite(services, identity.id, invite)
+  if (invite) await acceptInvite(services, identity.id, invite)
   return startSession(services, identity)
 }

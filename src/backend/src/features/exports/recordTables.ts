@@ -31,6 +31,10 @@ export const RECORDS: { [Name in keyof Tables]: Rule<Tables[Name]> } = {
   mailedCodes: 'secret',
   kakaoTickets: 'secret',
 
+  invites: { owner: 'orgId', columns: ['id', 'siteId', 'replaceUserId', 'status', 'usedBy', 'expiresAt'] },
+  storeEvents: { owner: 'orgId', columns: ['event'] },
+  storePurchases: 'working state',
+
   documents: {
     owner: 'orgId',
     columns: [

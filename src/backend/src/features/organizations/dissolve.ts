@@ -1,7 +1,7 @@
 import { namesOrganization } from '@musarok/domain/accounts/deletion'
 import { Refusal } from '@musarok/domain/api/errors'
 import { audit } from '../../platform/audit'
-import type { Trx } from '../../platform/database/database'
+import type { Database, Trx } from '../../platform/database/database'
 import type { OrganizationRow } from '../../platform/database/tables/accounts'
 import { organizationFolder } from '../../platform/fileStore'
 import type { Job } from '../../platform/jobs'
@@ -64,4 +64,17 @@ export async function purgeOrganization(
     .where('action', '!=', DELETED)
     .execute()
   await files.removeFolder(organizationFolder(orgId))
+}
+
+/** Tells an organisation that has been purged from one that never was on this server. */
+export async function wasDeleted(db: Database, orgId: string): Promise<boolean> {
+  const deletion = await db
+    .selectFrom('auditEvents')
+    .select('id')
+    .where(({ and }) => and({ orgId, action: DELETED }))
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('organizations as o').select('o.id').where('o.id', '=', orgId)))
+    )
+    .executeTakeFirst()
+  return deletion !== undefined
 }

@@ -14,7 +14,10 @@ types.setTypeParser(pg.types.builtins.DATE, String)
 types.setTypeParser(pg.types.builtins.INT8, Number)
 types.setTypeParser(pg.types.builtins.NUMERIC, Number)
 
-export function openDatabase(settings: PlatformSettings, log: Logger): Database {
+export function openDatabase(
+  settings: Pick<PlatformSettings, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>,
+  log: Logger
+): Database {
   const pool = new pg.Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,

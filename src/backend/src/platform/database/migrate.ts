@@ -2,6 +2,8 @@ import { Migrator, sql, type Migration } from 'kysely'
 import type { Database } from './database'
 import { platform } from './migrations/010-platform'
 import { accounts } from './migrations/020-accounts'
+import { team } from './migrations/030-team'
+import { subscription } from './migrations/035-subscription'
 import { documents } from './migrations/040-documents'
 import { recordings } from './migrations/050-recordings'
 import { processing } from './migrations/055-processing'
@@ -13,6 +15,8 @@ import { exporting } from './migrations/090-exports'
 const MIGRATIONS = {
   '010-platform': platform,
   '020-accounts': accounts,
+  '030-team': team,
+  '035-subscription': subscription,
   '040-documents': documents,
   '050-recordings': recordings,
   '055-processing': processing,

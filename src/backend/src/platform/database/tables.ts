@@ -5,6 +5,8 @@ import type { PlatformTables } from './tables/platform'
 import type { ProcessingTables } from './tables/processing'
 import type { RecordingTables } from './tables/recordings'
 import type { SigningTables } from './tables/signing'
+import type { SubscriptionTables } from './tables/subscription'
+import type { TeamTables } from './tables/team'
 import type { WorkerTables } from './tables/workers'
 
 export type Tables = AccountTables &
@@ -14,4 +16,6 @@ export type Tables = AccountTables &
   ProcessingTables &
   RecordingTables &
   SigningTables &
+  SubscriptionTables &
+  TeamTables &
   WorkerTables

@@ -1,7 +1,9 @@
 import { inviteTokenIn } from '@musarok/domain/accounts/links'
+import { previewInvite } from '@musarok/domain/team/routes'
 import { useEffect, useEffectEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { confirm, toast, toastError } from '../../../components/feedback'
+import { factLine } from '../../../i18n/format'
 import { useSession } from '../../session/hooks'
 import { useOpenedLinks } from '../useOpenedLinks'
 import { useJoin, usePendingInvite } from '../usePendingInvite'
@@ -9,17 +11,20 @@ import { useJoin, usePendingInvite } from '../usePendingInvite'
 /** Offers an invite to someone who is a member already, such as a manager given a second site. */
 export function InviteWatcher(): null {
   const { t } = useTranslation('accounts')
-  const { queryClient } = useSession()
+  const { api, queryClient } = useSession()
   const invite = usePendingInvite()
   const join = useJoin(invite)
   useOpenedLinks((link) => inviteTokenIn(link) && invite.set(link))
 
   const offer = useEffectEvent(async (token: string) => {
-    const agreed = await confirm({
-      title: t('invite.question'),
-      message: t('invite.asMember'),
-      confirmLabel: t('invite.accept'),
-    })
+    const preview = await api.call(previewInvite, { params: { token } }).catch(toastError)
+    const agreed =
+      preview &&
+      (await confirm({
+        title: t('invite.question'),
+        message: `${factLine(preview.organizationName, preview.siteName)}\n${t('invite.asMember')}`,
+        confirmLabel: t('invite.accept'),
+      }))
     invite.set('')
     if (!agreed) return
     join.mutate(token, {
