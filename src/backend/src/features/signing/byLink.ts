@@ -67,7 +67,7 @@ export async function signByLink(
   const at = platform.now()
   const linked = await followLink(platform, visit)
   if (!linked) throw new Refusal('not_found')
-  await throttle(platform, 'submissionsPerSignSession', linked.id)
+  await inTurn(linked.id, () => throttle(platform, 'submissionsPerSignSession', linked.id))
   const { documentId } = linked
   const drawn = drawSubmission(submission)
 
