@@ -54,6 +54,15 @@ export const LIMITS = {
   /** All suggestions of someone who signs a document again. */
   joinedSuggestionsLength: 2_000,
 
+  rosterBytes: 10 * MB,
+  rosterUnpackedBytes: 40 * MB,
+  rosterWorkers: 5_000,
+  /** Of all sheets, with titles, totals and repeats. Empty ones do not count. */
+  rosterLines: 20_000,
+  rosterCells: 500_000,
+  /** Workers and credits together. Past it, an archive begins another workbook. */
+  hoursWorkbookRows: 30_000,
+
   /** How long an inspection pack or an export of everything can be downloaded. */
   archiveSeconds: 3 * DAY,
   /** Past either, the next document begins another zip. */
@@ -90,6 +99,9 @@ export const RATES = {
   submissionsPerSignSession: { count: 4_000, perSeconds: 10 * MINUTE },
 
   badProofsPerSender: { count: 60, perSeconds: 10 * MINUTE },
+
+  rosterFilesPerUser: { count: 120, perSeconds: 10 * MINUTE },
+  hoursWorkbooksPerUser: { count: 60, perSeconds: 10 * MINUTE },
 
   packsPerUser: { count: 60, perSeconds: HOUR },
   fullExportsPerUser: { count: 5, perSeconds: HOUR },

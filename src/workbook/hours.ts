@@ -1,4 +1,5 @@
 import type { Period } from '@musarok/domain/calendar'
+import { missingMinutes } from '@musarok/domain/hours/progress'
 import type { HoursStatement, StatedCredit, StatedWorker } from '@musarok/domain/hours/statement'
 import type { Language } from '@musarok/domain/language'
 import { factLine } from '@musarok/domain/text'
@@ -7,9 +8,6 @@ import { fileName } from './fileName'
 import { addTable, type Column } from './layout/table'
 import { dateText, periodText, TEXTS } from './texts/texts'
 import { writeWorkbook, type WorkbookFile } from './workbook'
-
-const shortfall = (worker: StatedWorker): number =>
-  Math.max(0, worker.requiredMinutes - worker.countedMinutes)
 
 function workerColumns(halfYear: Period, language: Language): Column<StatedWorker>[] {
   const t = TEXTS[language]
@@ -27,8 +25,8 @@ function workerColumns(halfYear: Period, language: Language): Column<StatedWorke
     length(t.required, (worker) => worker.requiredMinutes),
     length(t.counted, (worker) => worker.countedMinutes),
     {
-      ...length(t.shortfall, shortfall),
-      look: (worker) => (shortfall(worker) > 0 ? 'alert' : 'centred'),
+      ...length(t.shortfall, missingMinutes),
+      look: (worker) => (missingMinutes(worker) > 0 ? 'alert' : 'centred'),
     },
     length(t.meetingHours, (worker) => worker.meetingMinutes),
   ]
@@ -69,7 +67,8 @@ export function writeHours(statement: HoursStatement, language: Language): Promi
     credits.map((credit) => ({ ...credit, name, serial: index + 1 }))
   )
 
-  return writeWorkbook(fileName(t.hours, siteName ?? organizationName, period), (workbook) => {
+  const name = fileName(t.hours, siteName ?? organizationName, period, `${statement.volume ?? ''}`)
+  return writeWorkbook(name, (workbook) => {
     addTable(workbook, {
       ...margins,
       title: t.hours,

@@ -2,6 +2,7 @@ import type { Feature } from './feature'
 import { accounts } from './features/accounts/routes'
 import { documents } from './features/documents/routes'
 import { exporting } from './features/exports/routes'
+import { hours } from './features/hours/routes'
 import { organizations } from './features/organizations/routes'
 import { processing } from './features/processing/routes'
 import { recordings } from './features/recordings/routes'
@@ -15,6 +16,7 @@ export const FEATURES: Feature[] = [
   accounts,
   documents,
   exporting,
+  hours,
   organizations,
   processing,
   recordings,

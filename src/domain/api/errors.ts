@@ -1,6 +1,7 @@
 import { accountErrors } from '../accounts/errors'
 import { documentErrors } from '../documents/errors'
 import { exportErrors } from '../exports/errors'
+import { hoursErrors } from '../hours/errors'
 import type { Language } from '../language'
 import { organizationErrors } from '../organizations/errors'
 import { processingErrors } from '../processing/errors'
@@ -15,6 +16,7 @@ const ERRORS = {
   ...commonErrors,
   ...documentErrors,
   ...exportErrors,
+  ...hoursErrors,
   ...organizationErrors,
   ...processingErrors,
   ...recordingErrors,

@@ -32,5 +32,7 @@ export interface HoursStatement {
   /** The day on which the hours were read. */
   asOf: CalendarDate
   countsMeetingTime: boolean
+  /** From 1, where the workers are spread over several workbooks. */
+  volume?: number
   workers: StatedWorker[]
 }

@@ -3,9 +3,11 @@ import type { Finalization, Form } from '@musarok/domain/documents/document'
 import { fileName } from '@musarok/workbook/fileName'
 import { fileTypeStream } from 'file-type/node'
 import { readDocument } from '../documents/read'
+import { readRecordedHalfYears } from '../hours/statements'
 import { readSegment } from '../recordings/readSegment'
 import { segmentsOf } from '../recordings/segments'
 import { GUIDE } from './guide'
+import { addHours } from './hours'
 import { readEditions, readImages, type Packing } from './packing'
 import { addRecords } from './records'
 
@@ -55,6 +57,8 @@ export async function fillEverything(packing: Packing): Promise<void> {
   if (packing.part === 1) {
     await packing.zip.add('README.txt', GUIDE[packing.archive.language])
     await addRecords(packing)
+    for (const halfYear of await readRecordedHalfYears(packing.db, packing.archive.orgId))
+      await addHours(packing, 'hours/', halfYear)
   }
   for await (const { id, siteId } of packing.documents) await addDocument(packing, id, siteId)
 }

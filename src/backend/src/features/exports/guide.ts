@@ -15,6 +15,7 @@ documents/현장/날짜_문서번호/
   photos/          사진
   signatures/      서명
 
+hours/             반기마다의 근로자별 교육 이수 현황
 records/           회사, 현장, 사용자, 근로자, 문서, 변경 이력 등 모든 기록 (JSON, 시각은 UTC)
 `,
   en: `All records from Musarok
@@ -30,6 +31,7 @@ documents/SITE/DATE_NUMBER/
   photos/          The photos
   signatures/      The drawn signatures
 
+hours/             Each worker's recorded hours, by half-year
 records/           The organisation, sites, users, workers, documents and audit log (JSON, times in UTC)
 `,
 }

@@ -1,9 +1,10 @@
-import type { Period } from '@musarok/domain/calendar'
+import { halfYearOf, type Period } from '@musarok/domain/calendar'
 import { DOCUMENT_TYPE_NAMES } from '@musarok/domain/documents/content'
 import { entryOf, type Entry } from '@musarok/workbook/contents'
+import { addHours } from './hours'
 import { readEditions, readImages, type Packing } from './packing'
 
-/** Each final form from its latest snapshot, and a list of them. */
+/** Each final form from its latest snapshot, a list of them, and the half-year's hours. */
 export async function fillPack(packing: Packing, siteId: string, period: Period): Promise<void> {
   const { db, archive, documents, addWorkbook } = packing
   const entries: Entry[] = []
@@ -27,4 +28,5 @@ export async function fillPack(packing: Packing, siteId: string, period: Period)
     .where('id', '=', siteId)
     .executeTakeFirstOrThrow()
   await addWorkbook('', { contents: { siteName: site.name, period, entries } })
+  if (packing.part === 1) await addHours(packing, '', halfYearOf(period.start))
 }

@@ -70,6 +70,7 @@ export const RECORDS: { [Name in keyof Tables]: Rule<Tables[Name]> } = {
     columns: ['id', 'name', 'jobType', 'employer', 'onRoster', 'leftOn', 'createdAt'],
   },
   siteWorkers: { owner: 'siteId', columns: ['siteId', 'workerId'] },
+  hourTotals: 'exported as files',
 
   signatures: {
     owner: 'documentId',

@@ -9,6 +9,7 @@ import { recordings } from './migrations/050-recordings'
 import { processing } from './migrations/055-processing'
 import { workers } from './migrations/060-workers'
 import { signing } from './migrations/070-signing'
+import { hours } from './migrations/075-hours'
 import { exporting } from './migrations/090-exports'
 
 /** Run in the order of their names. A released migration is never edited. */
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '055-processing': processing,
   '060-workers': workers,
   '070-signing': signing,
+  '075-hours': hours,
   '090-exports': exporting,
 }
 

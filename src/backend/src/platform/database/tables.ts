@@ -1,6 +1,7 @@
 import type { AccountTables } from './tables/accounts'
 import type { DocumentTables } from './tables/documents'
 import type { ExportTables } from './tables/exports'
+import type { HoursTables } from './tables/hours'
 import type { PlatformTables } from './tables/platform'
 import type { ProcessingTables } from './tables/processing'
 import type { RecordingTables } from './tables/recordings'
@@ -12,6 +13,7 @@ import type { WorkerTables } from './tables/workers'
 export type Tables = AccountTables &
   DocumentTables &
   ExportTables &
+  HoursTables &
   PlatformTables &
   ProcessingTables &
   RecordingTables &
