@@ -38,7 +38,9 @@ export function createChild<Request, Result>(
   function start(): ChildProcess {
     const child = fork(file, args, {
       cwd: dirname(file),
-      execArgv: extname(file) === '.ts' ? ['--import', 'tsx'] : [],
+      execArgv: ['--expose-gc', ...(extname(file) === '.ts' ? ['--import', 'tsx'] : [])],
+      // Large pages speed up the model, which reads through all its weights for each token.
+      env: { GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1', ...process.env },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     })
@@ -104,6 +106,9 @@ export function createChild<Request, Result>(
   }
 }
 
+/** Each call leaves buffers of tens of megabytes, which the collector would let pile up. */
+const freeBuffers = (): void => globalThis.gc?.()
+
 /** The other end of `createChild`: makes this process answer its parent's calls. */
 export function serveParent<Request, Result>(
   handle: (request: Request, signal: AbortSignal) => Promise<Result>
@@ -122,7 +127,7 @@ export function serveParent<Request, Result>(
   }
   process.on('message', (order: Order<Request>) => {
     if (order === 'cancel') current.abort()
-    else void answer(order.request).then((reply) => process.send?.(reply))
+    else void answer(order.request).then((reply) => process.send?.(reply, freeBuffers))
   })
   process.on('disconnect', () => process.exit())
 }

@@ -8,7 +8,7 @@ const SURE_SENTENCE = -0.55
 const LEAST_SENTENCE = -1.5
 /** Any pause this long ends a sentence. */
 const LONG_PAUSE_SECONDS = 3
-const SHORT_PAUSE_SECONDS = 0.3
+const SHORT_PAUSE_SECONDS = 0.2
 
 // The recogniser sometimes writes a whole window without punctuation. Korean shows a sentence's
 // end in its last word: some endings always close one, and others do in front of a pause.

@@ -11,7 +11,7 @@ import { toWav } from './audio/wav'
 import { speechSettingsSchema } from './settings'
 import { createSpeech, type TranscribeRequest } from './speech'
 
-describe.runIf(await hasSpeechModel())('on the real model', async () => {
+describe.runIf(await hasSpeechModel())('on the real model', { timeout: 180_000 }, async () => {
   const folder = mkdtempSync(join(tmpdir(), 'speech-'))
   const speech = createSpeech(speechSettingsSchema.parse({ SPEECH_THREADS: 2, ...process.env }))
   const english = sampleMeeting('tbm-en-roofing-01')
@@ -85,5 +85,5 @@ describe.runIf(await hasSpeechModel())('on the real model', async () => {
     const hazards = sentences.filter(({ text }) => text.includes('you can fall'))
     expect(hazards.map(({ start }) => Math.round(start / 5) * 5)).toEqual([60, 1800, 3540])
     expect(to).toBe(3601)
-  }, 180_000)
+  })
 })

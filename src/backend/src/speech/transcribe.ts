@@ -11,7 +11,7 @@ import { endsSentence, sentencesFrom } from './sentences'
 /** The seconds of speech in a window. Those of a growing file are shorter, so that less is left at Stop. */
 const WINDOW_SECONDS = { complete: 28, growing: 20 }
 /** Audio is decoded this much at a time, so memory does not grow with the file. */
-const DECODED_SECONDS = 150
+const DECODED_SECONDS = { complete: 150, growing: LOOK_AHEAD_SECONDS + 1 }
 /** A sentence that a window cuts off is heard again with the next, if it began after this share of it. */
 const CARRY_OVER_FROM = 0.6
 
@@ -66,19 +66,19 @@ export async function* transcribe(
     )
   }
 
-  const room = complete ? WINDOW_SECONDS.complete : WINDOW_SECONDS.growing
+  const kind = complete ? 'complete' : 'growing'
   let ahead: Float32Array = new Float32Array()
   let reachesEnd = false
   for (;;) {
     signal?.throwIfAborted()
     if (!reachesEnd && secondsOf(ahead) < LOOK_AHEAD_SECONDS) {
-      ahead = await decoder.decode(file, from, DECODED_SECONDS, signal)
-      reachesEnd = secondsOf(ahead) < DECODED_SECONDS - 1
+      ahead = await decoder.decode(file, from, DECODED_SECONDS[kind], signal)
+      reachesEnd = secondsOf(ahead) < DECODED_SECONDS[kind] - 1
     }
     if (toHundredths(secondsOf(ahead)) === 0) return
     const audio = samplesIn(ahead, { start: 0, end: LOOK_AHEAD_SECONDS })
     const final = complete && reachesEnd && audio.length === ahead.length
-    const window = firstWindow(audio, room, final)
+    const window = firstWindow(audio, WINDOW_SECONDS[kind], final)
     if (!window) return
 
     const heard = await sentencesIn(audio, window)

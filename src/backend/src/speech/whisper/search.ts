@@ -1,9 +1,9 @@
 import { LEAST_FOCUS, peakOf } from './alignment'
 
-export const BEAMS = 4
+const BEAMS = 4
 /** A text this far behind the best, in log-probability, is given up. So clear speech runs few beams. */
 const MARGIN = 3
-/** Earned by each token that rests on the audio, or ending early would always be the safest text. */
+/** Earned by each token that gets further in the audio, so that skipping words does not pay. */
 const REWARD = 0.3
 /** Texts that end in the same tokens go on alike, so only the best of them keeps a beam. */
 const SAME_ENDING = 3
@@ -76,7 +76,11 @@ function continuations(path: Path, after: Prediction, vocabulary: number[]): Can
   const reached = Math.max(path.reached, Math.min(path.frame, frame))
   const stalled = reached > path.reached ? 0 : path.stalled + 1
   const reward = frame > path.reached ? REWARD : 0
-  return likely(after.logits).map(({ index, logProbability }) => {
+  // A short text has fewer chances to lose probability, so it would beat a long one in noise. It may
+  // end only where that is its likeliest step, and not before it has begun.
+  if (path.tokens.length === 0) after.logits[0] = -Infinity
+  const steps = likely(after.logits).filter(({ index }, rank) => index > 0 || rank === 0)
+  return steps.map(({ index, logProbability }) => {
     const token = vocabulary[index]!
     const tokens =
       index === 0 ? path.tokens : [...path.tokens, { token, logProbability, attention }]

@@ -1,28 +1,14 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { SAMPLE_RATE, secondsOf } from '../audio/samples'
 import { hintOf } from '../hint'
 import { readConfig } from '../model/checkpoint'
 import { readTokenizer, VOCABULARIES_FILE, type Vocabularies } from '../model/vocabulary'
 import type { Utterance, Word } from '../recogniser'
-import { FRAMES_PER_SECOND } from './alignment'
 import { loadNetwork } from './network'
 import { search } from './search'
 import { wordsOf } from './words'
 
-const LONGEST_INPUT_SECONDS = 30
-/** Whisper learnt on audio filled up to 30 s with silence. A little does as well, and is quicker. */
-const SILENCE_SECONDS = 2
-const SHORTEST_INPUT_SECONDS = 12
-
 export type Whisper = (utterance: Utterance, signal: AbortSignal) => Promise<Word[]>
-
-function padded(samples: Float32Array): Float32Array {
-  const wanted = Math.max(SHORTEST_INPUT_SECONDS, Math.round(secondsOf(samples) + SILENCE_SECONDS))
-  const result = new Float32Array(Math.min(wanted, LONGEST_INPUT_SECONDS) * SAMPLE_RATE)
-  result.set(samples)
-  return result
-}
 
 /** Loads a converted model from its folder. */
 export async function loadWhisper(folder: string, threads: number): Promise<Whisper> {
@@ -53,10 +39,9 @@ export async function loadWhisper(folder: string, threads: number): Promise<Whis
 
   return async (utterance, signal) => {
     const { samples, language } = utterance
-    await network.listen(padded(samples), Math.ceil(secondsOf(samples) * FRAMES_PER_SECOND))
     const prompt = promptOf(utterance)
     const chosen = await search({
-      ...(await network.begin(prompt, language)),
+      ...(await network(samples, prompt, language)),
       vocabulary: vocabularies[language],
       mostTokens: config.max_target_positions - prompt.length,
       signal,

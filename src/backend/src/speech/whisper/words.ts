@@ -5,9 +5,11 @@ import type { ChosenToken } from './search'
 
 /** A token's moment lies a little after its sound begins. */
 const LEAD_SECONDS = 0.1
-const TRAIL_SECONDS = 0.25
+const TRAIL_SECONDS = 0.4
 /** Fewer unheard tokens inside a sentence are kept: one of them may be its "not". */
 const FEWEST_MADE_UP_TOKENS = 6
+/** A clank can draw some attention. Audio with any speech in it has a token of this focus. */
+const CLEAR_FOCUS = 0.35
 
 interface AlignedWord extends Word {
   tokens: number
@@ -50,6 +52,7 @@ function wordOf(tokens: (ChosenToken & Moment)[], decode: Decode): AlignedWord {
 /** The timed words of a text, without those that the audio does not bear out. */
 export function wordsOf(chosen: ChosenToken[], decode: Decode): Word[] {
   const moments = align(chosen.map(({ attention }) => attention))
+  if (moments.every(({ focus }) => focus < CLEAR_FOCUS)) return []
   const tokens = chosen.map((token, index) => ({ ...token, ...moments[index]! }))
   const words = groups(tokens, ({ token }) => decode([token]).startsWith(' ')).map((word) =>
     wordOf(word, decode)
