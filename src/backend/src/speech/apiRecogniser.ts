@@ -99,7 +99,8 @@ export function createApiRecogniser({
 
   /** What looks like the hint counts only if the model also hears it without the hint. */
   async function askWithoutEcho(utterance: Utterance, signal: AbortSignal): Promise<Segment[]> {
-    const hint = hintOf(utterance.terms, utterance.language)
+    const { terms, language } = utterance
+    const hint = terms.length > 0 ? hintOf(terms, language) : ''
     const segments = await ask(utterance, hint, signal)
     return segments.some((segment) => mostlyFrom(hint, segment))
       ? ask(utterance, '', signal)

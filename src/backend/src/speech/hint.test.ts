@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 import { hintOf } from './hint'
 
-test('there is no hint without terms', () => {
-  expect(hintOf([' '], 'ko')).toBe('')
+test('a hint without terms is only punctuated talk', () => {
+  expect(hintOf([' '], 'ko')).toMatch(/^[가-힣 ]+\? .*\.$/)
 })
 
 test('keeps the first terms of a long list, as plain text', () => {

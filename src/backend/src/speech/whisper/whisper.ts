@@ -20,16 +20,11 @@ export async function loadWhisper(folder: string, threads: number): Promise<Whis
   const network = await loadNetwork(folder, config, threads)
 
   function promptOf({ language, terms }: Utterance): number[] {
-    const hint = hintOf(terms, language)
-    const hinted = hint
-      ? [
-          config.prev_sot_token_id,
-          ...tokenizer.encode(` ${hint}`, { add_special_tokens: false }).ids,
-        ]
-      : []
+    const hint = tokenizer.encode(` ${hintOf(terms, language)}`, { add_special_tokens: false })
     return [
+      config.prev_sot_token_id,
       // The rest of the decoder's room is for what is said.
-      ...hinted.slice(0, config.max_target_positions * 0.4),
+      ...hint.ids.slice(0, config.max_target_positions * 0.4),
       config.decoder_start_token_id,
       config.lang_to_id[`<|${language}|>`],
       config.task_to_id.transcribe,
