@@ -9,7 +9,7 @@ import { expect, test } from './support/test'
 import { inspectPage } from './support/website'
 
 async function sendLink(phone: Phone) {
-  await phone.button('Send link').click()
+  await phone.button(/Send link|링크 보내기/).click()
   return /http\S+/.exec((await phone.state()).sharedText)[0]
 }
 

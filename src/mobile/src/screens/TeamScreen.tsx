@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
-import type { ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, ButtonRow } from '../components/Button'
 import { IconButton } from '../components/IconButton'
@@ -14,6 +15,9 @@ export function TeamScreen(): ReactNode {
   const { t } = useTranslation('team')
   const query = useTeam()
   const sheets = useSiteSheets(query)
+  const { refetch } = query
+  // Today's meeting may have been finalized on the screen above.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
 
   const actions = (
     <ButtonRow>
@@ -46,7 +50,7 @@ export function TeamScreen(): ReactNode {
       <QueryState query={query}>
         {(team) => (
           <>
-            <TeamList team={team} sheets={sheets} onRefresh={query.refetch} />
+            <TeamList team={team} sheets={sheets} onRefresh={refetch} />
             <TeamSheets team={team} sheets={sheets} />
           </>
         )}

@@ -3,6 +3,7 @@ import type { SubscriptionStatus } from '@musarok/domain/subscription/status'
 import type { Subscription } from '@musarok/domain/subscription/subscription'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Badge } from '../../../components/Badge'
 import { Card, Row } from '../../../components/layout'
@@ -49,9 +50,13 @@ export function PlanCard({ subscription }: { subscription: Subscription }): Reac
         </AppText>
       )}
       <Row spread>
-        <AppText variant="muted">{t(nextBillingAt ? 'nextBilling' : `until.${subStatus}`)}</AppText>
-        <AppText>{format.date(date)}</AppText>
+        <AppText variant="muted" style={styles.wraps}>
+          {t(nextBillingAt ? 'nextBilling' : `until.${subStatus}`)}
+        </AppText>
+        <AppText style={styles.wraps}>{format.date(date)}</AppText>
       </Row>
     </Card>
   )
 }
+
+const styles = StyleSheet.create({ wraps: { flexShrink: 1 } })

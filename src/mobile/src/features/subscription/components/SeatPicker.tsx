@@ -51,11 +51,13 @@ export function SeatPicker({ seats, price, onChange }: Props): ReactNode {
       </View>
       <Row aria-live="polite" style={styles.price}>
         {price?.outcome === 'priced' && (
-          <AppText variant="figure" tabular>
+          <AppText variant="figure" tabular style={styles.wraps}>
             {price.displayPrice}
           </AppText>
         )}
-        <AppText variant="muted">{t(price?.outcome ?? 'asking')}</AppText>
+        <AppText variant="muted" style={styles.wraps}>
+          {t(price?.outcome ?? 'asking')}
+        </AppText>
       </Row>
       <OptionSheet
         visible={isOpen}
@@ -72,5 +74,6 @@ export function SeatPicker({ seats, price, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   count: { flex: 1 },
+  wraps: { flexShrink: 1 },
   price: { minHeight: 40, justifyContent: 'center', alignContent: 'center' },
 })

@@ -22,7 +22,7 @@ export function SeatExcess({ used, seats }: { used: number; seats: number }): Re
     <>
       <Notice
         tone="warning"
-        title={t('title', { used, count: seats })}
+        title={t('title', { used })}
         message={advice}
         action={{ label: t('choose'), onPress: () => setOpen(true) }}
       />
