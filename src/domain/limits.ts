@@ -6,7 +6,15 @@ const DAY = 24 * HOUR
 
 /** Every stated limit of the product. Lengths count UTF-16 units. */
 export const LIMITS = {
+  headerBytes: 16 * KB,
   jsonBodyBytes: 1 * MB,
+  formFields: 20,
+  formFieldBytes: 4 * KB,
+  /** Room for the largest upload on a link of 2 Mbit/s. */
+  requestSeconds: HOUR,
+  connectionSilenceSeconds: 2 * MINUTE,
+  uploadSilenceSeconds: 30,
+  cursorLength: 200,
   pageSize: 50,
 
   nameLength: 60,

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify'
 import { FEATURES } from './features'
 import { authenticate } from './features/accounts/sessions'
 import { createApi } from './platform/http/api'
+import { serveHealth } from './platform/http/health'
 import { createHttpServer } from './platform/http/server'
 import { serveWebsite } from './platform/http/website'
 import type { Services } from './services'
@@ -17,6 +18,7 @@ export async function buildApp(services: Services): Promise<App> {
   const server = await createHttpServer(services.settings, services.log)
   const api = createApi(server, (token, route) => authenticate(services, token, route))
   for (const feature of FEATURES) feature.routes?.(api, services)
+  serveHealth(server, services.db)
   await serveWebsite(server, services.settings.WEBSITE_DIR)
   return { server, routes: api.routes }
 }

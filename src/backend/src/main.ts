@@ -1,15 +1,3 @@
-import { buildApp, startWorkers } from './app'
-import { openServices } from './openServices'
-import { onShutdown } from './platform/shutdown'
-import { readSettings } from './settings'
+import { start } from './start'
 
-const settings = readSettings(process.env)
-const services = await openServices(settings)
-const { server } = await buildApp(services)
-await server.listen({ host: settings.HOST, port: settings.PORT })
-await startWorkers(services)
-
-onShutdown(async () => {
-  await server.close()
-  await services.close()
-})
+await start('api')

@@ -1,8 +1,3 @@
-import { startWorkers } from './app'
-import { openServices } from './openServices'
-import { onShutdown } from './platform/shutdown'
-import { readSettings } from './settings'
+import { start } from './start'
 
-const services = await openServices(readSettings(process.env))
-await startWorkers(services)
-onShutdown(() => services.close())
+await start('worker')

@@ -19,7 +19,7 @@ export const listDocuments = defineRoute({
       siteId: idSchema,
       month: monthSchema,
       search: textSchema(LIMITS.searchLength),
-      cursor: z.string().max(200),
+      cursor: z.string().max(LIMITS.cursorLength),
     })
     .partial(),
   response: z.object({ items: z.array(documentSummarySchema), nextCursor: z.string().nullable() }),

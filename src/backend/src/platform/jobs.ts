@@ -1,6 +1,7 @@
 import { fromKysely, PgBoss, type Queue, type SendOptions, type WorkOptions } from 'pg-boss'
 import type { Logger } from 'pino'
 import type { Database } from './database/database'
+import { factsOf } from './log'
 import type { PlatformSettings } from './settings'
 
 declare const payload: unique symbol
@@ -34,6 +35,8 @@ export interface Jobs {
     job: Job<Data>,
     run: (data: Data, attempt: Attempt) => Promise<void>
   ): Promise<void>
+  /** As of a few seconds ago. `failed` counts the jobs that were given up and are still kept. */
+  count(): Promise<{ queue: string; ready: number; active: number; failed: number }[]>
   close(): Promise<void>
 }
 
@@ -45,6 +48,16 @@ const QUEUE_DEFAULTS: Omit<Queue, 'name'> = {
   retryDelay: 5,
   retryBackoff: true,
   retryDelayMax: 3600,
+}
+
+/** A queue keeps its options in the database, so those of an earlier release are replaced. */
+async function declareQueues(boss: PgBoss, kinds: Job[]): Promise<void> {
+  const known = new Set((await boss.getQueues()).map(({ name }) => name))
+  for (const { name, queue } of kinds) {
+    const { policy = 'standard', ...options } = { ...QUEUE_DEFAULTS, ...queue }
+    if (known.has(name)) await boss.updateQueue(name, options)
+    else await boss.createQueue(name, { policy, ...options })
+  }
 }
 
 export async function openJobs(
@@ -61,7 +74,7 @@ export async function openJobs(
   })
   boss.on('error', (err) => log.warn({ reason: err.message }, 'job queue error'))
   await boss.start()
-  for (const { name, queue } of kinds) await boss.createQueue(name, { ...QUEUE_DEFAULTS, ...queue })
+  await declareQueues(boss, kinds)
 
   return {
     async send(db, job, data, options) {
@@ -82,11 +95,19 @@ export async function openJobs(
         for (const { id, data, signal, retryCount, retryLimit } of batch) {
           await run(data, { signal, isLast: retryCount >= retryLimit }).catch((err: unknown) => {
             log.warn({ err, job: job.name, jobId: id }, 'job failed')
-            throw err
+            // The queue stores what is thrown.
+            throw factsOf(err)
           })
         }
       })
     },
+    count: async () =>
+      (await boss.getQueues(kinds.map(({ name }) => name))).map((queue) => ({
+        queue: queue.name,
+        ready: queue.readyCount,
+        active: queue.activeCount,
+        failed: queue.failedCount,
+      })),
     close: () => boss.stop({ timeout: 10_000 }),
   }
 }

@@ -9,7 +9,6 @@ import { cleanUp, cleanUpJob } from './cleanUp'
 import { mailCode, mailCodeJob, requestCode } from './codes'
 import { signUpByEmail } from './createAccount'
 import { deleteOwnAccount } from './deletion'
-import { kakaoClient } from './kakao/client'
 import { enterByKakao, identifyByKakao } from './kakao/signIn'
 import { finishVisit, spendTicket, startVisit } from './kakao/tickets'
 import { unlinkKakao, unlinkKakaoJob } from './kakao/unlink'
@@ -40,9 +39,6 @@ function serveEmailEntry(api: Api, services: Services): void {
 }
 
 function serveKakaoEntry(api: Api, services: Services): void {
-  // An incomplete set of keys stops the server now, and not the first user later.
-  if (services.settings.KAKAO_CLIENT_ID) kakaoClient(services.settings)
-
   api.handle(routes.startKakao, async ({ body }) => startVisit(services, body.starter))
   api.handle(routes.kakaoCallback, async ({ query, reply }) => {
     reply.code(302).header('location', await finishVisit(services, query))

@@ -5,6 +5,7 @@ import { LIMITS } from '@musarok/domain/limits'
 import { statusAt } from '@musarok/domain/subscription/status'
 import { differenceInDays, differenceInSeconds } from 'date-fns'
 import { sql } from 'kysely'
+import { lookUp } from '../../platform/database/lookUp'
 import type { Actor } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
 import { randomToken, sha256 } from '../../platform/tokens'
@@ -23,16 +24,8 @@ export async function closeSession({ db }: Platform, actor: Actor): Promise<void
   await db.deleteFrom('sessions').where('tokenHash', '=', actor.sessionHash).execute()
 }
 
-/** Read afresh on every request, so that a deactivation or an expiry holds at once. */
-export async function authenticate(
-  platform: Platform,
-  token: string,
-  route: Route
-): Promise<Actor> {
-  const { db } = platform
-  const now = platform.now()
-  const sessionHash = sha256(token)
-  const row = await db
+const findSession = lookUp('text', (db, sessionHash) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users as u', 'u.id', 'sessions.userId')
     .leftJoin('organizations as o', 'o.id', 'u.orgId')
@@ -54,8 +47,18 @@ export async function authenticate(
       )`.as('siteIds')
     )
     .where('tokenHash', '=', sessionHash)
-    .executeTakeFirst()
+)
 
+/** Read afresh on every request, so that a deactivation or an expiry holds at once. */
+export async function authenticate(
+  platform: Platform,
+  token: string,
+  route: Route
+): Promise<Actor> {
+  const { db } = platform
+  const now = platform.now()
+  const sessionHash = sha256(token)
+  const row = await findSession(db, sessionHash)
   if (!row || differenceInSeconds(now, row.usedAt) > LIMITS.sessionIdleSeconds)
     throw new Refusal('signed_out')
   if (!row.active && !route.worksWhenInactive) throw new Refusal('account_inactive')

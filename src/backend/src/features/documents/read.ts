@@ -1,6 +1,7 @@
 import type { Finalization, Form, SafetyDocument } from '@musarok/domain/documents/document'
 import { sql } from 'kysely'
 import type { Database } from '../../platform/database/database'
+import { lookUp } from '../../platform/database/lookUp'
 import { requireSite, type Viewer } from '../../platform/http/actor'
 import { processingOf } from '../processing/progress'
 import { missingDocument } from './access'
@@ -31,16 +32,14 @@ const editionDigests = sql<string[]>`
   array(select content_digest from editions where document_id = d.id)`
 
 /** One statement, because phones poll it, and so that all of its parts are of the same moment. */
-export async function readDocument(
-  db: Database,
-  member: Viewer,
-  id: string
-): Promise<SafetyDocument> {
-  const row = await db
+const findWhole = lookUp('uuid', (db, id) =>
+  db
     .selectFrom('documents as d')
     .innerJoin('sites', 'sites.id', 'd.siteId')
     .innerJoin('organizations as o', 'o.id', 'd.orgId')
-    .selectAll('d')
+    .select(['d.id', 'd.siteId', 'd.number', 'd.type', 'd.status', 'd.date', 'd.revision'])
+    .select(['d.fields', 'd.hazards', 'd.evidence', 'd.transcript', 'd.aiDrafted', 'd.problem'])
+    .select(['d.enteredMinutes', 'd.recordedSeconds', 'd.authorName', 'd.createdAt', 'd.updatedAt'])
     .select([
       'sites.name as siteName',
       'o.name as organizationName',
@@ -53,7 +52,14 @@ export async function readDocument(
       editionDigests.as('editionDigests'),
     ])
     .where('d.id', '=', id)
-    .executeTakeFirst()
+)
+
+export async function readDocument(
+  db: Database,
+  member: Viewer,
+  id: string
+): Promise<SafetyDocument> {
+  const row = await findWhole(db, id)
   if (!row) throw await missingDocument(db, member, id)
   requireSite(member, row.siteId)
 

@@ -1,20 +1,24 @@
 import type { Processing, Recording } from '@musarok/domain/recordings/recording'
 import { sql } from 'kysely'
 import type { Database } from '../../platform/database/database'
+import { lookUp } from '../../platform/database/lookUp'
 import type { TaskRow } from '../../platform/database/tables/processing'
 
 const UNKNOWN = { progress: null, queuePosition: null, secondsLeft: null }
+
+const findTask = lookUp('uuid', (db, documentId) =>
+  db
+    .selectFrom('processingTasks')
+    .select(['id', 'stage', 'progress', 'audioLeft', 'pace', 'load', 'queuedAt'])
+    .where('documentId', '=', documentId)
+)
 
 /** What a document in `processing` is waiting for. */
 export async function processingOf(
   db: Database,
   { id, recordings }: { id: string; recordings: Recording[] }
 ): Promise<Processing> {
-  const task = await db
-    .selectFrom('processingTasks')
-    .selectAll()
-    .where('documentId', '=', id)
-    .executeTakeFirst()
+  const task = await findTask(db, id)
   if (!task) {
     // Otherwise the draft was written a moment after the document was read.
     const isReceiving = recordings.some(({ state }) => state === 'receiving')
@@ -30,7 +34,7 @@ export async function processingOf(
 
 async function waitOf(
   db: Database,
-  { id, load, queuedAt, audioLeft }: TaskRow
+  { id, load, queuedAt, audioLeft }: Pick<TaskRow, 'id' | 'load' | 'queuedAt' | 'audioLeft'>
 ): Promise<Processing> {
   const isAhead = sql`(load, queued_at, id) < (${load}, ${queuedAt}, ${id})`
   const line = await db

@@ -1,15 +1,11 @@
-import { randomUUID } from 'node:crypto'
 import { createWriteStream, rmSync } from 'node:fs'
-import { readdir, rm, stat, truncate, writeFile } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { stat, truncate, writeFile } from 'node:fs/promises'
 import { pipeline } from 'node:stream/promises'
 import type { Platform } from '../../platform/platform'
+import { scratchPath } from '../../platform/scratch'
 import { readSegment } from './readSegment'
 
-const PREFIX = 'musarok-audio-'
 const KEPT_MS = 60_000
-const ABANDONED_MS = 24 * 3_600_000
 
 type Source = Pick<Platform, 'db' | 'files'>
 
@@ -27,7 +23,7 @@ interface Copy extends SegmentFile {
 
 /** This process's scratch copies, by segment id. */
 const copies = new Map<string, Copy>()
-let tidied: Promise<unknown> | undefined
+process.once('exit', () => [...copies.keys()].forEach(drop))
 
 /**
  * Lends `use` a local file with the segment's bytes so far.
@@ -38,7 +34,6 @@ export async function withSegmentFile<Result>(
   segmentId: string,
   use: (file: SegmentFile) => Promise<Result>
 ): Promise<Result> {
-  await (tidied ??= tidyScratchFolder())
   const copy = copies.get(segmentId) ?? newCopy()
   copies.set(segmentId, copy)
   clearTimeout(copy.expiry)
@@ -54,8 +49,7 @@ export async function withSegmentFile<Result>(
 }
 
 function newCopy(): Copy {
-  const path = join(tmpdir(), PREFIX + randomUUID())
-  return { path, bytes: 0, borrowers: 0, turn: Promise.resolve() }
+  return { path: scratchPath(), bytes: 0, borrowers: 0, turn: Promise.resolve() }
 }
 
 async function extend(source: Source, segmentId: string, copy: Copy): Promise<SegmentFile> {
@@ -74,16 +68,4 @@ function drop(segmentId: string): void {
   const copy = copies.get(segmentId)
   copies.delete(segmentId)
   if (copy) rmSync(copy.path, { force: true })
-}
-
-/** Removes the copies that a killed process left, and sees to it that this one leaves none. */
-async function tidyScratchFolder(): Promise<unknown> {
-  process.once('exit', () => [...copies.keys()].forEach(drop))
-  const names = await readdir(tmpdir()).catch(() => [])
-  const paths = names.filter((name) => name.startsWith(PREFIX)).map((name) => join(tmpdir(), name))
-  return Promise.allSettled(
-    paths.map(async (path) => {
-      if (Date.now() - (await stat(path)).mtimeMs > ABANDONED_MS) await rm(path)
-    })
-  )
 }

@@ -11,6 +11,7 @@ import {
 import type { SubscriptionStatus } from '@musarok/domain/subscription/status'
 import { addSeconds, differenceInSeconds } from 'date-fns'
 import { audit } from '../../platform/audit'
+import { lookUp } from '../../platform/database/lookUp'
 import { requireSite, type Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
 import { randomToken } from '../../platform/tokens'
@@ -68,17 +69,20 @@ export async function openSigning(
 }
 
 /** One statement, because every phone that shows a QR code polls it. */
+const findSigning = lookUp('uuid', (db, id) =>
+  db
+    .selectFrom('signSessions')
+    .innerJoin('documents as d', 'd.id', 'signSessions.documentId')
+    .select(['open', 'expiresAt', 'd.siteId', 'd.revision', signaturesJson.as('signatures')])
+    .where('signSessions.id', '=', id)
+)
+
 export async function readSigning(
   platform: Platform,
   member: Member,
   id: string
 ): Promise<RouteOutput<typeof listSessionSignatures>> {
-  const session = await platform.db
-    .selectFrom('signSessions')
-    .innerJoin('documents as d', 'd.id', 'signSessions.documentId')
-    .select(['open', 'expiresAt', 'd.siteId', 'd.revision', signaturesJson.as('signatures')])
-    .where('signSessions.id', '=', id)
-    .executeTakeFirst()
+  const session = await findSigning(platform.db, id)
   if (!session) throw new Refusal('not_found')
   requireSite(member, session.siteId)
 

@@ -29,11 +29,15 @@ const MIGRATIONS = {
 
 /** Safe when several processes start together: Kysely migrates under an advisory lock. */
 export async function migrate(db: Database): Promise<void> {
+  // In any other encoding the migrations would pass, and the first document would fail.
+  const { rows } = await sql`select where getdatabaseencoding() = 'UTF8'`.execute(db)
+  if (rows.length === 0) throw new Error('Its encoding must be UTF8')
+
   const migrations: Record<string, Migration> = {}
   for (const [name, statements] of Object.entries(MIGRATIONS)) {
     migrations[name] = { up: async (trx) => void (await sql.raw(statements).execute(trx)) }
   }
   const provider = { getMigrations: () => Promise.resolve(migrations) }
   const { error } = await new Migrator({ db, provider }).migrateToLatest()
-  if (error) throw new Error('The database could not be migrated', { cause: error })
+  if (error) throw error
 }

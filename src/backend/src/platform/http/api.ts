@@ -1,8 +1,8 @@
 import type { Readable } from 'node:stream'
 import type { ParsedInput, Route, RouteOutput } from '@musarok/domain/api/route'
-import { refusalSchema } from '@musarok/domain/api/schemas'
-import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify'
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 import { admit, type Actor, type Member } from './actor'
+import { documentationOf, schemaOf } from './schemas'
 
 interface ActorByAccess {
   public: undefined
@@ -28,17 +28,6 @@ export interface Api {
   routes: Route[]
 }
 
-function schemaOf(route: Route): FastifySchema {
-  return {
-    summary: route.summary,
-    security: route.access === 'public' ? [] : [{ session: [] }],
-    ...(route.params && { params: route.params }),
-    ...(route.query && { querystring: route.query }),
-    ...(route.body && { body: route.body }),
-    response: { ...(route.response && { 200: route.response }), '4xx': refusalSchema },
-  }
-}
-
 export function createApi(
   server: FastifyInstance,
   authenticate: (token: string, route: Route) => Promise<Actor>
@@ -52,6 +41,7 @@ export function createApi(
       method: route.method,
       url: route.path,
       schema: schemaOf(route),
+      config: { swaggerTransform: documentationOf(route) },
       // Before the body is read, so that a stranger's upload costs nothing.
       async onRequest(request) {
         if (route.access === 'public') return

@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import formBody from '@fastify/formbody'
-import helmet from '@fastify/helmet'
 import multipart from '@fastify/multipart'
 import swagger from '@fastify/swagger'
 import { Refusal } from '@musarok/domain/api/errors'
 import { PRODUCT_NAME } from '@musarok/domain/brand'
 import { LIMITS } from '@musarok/domain/limits'
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify'
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod'
+import { validatorCompiler } from 'fastify-type-provider-zod'
+import helmet from 'helmet'
 import type { PlatformSettings } from '../settings'
 import { sendRefusal } from './refusals'
+import { serializerCompiler } from './schemas'
 
 /** Fastify with our parsers, headers, log line and refusals, and no routes of the product yet. */
 export async function createHttpServer(
@@ -25,7 +22,13 @@ export async function createHttpServer(
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: LIMITS.requestSeconds * 1000,
+    connectionTimeout: LIMITS.connectionSilenceSeconds * 1000,
+    http: { maxHeaderSize: LIMITS.headerBytes },
     trustProxy: settings.TRUSTED_PROXIES,
+    // A request that arrives on an open connection during shutdown is still answered.
+    return503OnClosing: false,
+    frameworkErrors: sendRefusal,
   })
   server.setValidatorCompiler(validatorCompiler)
   server.setSerializerCompiler(serializerCompiler)
@@ -50,13 +53,19 @@ export async function createHttpServer(
   })
 
   // Upgrading requests would break the sign page over plain HTTP on a local network.
-  await server.register(helmet, {
+  const secure = helmet({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   })
+  server.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id)
+    secure(request.raw, reply.raw, () => done())
+  })
+
   await server.register(formBody)
-  await server.register(multipart, { limits: { files: 1, fields: 20, fieldSize: 4096 } })
+  await server.register(multipart, {
+    limits: { files: 1, fields: LIMITS.formFields, fieldSize: LIMITS.formFieldBytes },
+  })
   await server.register(swagger, {
-    transform: jsonSchemaTransform,
     openapi: {
       openapi: '3.1.0',
       info: { title: `${PRODUCT_NAME.en} API`, version: '1' },

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto'
 import { rm, stat, writeFile } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
 import { Refusal } from '@musarok/domain/api/errors'
+import { LIMITS } from '@musarok/domain/limits'
 import type { FastifyRequest } from 'fastify'
 import type { z } from 'zod'
+import { scratchPath } from '../scratch'
 import { tooLarge, wasCut } from './refusals'
 
 export interface Upload<Form> {
@@ -21,9 +20,6 @@ interface UploadRules<Schema> {
   resumable?: boolean
 }
 
-// A phone that loses its signal does not close its connection.
-const SILENCE_MS = 30_000
-
 /** Spools a multipart body to disk, so that memory stays flat, and lends it to `use`. */
 export async function withUpload<Schema extends z.ZodObject, Result>(
   request: FastifyRequest,
@@ -33,13 +29,14 @@ export async function withUpload<Schema extends z.ZodObject, Result>(
   const part = await request.file({ limits: { fileSize: maxBytes }, throwFileSizeLimit: false })
   if (!part) throw new Refusal('invalid_request', { path: '/file' })
 
-  const path = join(tmpdir(), `musarok-upload-${randomUUID()}`)
+  const path = scratchPath()
   try {
-    request.raw.setTimeout(SILENCE_MS)
+    // A phone that loses its signal does not close its connection.
+    request.raw.setTimeout(LIMITS.uploadSilenceSeconds * 1000)
     await writeFile(path, part.file, { mode: 0o600 }).catch((error: unknown) => {
       if (!(resumable && wasCut(request))) throw error
     })
-    request.raw.setTimeout(0)
+    request.raw.setTimeout(LIMITS.connectionSilenceSeconds * 1000)
     if (part.file.truncated) throw tooLarge(maxBytes)
 
     const texts = Object.values(part.fields)

@@ -16,11 +16,14 @@ export interface Mail {
 export interface Mailer {
   /** Rejects unless the SMTP server took the message. */
   send(mail: Mail): Promise<void>
+  /** Rejects unless the SMTP server lets us in. */
+  verify(): Promise<unknown>
 }
 
 export function openMailer(settings: PlatformSettings): Mailer {
   const transport = createTransport(settings.SMTP_URL)
   return {
+    verify: () => transport.verify(),
     async send({ to, language, ...content }) {
       // As an object, an address is never split into several.
       await transport.sendMail({

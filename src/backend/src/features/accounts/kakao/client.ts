@@ -67,9 +67,7 @@ const isFailure = (error: unknown, code: string | number): boolean =>
 export function kakaoClient(settings: Settings): KakaoClient {
   const { KAKAO_CLIENT_ID, KAKAO_CLIENT_SECRET, KAKAO_ADMIN_KEY, KAKAO_AUTH_URL, KAKAO_API_URL } =
     settings
-  if (!KAKAO_CLIENT_ID) throw new Refusal('kakao_unavailable')
-  if (!KAKAO_CLIENT_SECRET || !KAKAO_ADMIN_KEY)
-    throw new Error('KAKAO_CLIENT_ID needs KAKAO_CLIENT_SECRET and KAKAO_ADMIN_KEY beside it')
+  if (!KAKAO_CLIENT_ID || !KAKAO_CLIENT_SECRET) throw new Refusal('kakao_unavailable')
   const app = { client_id: KAKAO_CLIENT_ID, redirect_uri: settings.PUBLIC_URL + kakaoCallback.path }
 
   return {
