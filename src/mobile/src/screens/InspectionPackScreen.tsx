@@ -32,6 +32,7 @@ export function InspectionPackScreen({
     api.call(requestPack, { body: { ...body, ...choice } })
   )
   const awaited = archives.data?.find(({ id }) => id === request.data?.id)
+  const building = awaited?.status === 'building' && awaited
 
   const titleOf = ({ pack }: Archive) =>
     factLine(pack?.siteName, pack && format[spanOf(pack.period)](pack.period.start))
@@ -44,8 +45,12 @@ export function InspectionPackScreen({
       actions={
         <Button
           icon={FolderArchive}
-          label={t('pack.make')}
-          busy={request.isPending || awaited?.status === 'building'}
+          label={
+            building
+              ? t('pack.making', { percent: Math.floor((100 * building.done) / building.total) })
+              : t('pack.make')
+          }
+          busy={request.isPending || !!building}
           disabled={!site}
           onPress={request.mutate}
         />
