@@ -109,6 +109,7 @@ test.describe('in Korean', () => {
     await invited.button('초대 코드').click()
     await invited.field('초대 코드').fill(code)
     await signUpByEmail(invited, server, { name: '정우진' })
+    await invited.button('초대 수락').click()
     await expect(invited.page.getByRole('heading', { name: '평택 물류센터' })).toBeVisible()
     await chat.reload()
     await expect(chat.getByText('이미 사용한 초대입니다')).toBeVisible()
