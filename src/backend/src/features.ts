@@ -10,6 +10,7 @@ import { signing } from './features/signing/routes'
 import { subscription } from './features/subscription/routes'
 import { team } from './features/team/routes'
 import { website } from './features/website/routes'
+import { workers } from './features/workers/routes'
 
 // prettier-ignore
 export const FEATURES: Feature[] = [
@@ -24,4 +25,5 @@ export const FEATURES: Feature[] = [
   subscription,
   team,
   website,
+  workers,
 ]

@@ -9,6 +9,7 @@ import { recordingErrors } from '../recordings/errors'
 import { signingErrors } from '../signing/errors'
 import { subscriptionErrors } from '../subscription/errors'
 import { teamErrors } from '../team/errors'
+import { workerErrors } from '../workers/errors'
 import { commonErrors } from './commonErrors'
 
 const ERRORS = {
@@ -23,6 +24,7 @@ const ERRORS = {
   ...signingErrors,
   ...subscriptionErrors,
   ...teamErrors,
+  ...workerErrors,
 }
 
 export type ErrorCode = keyof typeof ERRORS

@@ -1,16 +1,11 @@
 import type { Trx } from '../../platform/database/database'
+import { lockWorkers } from '../workers/lock'
 
 /** Deletes those of the workers who have no signature left and whom nobody put on the roster. */
 export async function forgetUnsignedWorkers(trx: Trx, workerIds: string[]): Promise<void> {
   if (workerIds.length === 0) return
   // Locked first, so that the delete sees a signature that another document is just receiving.
-  await trx
-    .selectFrom('workers')
-    .select('id')
-    .where('id', 'in', workerIds)
-    .orderBy('id')
-    .forUpdate()
-    .execute()
+  await lockWorkers(trx, workerIds)
   await trx
     .deleteFrom('workers')
     .where('id', 'in', workerIds)

@@ -13,6 +13,7 @@ import type { Platform } from '../../platform/platform'
 import { lockDocument } from '../documents/access'
 import { readDocument } from '../documents/read'
 import { recordChange } from '../documents/update'
+import { lockWorkers } from '../workers/lock'
 import { findSignature, isCandidate } from './candidates'
 import { addWorker, hasSigned, releaseWorker, welcomeWorker } from './crew'
 
@@ -63,12 +64,12 @@ export function moveToWorker(
   return correct(platform, member, id, async ({ trx, document, signature, save }) => {
     if (signature.workerId === workerId) return
     if (isNew) await addWorker(trx, document, workerId, signature)
+    await lockWorkers(trx, [signature.workerId, workerId])
     const worker = await trx
       .selectFrom('workers as w')
       .select(['jobType', hasSigned(document.id).as('hasSigned')])
       .where('id', '=', workerId)
       .where(isCandidate(member.orgId, member.siteIds, signature))
-      .forKeyShare()
       .executeTakeFirstOrThrow(() => new Refusal('not_found'))
     if (worker.hasSigned) throw new Refusal('worker_already_signed')
 

@@ -1,0 +1,60 @@
+import { LIMITS } from '@musarok/domain/limits'
+import type { Place, RosterRow } from '@musarok/domain/workers/roster'
+import type { Table } from './header'
+import { quoted, refusalAt, type Line } from './sheet'
+import { isDitto, isNoName, wordOf } from './words'
+
+/**
+ * A formula's error, a character that an earlier program lost, or Korean that it read as Latin-1
+ * and saved again.
+ */
+const GARBLED = /^#[A-Z/0]+!?$|[?\uFFFD]|[\u00A1-\u00FF]{4}/
+
+/** A line of a table: a worker, or else what stands in the name's place. */
+export type Reading = Place & { text: string; row?: RosterRow }
+
+function checked(text: string, place: Place): string {
+  const details = { value: quoted(text), length: LIMITS.nameLength }
+  if (text.length > LIMITS.nameLength) throw refusalAt(place, 'roster_cell_too_long', details)
+  if (GARBLED.test(text)) throw refusalAt(place, 'roster_cell_garbled', details)
+  return text
+}
+
+function rowOf(table: Table, { cells }: Line, place: Place, above?: RosterRow): RosterRow {
+  function textIn(column: number | undefined): string {
+    const text = (column !== undefined && cells.get(column)?.text) || ''
+    return /^[-–—]$/.test(text) ? '' : checked(text, place)
+  }
+
+  const employer = textIn(table.employer)
+  const job = textIn(table.jobType?.column)
+  const jobType = isDitto(job) ? above?.jobType : table.jobType?.read(job)
+  if (job && !jobType) throw refusalAt(place, 'roster_job_type_unknown', { value: quoted(job) })
+  return {
+    name: textIn(table.name),
+    employer: isDitto(employer) ? (above?.employer ?? '') : employer,
+    jobType: jobType ?? null,
+  }
+}
+
+/** Passes over the unused lines of a form, and the later lines of a name that spans several. */
+export function* readTable(table: Table, sheet: string): Generator<Reading> {
+  let above: RosterRow | undefined
+  for (const line of table.lines) {
+    const place = { sheet, line: line.line }
+    const name = line.cells.get(table.name)
+    const others = [table.employer, table.jobType?.column].flatMap(
+      (column) => line.cells.get(column ?? -1) ?? []
+    )
+    if (!name) {
+      const stray = others.find((cell) => cell.line === line.line && wordOf(cell.text))
+      if (stray) yield { ...place, text: quoted(stray.text) }
+    } else if (name.line === line.line) {
+      const isBanner = others.includes(name)
+      const isLost = /^[?\uFFFD ]+$/.test(name.text)
+      const isWorker = isLost || !(isBanner || isNoName(name.text))
+      if (isWorker) above = rowOf(table, line, place, above)
+      yield { ...place, text: quoted(name.text), row: isWorker ? above : undefined }
+    }
+  }
+}
