@@ -3,6 +3,9 @@ import { dirname, extname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { reasonOf, SpeechError, type SpeechErrorCode } from './errors'
 
+/** Large pages speed up the model, and a fixed threshold gives large buffers back to the system. */
+const ALLOCATOR = 'glibc.malloc.hugetlb=1:glibc.malloc.mmap_threshold=1048576'
+
 type Order<Request> = { request: Request } | 'cancel'
 type Answer<Result> = { result: Result } | { code: SpeechErrorCode; message: string }
 
@@ -39,8 +42,7 @@ export function createChild<Request, Result>(
     const child = fork(file, args, {
       cwd: dirname(file),
       execArgv: ['--expose-gc', ...(extname(file) === '.ts' ? ['--import', 'tsx'] : [])],
-      // Large pages speed up the model, which reads through all its weights for each token.
-      env: { GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1', ...process.env },
+      env: { GLIBC_TUNABLES: ALLOCATOR, ...process.env },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     })
@@ -129,5 +131,7 @@ export function serveParent<Request, Result>(
     if (order === 'cancel') current.abort()
     else void answer(order.request).then((reply) => process.send?.(reply, freeBuffers))
   })
+  // Ctrl+C and service managers signal the whole group, but the parent decides when this one ends.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {})
   process.on('disconnect', () => process.exit())
 }

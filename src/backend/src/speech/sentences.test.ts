@@ -35,3 +35,13 @@ test('marks an unsure sentence, and drops a wild guess', () => {
   )
   expect(heard).toMatchObject([[{ doubtful: false, start: 0, end: 2 }], [{ doubtful: true }], []])
 })
+
+test('one unsure word marks its sentence, unless it is a filler', () => {
+  const said = words('어 그쪽 덮개는 안 열어도 됩니다.')
+  const unsureOf = (text: string) =>
+    said.map((word) => (word.text === text ? { ...word, logProbability: -0.9 } : word))
+  const marks = ['어', '덮개는', '안'].map(
+    (text) => sentencesFrom(unsureOf(text), 'ko')[0].doubtful
+  )
+  expect(marks).toEqual([false, true, true])
+})

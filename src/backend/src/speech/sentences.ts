@@ -2,8 +2,10 @@ import type { Language } from '@musarok/domain/language'
 import type { TimedSentence } from '@musarok/domain/minutes/transcript'
 import type { Word } from './recogniser'
 
-/** A sentence whose words average less than this log-probability is marked as doubtful. */
-const SURE_SENTENCE = -0.55
+/** A sentence is doubtful below this mean log-probability, or with one unsure word. */
+const SURE_SENTENCE = -0.4
+/** Two in three words below this are misheard. */
+const SURE_WORD = -0.7
 /** Below this it is no sentence at all, but a clank or a cough. */
 const LEAST_SENTENCE = -1.5
 /** Any pause this long ends a sentence. */
@@ -42,12 +44,16 @@ function confidenceOf(words: Word[]): number {
   return weighted / letters
 }
 
+/** A word of one letter is mostly a filler, unless it is a Korean "not". */
+const isUnsure = ({ text, logProbability }: Word): boolean =>
+  logProbability < SURE_WORD && /\p{L}{2}|\p{N}|^[안못]$/u.test(text)
+
 function sentenceOf(words: Word[], nextStart: number): TimedSentence {
   return {
     text: words.map(({ text }) => text).join(' '),
     start: words[0]!.start,
     end: Math.min(words.at(-1)!.end, nextStart),
-    doubtful: confidenceOf(words) < SURE_SENTENCE,
+    doubtful: confidenceOf(words) < SURE_SENTENCE || words.some(isUnsure),
   }
 }
 
