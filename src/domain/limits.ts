@@ -77,6 +77,12 @@ export const LIMITS = {
   archivePartBytes: 1024 * MB,
   archivePartFiles: 50_000,
 
+  recipientsPerOrganization: 100,
+  /** A finding counts all documents behind it, and names the latest of them. */
+  mentionsPerFinding: 100,
+  /** A report cuts a longer hazard short. */
+  quoteLength: 80,
+
   minSeats: 1,
   maxSeats: 50,
   trialSeats: 5,
@@ -115,6 +121,10 @@ export const RATES = {
   fullExportsPerUser: { count: 5, perSeconds: HOUR },
 
   clipsPerUser: { count: 300, perSeconds: 10 * MINUTE },
+
+  confirmationsPerRecipient: { count: 3, perSeconds: HOUR },
+  dailyConfirmationsPerEmail: { count: 10, perSeconds: DAY },
+  dailyConfirmationsPerOrganization: { count: 150, perSeconds: DAY },
 
   codesPerAccount: { count: 5, perSeconds: 15 * MINUTE },
   dailyCodesPerAccount: { count: 10, perSeconds: DAY },

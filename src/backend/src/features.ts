@@ -5,7 +5,9 @@ import { exporting } from './features/exports/routes'
 import { hours } from './features/hours/routes'
 import { organizations } from './features/organizations/routes'
 import { processing } from './features/processing/routes'
+import { recipients } from './features/recipients/routes'
 import { recordings } from './features/recordings/routes'
+import { reports } from './features/reports/routes'
 import { signing } from './features/signing/routes'
 import { subscription } from './features/subscription/routes'
 import { team } from './features/team/routes'
@@ -20,7 +22,9 @@ export const FEATURES: Feature[] = [
   hours,
   organizations,
   processing,
+  recipients,
   recordings,
+  reports,
   signing,
   subscription,
   team,

@@ -5,6 +5,7 @@ import { hoursErrors } from '../hours/errors'
 import type { Language } from '../language'
 import { organizationErrors } from '../organizations/errors'
 import { processingErrors } from '../processing/errors'
+import { recipientErrors } from '../recipients/errors'
 import { recordingErrors } from '../recordings/errors'
 import { signingErrors } from '../signing/errors'
 import { subscriptionErrors } from '../subscription/errors'
@@ -20,6 +21,7 @@ const ERRORS = {
   ...hoursErrors,
   ...organizationErrors,
   ...processingErrors,
+  ...recipientErrors,
   ...recordingErrors,
   ...signingErrors,
   ...subscriptionErrors,

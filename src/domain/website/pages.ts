@@ -10,6 +10,8 @@ export const PAGES = {
   // Team
   invite: '/invite/:token',
   // Reports
+  confirm: '/confirm/:token',
+  unsubscribe: '/unsubscribe/:token',
 } as const
 
 export type PageName = keyof typeof PAGES

@@ -17,6 +17,8 @@ const COMPONENTS: Record<PageName, ComponentType> = {
   // Team
   invite: lazy(() => import('./pages/InvitePage')),
   // Reports
+  confirm: lazy(() => import('./pages/ConfirmPage')),
+  unsubscribe: lazy(() => import('./pages/UnsubscribePage')),
 }
 
 // A failure is shown at once, with its reason and a way to try again.

@@ -6,6 +6,8 @@ import { readDocument } from '../documents/read'
 import { readRecordedHalfYears } from '../hours/statements'
 import { readSegment } from '../recordings/readSegment'
 import { segmentsOf } from '../recordings/segments'
+import { reportPage } from '../reports/mail'
+import { readWholeReport } from '../reports/read'
 import { GUIDE } from './guide'
 import { addHours } from './hours'
 import { readEditions, readImages, type Packing } from './packing'
@@ -53,10 +55,23 @@ async function addDocument(packing: Packing, id: string, siteId: string): Promis
   await addAudio(packing, folder, document)
 }
 
+async function addReports({ db, zip, archive }: Packing): Promise<void> {
+  const reports = await db
+    .selectFrom('reports')
+    .select(['id', 'cadence', 'start'])
+    .where('orgId', '=', archive.orgId)
+    .execute()
+  for (const { id, cadence, start } of reports) {
+    const page = reportPage(await readWholeReport(db, id), archive.language)
+    await zip.add(`reports/${cadence}/${start}.html`, page)
+  }
+}
+
 export async function fillEverything(packing: Packing): Promise<void> {
   if (packing.part === 1) {
     await packing.zip.add('README.txt', GUIDE[packing.archive.language])
     await addRecords(packing)
+    await addReports(packing)
     for (const halfYear of await readRecordedHalfYears(packing.db, packing.archive.orgId))
       await addHours(packing, 'hours/', halfYear)
   }

@@ -16,7 +16,8 @@ documents/현장/날짜_문서번호/
   signatures/      서명
 
 hours/             반기마다의 근로자별 교육 이수 현황
-records/           회사, 현장, 사용자, 근로자, 문서, 변경 이력 등 모든 기록 (JSON, 시각은 UTC)
+reports/           주간·월간 보고서 (브라우저로 여는 HTML)
+records/           회사, 현장, 사용자, 근로자, 문서, 보고서, 수신자, 변경 이력 등 모든 기록 (JSON, 시각은 UTC)
 `,
   en: `All records from Musarok
 
@@ -32,6 +33,8 @@ documents/SITE/DATE_NUMBER/
   signatures/      The drawn signatures
 
 hours/             Each worker's recorded hours, by half-year
-records/           The organisation, sites, users, workers, documents and audit log (JSON, times in UTC)
+reports/           The weekly and monthly reports, to open in a browser
+records/           The organisation, sites, users, workers, documents, reports, recipients and
+                   audit log (JSON, times in UTC)
 `,
 }

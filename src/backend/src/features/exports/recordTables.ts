@@ -1,7 +1,7 @@
 import type { Tables } from '../../platform/database/tables'
 
 /** The column that leads to the organisation: its id, or that of a row which names it. */
-export type Owner = 'id' | 'orgId' | 'siteId' | 'documentId' | 'reportId'
+export type Owner = 'id' | 'orgId' | 'siteId' | 'documentId'
 
 type Rule<Table> =
   | { owner: Owner & keyof Table; columns: (keyof Table & string)[] }
@@ -81,6 +81,10 @@ export const RECORDS: { [Name in keyof Tables]: Rule<Tables[Name]> } = {
   },
   signatureImages: 'exported as files',
   signSessions: 'secret',
+
+  recipients: { owner: 'orgId', columns: ['id', 'email', 'status', 'cadence', 'language', 'createdAt'] },
+  reports: { owner: 'orgId', columns: ['id', 'cadence', 'start', 'end', 'body', 'createdAt'] },
+  deliveries: { owner: 'orgId', columns: ['recipientId', 'reportId', 'state', 'queuedAt', 'endedAt'] },
 
   archives: 'working state',
   archiveParts: 'working state',

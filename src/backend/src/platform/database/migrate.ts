@@ -10,6 +10,7 @@ import { processing } from './migrations/055-processing'
 import { workers } from './migrations/060-workers'
 import { signing } from './migrations/070-signing'
 import { hours } from './migrations/075-hours'
+import { reports } from './migrations/080-reports'
 import { exporting } from './migrations/090-exports'
 
 /** Run in the order of their names. A released migration is never edited. */
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '060-workers': workers,
   '070-signing': signing,
   '075-hours': hours,
+  '080-reports': reports,
   '090-exports': exporting,
 }
 

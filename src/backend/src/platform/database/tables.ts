@@ -5,6 +5,7 @@ import type { HoursTables } from './tables/hours'
 import type { PlatformTables } from './tables/platform'
 import type { ProcessingTables } from './tables/processing'
 import type { RecordingTables } from './tables/recordings'
+import type { ReportTables } from './tables/reports'
 import type { SigningTables } from './tables/signing'
 import type { SubscriptionTables } from './tables/subscription'
 import type { TeamTables } from './tables/team'
@@ -17,6 +18,7 @@ export type Tables = AccountTables &
   PlatformTables &
   ProcessingTables &
   RecordingTables &
+  ReportTables &
   SigningTables &
   SubscriptionTables &
   TeamTables &
