@@ -3,6 +3,7 @@ import { idSchema } from '@musarok/domain/api/schemas'
 import { languageSchema } from '@musarok/domain/language'
 import { z } from 'zod'
 import { askStore } from './billing/store'
+import { runReport } from './runReport'
 
 export type DevAction = (services: Services, input: unknown) => Promise<unknown>
 
@@ -23,6 +24,7 @@ const setSpokenLanguage: DevAction = async ({ db }, input) => {
 
 /** What the preview may ask of the server's side, by `runAction`. The API serves none of these. */
 export const DEV_ACTIONS: Record<string, DevAction> = {
+  runReport,
   setSpokenLanguage,
   store: askStore,
 }

@@ -14,6 +14,7 @@ import { CreateOrganizationScreen } from './screens/CreateOrganizationScreen'
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen'
 import { DocumentScreen } from './screens/DocumentScreen'
 import { DocumentsScreen } from './screens/DocumentsScreen'
+import { FindingScreen } from './screens/FindingScreen'
 import { FullExportScreen } from './screens/FullExportScreen'
 import { HistoryScreen } from './screens/HistoryScreen'
 import { HomeScreen } from './screens/HomeScreen'
@@ -21,7 +22,11 @@ import { InfoScreen } from './screens/InfoScreen'
 import { InspectionPackScreen } from './screens/InspectionPackScreen'
 import { NewTrainingScreen } from './screens/NewTrainingScreen'
 import { ProcessingScreen } from './screens/ProcessingScreen'
+import { RecipientsScreen } from './screens/RecipientsScreen'
 import { RecorderScreen } from './screens/RecorderScreen'
+import { ReportPreviewScreen } from './screens/ReportPreviewScreen'
+import { ReportScreen } from './screens/ReportScreen'
+import { ReportsScreen } from './screens/ReportsScreen'
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen'
 import { SignHereScreen } from './screens/SignHereScreen'
 import { SigningQrScreen } from './screens/SigningQrScreen'
@@ -77,6 +82,11 @@ const STAGES: Record<Stage, StageContent> = {
       InspectionPack: InspectionPackScreen,
       FullExport: FullExportScreen,
       // Reports
+      Reports: ReportsScreen,
+      Report: ReportScreen,
+      ReportPreview: ReportPreviewScreen,
+      Finding: FindingScreen,
+      Recipients: RecipientsScreen,
       // Team
       Team: TeamScreen,
       // Subscription

@@ -1,3 +1,5 @@
+import type { Finding } from '@musarok/domain/reports/finding'
+import type { Cadence } from '@musarok/domain/reports/periods'
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
@@ -44,6 +46,8 @@ export type Routes = {
   // Reports
   Reports: undefined
   Report: { reportId: string }
+  ReportPreview: { cadence: Cadence }
+  Finding: { finding: Finding; cadence: Cadence }
   Recipients: undefined
 
   // Team

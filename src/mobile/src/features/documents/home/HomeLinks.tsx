@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
+import ChartColumn from 'lucide-react-native/icons/chart-column'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import Files from 'lucide-react-native/icons/files'
 import FolderArchive from 'lucide-react-native/icons/folder-archive'
+import Mails from 'lucide-react-native/icons/mails'
 import UsersRound from 'lucide-react-native/icons/users-round'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,7 +12,14 @@ import { Section } from '../../../components/Section'
 import { useMembership } from '../../session/hooks'
 
 export function HomeLinks(): ReactNode {
-  const { t } = useTranslation(['documents', 'exporting', 'subscription', 'team'])
+  const { t } = useTranslation([
+    'documents',
+    'exporting',
+    'recipients',
+    'reports',
+    'subscription',
+    'team',
+  ])
   const navigation = useNavigation()
   const isSupervisor = useMembership().role === 'supervisor'
   return (
@@ -19,6 +28,11 @@ export function HomeLinks(): ReactNode {
         icon={Files}
         title={t('list.title')}
         onPress={() => navigation.navigate('Documents')}
+      />
+      <ListRow
+        icon={ChartColumn}
+        title={t('reports:title')}
+        onPress={() => navigation.navigate('Reports')}
       />
       <ListRow
         icon={FolderArchive}
@@ -31,6 +45,11 @@ export function HomeLinks(): ReactNode {
             icon={UsersRound}
             title={t('team:title')}
             onPress={() => navigation.navigate('Team')}
+          />
+          <ListRow
+            icon={Mails}
+            title={t('recipients:title')}
+            onPress={() => navigation.navigate('Recipients')}
           />
           <ListRow
             icon={CreditCard}
