@@ -87,6 +87,12 @@ test('only a ticked box is filled, and the headcount adds up', async () => {
   expect(text).toMatch(/07:00 ~\n교육시간\n120분\n.*\n■ 정기교육/)
 })
 
+test('no time is stated for an imported file, or for a recording of another day', async () => {
+  const recordings = [{ ...printing().form.recordings[0], isImported: true }]
+  expect((await print({ recordings })).values).toContain('2027년 1월 5일 (화)')
+  expect((await print({ date: '2027-01-04' })).values).toContain('2027년 1월 4일 (월)')
+})
+
 test("users' text stays readable text", async () => {
   const signers = [
     '김민수',

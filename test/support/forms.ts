@@ -81,6 +81,7 @@ export function printing({
           state: 'stored',
           language: 'ko',
           startedAt: after(0),
+          isImported: false,
           durationSec: 600,
         },
       ],

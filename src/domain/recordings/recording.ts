@@ -21,6 +21,8 @@ export const recordingSchema = z.object({
   state: recordingStateSchema,
   language: languageSchema,
   startedAt: instantSchema,
+  /** Then `startedAt` is the moment of the import, and not of the meeting. */
+  isImported: z.boolean(),
   /** Decoded time, known once it is stored. */
   durationSec: z.number().nullable(),
 })

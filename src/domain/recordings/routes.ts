@@ -12,6 +12,8 @@ const recordingHeaderSchema = z.object({
   documentId: idSchema,
   language: languageSchema,
   startedAt: instantSchema.regex(/^(19|20)/),
+  // A multipart field arrives as text.
+  isImported: z.boolean().or(z.stringbool()).default(false),
 })
 export type RecordingHeader = z.infer<typeof recordingHeaderSchema> & { id: string }
 

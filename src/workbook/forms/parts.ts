@@ -72,11 +72,12 @@ export function opinionsRow({ form, language }: Printing, height: number): Row {
 }
 
 /** Only times that were recorded are printed. A typed length leaves the end open. */
-function hoursOf({ recordings, recordedSeconds, enteredMinutes, timeZone }: Form): string {
+function hoursOf({ date, recordings, recordedSeconds, enteredMinutes, timeZone }: Form): string {
   const [first] = recordings
   const last = recordings.at(-1)
-  if (!first || !last) return ''
-  const start = wallTime(first.startedAt, timeZone).time
+  if (!first || !last || recordings.some(({ isImported }) => isImported)) return ''
+  const { date: recordedOn, time: start } = wallTime(first.startedAt, timeZone)
+  if (recordedOn !== date) return ''
   const isAsRecorded = [null, Math.round(recordedSeconds / 60)].includes(enteredMinutes)
   if (!isAsRecorded || last.durationSec === null) return `${start} ~`
   const end = Date.parse(last.startedAt) + last.durationSec * 1000

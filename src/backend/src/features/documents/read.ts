@@ -11,7 +11,7 @@ import { signaturesJson } from '../signing/json'
 
 const recordings = sql<Form['recordings']>`(
   select coalesce(json_agg(json_build_object(
-    'id', r.id, 'state', r.state, 'language', r.language,
+    'id', r.id, 'state', r.state, 'language', r.language, 'isImported', r.is_imported,
     'startedAt', ${instantOf('r.startedAt')}, 'durationSec', r.duration_sec
   ) order by r.started_at, r.id), '[]')
   from recordings r where r.document_id = d.id

@@ -84,6 +84,9 @@ describe('an inspection pack', () => {
     expect((await openWorkbook(files['문서 목록.xlsx'])).values).toContain(
       meeting.finalization.sha256.slice(0, 12)
     )
+    expect(
+      (await openWorkbook(files['근로자별 교육 이수 현황_새 이름_2026년 상반기.xlsx'])).values
+    ).toContain('김민수')
     expect(await settled(member, archive)).toMatchObject({
       done: 2,
       parts: [{ name: '점검자료_새 이름_2026년 상반기.zip' }],
@@ -259,7 +262,7 @@ describe('the export of everything', () => {
       parts: [{ part: 1 }, { part: 2 }],
     })
     expect(
-      Object.keys(await unpack(member, archive)).filter((path) => path.endsWith('.xlsx'))
+      Object.keys(await unpack(member, archive)).filter((path) => /^documents.*xlsx$/.test(path))
     ).toHaveLength(3)
   })
 

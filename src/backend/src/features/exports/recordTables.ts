@@ -55,7 +55,7 @@ export const RECORDS: { [Name in keyof Tables]: Rule<Tables[Name]> } = {
 
   recordings: {
     owner: 'documentId',
-    columns: ['id', 'documentId', 'state', 'language', 'startedAt', 'durationSec'],
+    columns: ['id', 'documentId', 'state', 'language', 'startedAt', 'isImported', 'durationSec'],
   },
   recordingSegments: 'exported as files',
   recordingPieces: 'exported as files',

@@ -70,7 +70,7 @@ export async function openRecording(
   member: Member,
   header: RecordingHeader
 ): Promise<OpenRecording> {
-  const { id, documentId, language } = header
+  const { id, documentId, language, isImported } = header
   const locked = lockDocument(trx, member, documentId)
   const { document, recording: known } = await admitted(trx, member, header, locked)
   if (known && known.state !== 'receiving') return { document, recording: known }
@@ -90,7 +90,7 @@ export async function openRecording(
   const startedAt = new Date(header.startedAt)
   const recording = await trx
     .insertInto('recordings')
-    .values({ id, documentId, language, startedAt, lastReceivedAt, state: 'receiving' })
+    .values({ id, documentId, language, startedAt, isImported, lastReceivedAt, state: 'receiving' })
     .onConflict((conflict) =>
       conflict
         .column('id')

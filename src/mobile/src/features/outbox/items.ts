@@ -61,6 +61,7 @@ export const itemSchema = z.discriminatedUnion('kind', [
     kind: z.literal('recording'),
     language: languageSchema,
     startedAt: z.string(),
+    isImported: z.boolean(),
     seconds: z.number(),
     segments: z.array(segmentSchema),
     /** The recorder has closed the last file. */

@@ -10,7 +10,7 @@ export type QueuedRecording = ItemOf<'recording'>
 /** What the recorder tells the outbox. Calls for a recording that is gone do nothing. */
 export interface OutboxRecordings {
   /** Returns the new recording's id. */
-  begin(documentId: string, language: Language): string
+  begin(documentId: string, language: Language, source?: 'microphone' | 'file'): string
   /** Call it before the file is written, so that no audio exists which the queue does not name. */
   addSegment(recordingId: string, file: { name: string; mimeType: string }): void
   /** Call it on every tick. It sends what is due, also while timers are stopped. */
@@ -33,13 +33,14 @@ export function createRecordings(context: Context, sender: Sender): OutboxRecord
   }
 
   return {
-    begin(documentId, language) {
+    begin(documentId, language, source) {
       const address = addressTo(context, documentId)
       queue.add({
         kind: 'recording',
         ...address,
         language,
         startedAt: new Date(device.clock.now()).toISOString(),
+        isImported: source === 'file',
         seconds: 0,
         segments: [],
         finished: false,

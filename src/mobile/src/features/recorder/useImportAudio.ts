@@ -30,7 +30,7 @@ export function useImportAudio(): (target: AudioTarget) => Promise<boolean> {
     const { type, siteId, language, changes } = plan
     const documentId = plan.documentId ?? outbox.createDocument({ type, siteId })
     if (changes) outbox.edit(documentId, changes)
-    const id = outbox.recordings.begin(documentId, language)
+    const id = outbox.recordings.begin(documentId, language, 'file')
     outbox.recordings.addSegment(id, file)
     // Only the server can tell how long it is.
     outbox.recordings.finish(id, 0)

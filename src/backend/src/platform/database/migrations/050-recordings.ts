@@ -5,6 +5,7 @@ export const recordings = /* sql */ `
     state text not null check (state in ('receiving', 'sealed', 'stored', 'unreadable', 'tooLong')),
     language text not null,
     started_at timestamptz not null,
+    is_imported boolean not null default false,
     duration_sec double precision,
     last_received_at timestamptz,
     sealed_at timestamptz

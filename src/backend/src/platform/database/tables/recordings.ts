@@ -1,6 +1,6 @@
 import type { Language } from '@musarok/domain/language'
 import type { RecordingState } from '@musarok/domain/recordings/recording'
-import type { Selectable } from 'kysely'
+import type { Generated, Selectable } from 'kysely'
 
 /** The refusal that later calls for a removed recording get. */
 export type RemovalReason = 'recording_discarded' | 'recording_too_short'
@@ -12,6 +12,7 @@ export interface RecordingTables {
     state: RecordingState
     language: Language
     startedAt: Date
+    isImported: Generated<boolean>
     durationSec: number | null
     lastReceivedAt: Date | null
     sealedAt: Date | null

@@ -26,7 +26,7 @@ export function DocumentFacts({ editor: { document, isEditable } }: { editor: Ed
           icon: CalendarDays,
           text: factLine(
             format.day(document.date),
-            recordings[0] && format.time(recordings[0].startedAt)
+            recordings[0]?.isImported === false && format.time(recordings[0].startedAt)
           ),
         },
         { icon: MapPin, text: document.siteName },

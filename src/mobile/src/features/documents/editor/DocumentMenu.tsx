@@ -6,6 +6,7 @@ import TextQuote from 'lucide-react-native/icons/text-quote'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { toast } from '../../../components/feedback'
 import { MenuButton } from '../../../components/MenuSheet'
 import { useExportDocument } from '../../exports/form/useExport'
 import { useIsOnServer } from '../../outbox/hooks'
@@ -25,7 +26,14 @@ export function DocumentMenu({ editor: { document, isEditable } }: { editor: Edi
   const [isRetrying, setRetrying] = useState(false)
 
   const items = [
-    isEditable && exportAction,
+    isEditable && {
+      ...exportAction,
+      disabled: exportAction.busy,
+      onPress() {
+        toast(t('exporting:writing'))
+        exportAction.onPress()
+      },
+    },
     isOnServer && {
       label: t('exporting:history.title'),
       icon: FileClock,

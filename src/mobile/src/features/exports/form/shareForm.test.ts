@@ -1,4 +1,4 @@
-import { finalizeDocument } from '@musarok/domain/documents/routes'
+import { finalizeDocument, getDocument } from '@musarok/domain/documents/routes'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 import { attachPhoto, newFilledDraft } from '../../../../../../test/support/documents'
 import { newSupervisor } from '../../../../../../test/support/fixtures'
@@ -77,4 +77,20 @@ test('a full phone says how much room is missing', async () => {
     code: 'export_needs_space',
     details: { megabytes: 1 },
   })
+})
+
+test("the moment of an import is not printed as the meeting's time", async () => {
+  const { member, app, exportOffline } = await openPhone()
+  const { id } = await newFilledDraft(member)
+  await app.outbox.documents.refresh(id)
+  const { recordings } = app.outbox
+  const recordingId = recordings.begin(id, 'ko', 'file')
+  app.phone.files.set('memo.aac', Buffer.alloc(90_000))
+  recordings.addSegment(recordingId, { name: 'memo.aac', mimeType: 'audio/aac' })
+  recordings.finish(recordingId, 0)
+  const stored = async () => (await member.call(getDocument, { params: { id } })).recordings
+  await app.until(async () => (await stored()).length > 0)
+
+  expect(await stored()).toMatchObject([{ isImported: true }])
+  expect((await exportOffline(id)).text).not.toContain('~')
 })

@@ -26,8 +26,14 @@ const MOST_MISMATCHES = 3
 
 const clamp = (value: number, least: number, most: number) => Math.min(most, Math.max(least, value))
 
-function headerOf({ id, document, language, startedAt }: QueuedRecording): RecordingHeader {
-  return { id, documentId: document.id, language, startedAt }
+function headerOf({
+  id,
+  document,
+  language,
+  startedAt,
+  isImported,
+}: QueuedRecording): RecordingHeader {
+  return { id, documentId: document.id, language, startedAt, isImported }
 }
 
 /** The recorder may add a segment while a request is under way, so this reads the item anew. */
@@ -125,11 +131,18 @@ export const recording: Kind<QueuedRecording> = {
     return { againInMs: hasBegun ? PIECE_EVERY_SECONDS * 1000 : FIRST_PIECE_MS }
   },
 
-  layOver(document, { id, language, startedAt, seconds }) {
+  layOver(document, { id, language, startedAt, isImported, seconds }) {
     const known = document.recordings.find((each) => each.id === id)
     if (known && !isUnderWay(known)) return document
 
-    const own: Recording = { id, state: 'receiving', language, startedAt, durationSec: null }
+    const own: Recording = {
+      id,
+      state: 'receiving',
+      language,
+      startedAt,
+      isImported,
+      durationSec: null,
+    }
     const recordings = (known ? document.recordings : [...document.recordings, own]).map((each) =>
       each.id === id ? { ...each, durationSec: seconds } : each
     )
