@@ -6,9 +6,7 @@ import { useDevice } from '../../device/context'
 import { useApi, useMembership } from '../session/hooks'
 import { SEATS_KEY } from '../team/api'
 
-const PRICE_FRESH_MS = 60_000
-
-/** Never has data for a manager. */
+/** Asks only for the supervisor. */
 export function useSubscription(): UseQueryResult<Subscription> {
   const api = useApi()
   return useQuery({
@@ -18,14 +16,13 @@ export function useSubscription(): UseQueryResult<Subscription> {
   })
 }
 
-/** The store's own price, which is never kept from an earlier visit. */
+/** The store's own price, which is not saved on the phone. */
 export function usePrice(seats: number): UseQueryResult<PriceResult> {
   const { billing } = useDevice()
   return useQuery({
     queryKey: ['price', seats],
     queryFn: () => billing.getPrice(seats),
-    staleTime: ({ state }) => (state.data?.outcome === 'priced' ? PRICE_FRESH_MS : 0),
-    gcTime: PRICE_FRESH_MS,
+    gcTime: 60_000,
     meta: { persist: false },
   })
 }

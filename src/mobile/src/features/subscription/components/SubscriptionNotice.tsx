@@ -24,7 +24,7 @@ export function SubscriptionNotice(): ReactNode {
   const isSupervisor = role === 'supervisor'
   const onPress = () => navigation.navigate('Subscription')
 
-  if (subStatus === 'active' && seats && seats.seatsUsed > seatLimit(seats))
+  if (isSupervisor && subStatus === 'active' && seats && seats.seatsUsed > seatLimit(seats))
     return <SeatExcess used={seats.seatsUsed} seats={seatLimit(seats)} />
   if (subStatus !== 'trial' && subStatus !== 'grace') return null
 
