@@ -15,9 +15,11 @@ import { DeleteAccountScreen } from './screens/DeleteAccountScreen'
 import { DocumentScreen } from './screens/DocumentScreen'
 import { DocumentsScreen } from './screens/DocumentsScreen'
 import { FindingScreen } from './screens/FindingScreen'
+import { FlaggedSignaturesScreen } from './screens/FlaggedSignaturesScreen'
 import { FullExportScreen } from './screens/FullExportScreen'
 import { HistoryScreen } from './screens/HistoryScreen'
 import { HomeScreen } from './screens/HomeScreen'
+import { HoursScreen } from './screens/HoursScreen'
 import { InfoScreen } from './screens/InfoScreen'
 import { InspectionPackScreen } from './screens/InspectionPackScreen'
 import { NewTrainingScreen } from './screens/NewTrainingScreen'
@@ -28,6 +30,8 @@ import { ReportPreviewScreen } from './screens/ReportPreviewScreen'
 import { ReportScreen } from './screens/ReportScreen'
 import { ReportsScreen } from './screens/ReportsScreen'
 import { ResetPasswordScreen } from './screens/ResetPasswordScreen'
+import { RosterImportScreen } from './screens/RosterImportScreen'
+import { RosterScreen } from './screens/RosterScreen'
 import { SignHereScreen } from './screens/SignHereScreen'
 import { SigningQrScreen } from './screens/SigningQrScreen'
 import { SignInScreen } from './screens/SignInScreen'
@@ -35,6 +39,7 @@ import { SignUpScreen } from './screens/SignUpScreen'
 import { SubscriptionScreen } from './screens/SubscriptionScreen'
 import { TeamScreen } from './screens/TeamScreen'
 import { TranscriptScreen } from './screens/TranscriptScreen'
+import { WorkerScreen } from './screens/WorkerScreen'
 
 interface StageContent {
   /** The first one opens first. */
@@ -77,6 +82,11 @@ const STAGES: Record<Stage, StageContent> = {
       SigningQr: SigningQrScreen,
       SignHere: SignHereScreen,
       // Hours
+      Hours: HoursScreen,
+      Worker: WorkerScreen,
+      Roster: RosterScreen,
+      RosterImport: RosterImportScreen,
+      FlaggedSignatures: FlaggedSignaturesScreen,
       // Export
       History: HistoryScreen,
       InspectionPack: InspectionPackScreen,

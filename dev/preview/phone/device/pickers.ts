@@ -3,7 +3,7 @@ import type { FilePicker, Photos } from '../../../../src/mobile/src/device/files
 import { clock } from './clock'
 import type { Disk } from './disk'
 
-const ACCEPTED = { audio: 'audio/*', roster: '.xlsx,.csv,.txt' }
+const ACCEPTED = { audio: 'audio/*', roster: '.xlsx,.xls,.csv,.txt' }
 
 function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {

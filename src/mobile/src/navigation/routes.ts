@@ -34,9 +34,11 @@ export type Routes = {
   SignHere: { documentId: string }
 
   // Hours
-  Hours: undefined
-  Worker: { workerId: string }
-  Roster: undefined
+  Hours: { siteId?: string } | undefined
+  Worker: { workerId: string; halfYear?: string }
+  Roster: { siteId?: string } | undefined
+  RosterImport: { siteId: string }
+  FlaggedSignatures: { siteId?: string }
 
   // Export
   History: { documentId: string }

@@ -14,7 +14,8 @@ import { randomId } from './randomId'
 const TYPES = {
   // Both systems class sound in WebM, MP4 and 3GP files as video.
   audio: [types.audio, types.video],
-  roster: [types.xlsx, types.csv, types.plainText].flat(),
+  // An old .xls can be picked, so that its refusal can say how to save it.
+  roster: [types.xlsx, types.xls, types.csv, types.plainText].flat(),
 }
 
 export function createFilePicker(folders: Folders): FilePicker {

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
+import Clock from 'lucide-react-native/icons/clock'
 import CreditCard from 'lucide-react-native/icons/credit-card'
 import Files from 'lucide-react-native/icons/files'
 import FolderArchive from 'lucide-react-native/icons/folder-archive'
+import HardHat from 'lucide-react-native/icons/hard-hat'
 import Mails from 'lucide-react-native/icons/mails'
 import UsersRound from 'lucide-react-native/icons/users-round'
 import type { ReactNode } from 'react'
@@ -15,10 +17,12 @@ export function HomeLinks(): ReactNode {
   const { t } = useTranslation([
     'documents',
     'exporting',
+    'hours',
     'recipients',
     'reports',
     'subscription',
     'team',
+    'workers',
   ])
   const navigation = useNavigation()
   const isSupervisor = useMembership().role === 'supervisor'
@@ -28,6 +32,12 @@ export function HomeLinks(): ReactNode {
         icon={Files}
         title={t('list.title')}
         onPress={() => navigation.navigate('Documents')}
+      />
+      <ListRow icon={Clock} title={t('hours:title')} onPress={() => navigation.navigate('Hours')} />
+      <ListRow
+        icon={HardHat}
+        title={t('workers:title')}
+        onPress={() => navigation.navigate('Roster')}
       />
       <ListRow
         icon={ChartColumn}

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Section } from '../../../components/Section'
+import { HoursBar } from '../../hours/components/HoursBar'
 import { DocumentRow } from '../list/DocumentRow'
 import { NoRecords } from '../list/NoRecords'
 import { TodayCard } from './TodayCard'
@@ -21,6 +22,7 @@ export function SiteOverview({ documents }: { documents: DocumentSummary[] }): R
   return (
     <>
       <TodayCard meeting={meetings.find(({ status }) => status !== 'final') ?? meetings[0]} />
+      <HoursBar />
       <Section
         title={t('home.recent')}
         action={{ label: t('home.seeAll'), onPress: () => navigation.navigate('Documents') }}

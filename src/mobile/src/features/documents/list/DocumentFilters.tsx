@@ -6,7 +6,7 @@ import { FilterChip } from '../../../components/Chip'
 import type { DocumentFilter } from '../../outbox/documents/summaries'
 import { useFormat } from '../../session/hooks'
 import { SideScroller } from '../SideScroller'
-import { useSiteOptions } from '../useSiteOptions'
+import { SiteFilter } from '../SiteFilter'
 
 interface Props {
   filter: DocumentFilter
@@ -16,7 +16,6 @@ interface Props {
 export function DocumentFilters({ filter, onChange }: Props): ReactNode {
   const { t } = useTranslation('documents')
   const format = useFormat()
-  const sites = useSiteOptions()
   const months = useMemo(
     () => monthsUpTo(format.today()).map((value) => ({ value, label: format.month(value) })),
     [format]
@@ -31,14 +30,7 @@ export function DocumentFilters({ filter, onChange }: Props): ReactNode {
         value={filter.type}
         onChange={(type) => onChange({ ...filter, type })}
       />
-      {sites.length > 1 && (
-        <FilterChip
-          title={t('home.site')}
-          options={[{ value: undefined, label: t('list.allSites') }, ...sites]}
-          value={filter.siteId}
-          onChange={(siteId) => onChange({ ...filter, siteId })}
-        />
-      )}
+      <SiteFilter value={filter.siteId} onChange={(siteId) => onChange({ ...filter, siteId })} />
       <FilterChip
         title={t('list.month')}
         options={[{ value: undefined, label: t('list.allMonths') }, ...months]}

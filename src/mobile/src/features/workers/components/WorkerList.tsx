@@ -1,0 +1,53 @@
+import SearchX from 'lucide-react-native/icons/search-x'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { EmptyState } from '../../../components/EmptyState'
+import { List } from '../../../components/List'
+import { ErrorNotice } from '../../../components/Notice'
+import { QueryState } from '../../../components/QueryState'
+import { useOnline } from '../../../device/useOnline'
+import type { Pages } from '../usePages'
+
+interface Props<Item extends { id: string }> {
+  pages: Pages<{ items: Item[]; nextOffset: number | null }>
+  filter: { search: string }
+  header: ReactNode
+  /** When there is nobody, and no search is the reason. */
+  empty: ReactNode
+  rowOf(item: Item): ReactElement
+}
+
+export function WorkerList<Item extends { id: string }>({
+  pages,
+  filter,
+  header,
+  empty,
+  rowOf,
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation(['workers', 'common'])
+  const isOnline = useOnline()
+  const retry = { label: t('common:retry'), onPress: () => void pages.refetch() }
+  const noMatch = <EmptyState icon={SearchX} title={t('noMatch')} message={t('noMatchHint')} />
+  return (
+    <List
+      // Another filter starts at the top.
+      key={JSON.stringify(filter)}
+      data={pages.data?.items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => rowOf(item)}
+      header={
+        pages.data && (
+          <>
+            {isOnline && <ErrorNotice error={pages.error} action={retry} />}
+            {!filter.search && header}
+          </>
+        )
+      }
+      empty={<QueryState query={pages}>{() => (filter.search ? noMatch : empty)}</QueryState>}
+      loadingMore={pages.isLoadingMore}
+      onEndReached={pages.loadMore}
+      onEndReachedThreshold={2}
+      onRefresh={pages.refetch}
+    />
+  )
+}
