@@ -71,6 +71,10 @@ describe('reads like a clean file', () => {
     expect(skipped[0]).toMatchObject({ line: 4, reason: 'noName' })
   })
 
+  test('a marked name is no note when its line gives a job type', async () => {
+    expect(await rowsOf('성명,직종\n*김민수,사무직\n*표시는 반장')).toMatchObject([{ name: '*김민수' }])
+  })
+
   test('rich text, formulas, links and merged cells', async () => {
     const rows = [
       ['근로자 명부'],
@@ -195,6 +199,7 @@ describe('refuses', () => {
     ],
     ['an open quotation mark', '성명\n"김민수\n이영호', 'roster_line_broken', 2],
     ['a stray comma', 'Name,Company\nKim, Minsu,Daesung', 'roster_line_broken', 2],
+    ['markup in a name', '성명\n<b>김민수</b>', 'roster_cell_garbled', 2],
     ['lost characters', '성명\n김민수\n???', 'roster_cell_garbled', 3],
     ['text that was garbled earlier', 'Name\n±è¹Î¼ö', 'roster_cell_garbled', 2],
     ['a long name', `성명\n${'가'.repeat(LIMITS.nameLength + 1)}`, 'roster_cell_too_long', 2],

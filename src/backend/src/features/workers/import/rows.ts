@@ -1,14 +1,15 @@
 import { LIMITS } from '@musarok/domain/limits'
 import type { Place, RosterRow } from '@musarok/domain/workers/roster'
 import type { Table } from './header'
-import { quoted, refusalAt, type Line } from './sheet'
-import { isDitto, isNoName, wordOf } from './words'
+import { quoted, refusalAt, type Cell, type Line } from './sheet'
+import { isDitto, isNoName, looksLikeNote, wordOf } from './words'
 
 /**
- * A formula's error, a character that an earlier program lost, or Korean that it read as Latin-1
- * and saved again.
+ * A formula's error, or what an earlier program left: a lost character, Korean that it read as
+ * Latin-1, markup or a colour code.
  */
-const GARBLED = /^#[A-Z/0]+!?$|[?\uFFFD]|[\u00A1-\u00FF]{4}/
+const GARBLED = /^#[A-Z/0]+!?$|[?\uFFFD]|[\u00A1-\u00FF]{4}|<\/\w+>|&#?\w+;|\[[\d;]+m/
+const LOST = /^[?\uFFFD ]+$/
 
 /** A line of a table: a worker, or else what stands in the name's place. */
 export type Reading = Place & { text: string; row?: RosterRow }
@@ -37,6 +38,13 @@ function rowOf(table: Table, { cells }: Line, place: Place, above?: RosterRow): 
   }
 }
 
+/** A line that gives a job type is never taken for a note, so that no worker is dropped as one. */
+function namesWorker({ jobType }: Table, { cells }: Line, { text }: Cell): boolean {
+  if (LOST.test(text)) return true
+  if (isNoName(text)) return false
+  return !looksLikeNote(text) || !!jobType?.read(cells.get(jobType.column)?.text ?? '')
+}
+
 /** Passes over the unused lines of a form, and the later lines of a name that spans several. */
 export function* readTable(table: Table, sheet: string): Generator<Reading> {
   let above: RosterRow | undefined
@@ -50,9 +58,8 @@ export function* readTable(table: Table, sheet: string): Generator<Reading> {
       const stray = others.find((cell) => cell.line === line.line && wordOf(cell.text))
       if (stray) yield { ...place, text: quoted(stray.text) }
     } else if (name.line === line.line) {
-      const isBanner = others.includes(name)
-      const isLost = /^[?\uFFFD ]+$/.test(name.text)
-      const isWorker = isLost || !(isBanner || isNoName(name.text))
+      // A name's cell that is merged across the other columns is a subheading.
+      const isWorker = !others.includes(name) && namesWorker(table, line, name)
       if (isWorker) above = rowOf(table, line, place, above)
       yield { ...place, text: quoted(name.text), row: isWorker ? above : undefined }
     }

@@ -54,14 +54,18 @@ export const jobTypeOfAnswer = (text: string): JobType | undefined =>
   jobTypeOf(text) ?? lookUp(IS_OFFICE, matchKey(text))
 
 const TOTAL =
-  /^((총|전체)?(합계|소계|누계|계|인원|인원수|원)|총(?=\d)|(sub|grand)?totals?|sum)?(\d+(명|인)?)?$/
+  /^((총|전체)?(합계|소계|누계|계|인원|인원수|원)|총(?=\d)|(sub|grand)?totals?)?(\d+(명|인)?)?$/
 const FILLER = /^(이하(여백|빈칸)|끝|없음|해당없음)$|(합계|소계)(\d+명?)?$/
 
-/** A total, a count, a footnote or a mark that stands where names do. */
+/** A total, a count or a mark that stands where names do. */
 export function isNoName(text: string): boolean {
   const word = wordOf(text)
-  return TOTAL.test(word) || FILLER.test(word) || /^[※■▶◆[<]|^[*#] |^\d{4} ?년|[:：]/.test(text)
+  return TOTAL.test(word) || FILLER.test(word)
 }
+
+/** A footnote, a subheading, a date, or a label with its value. */
+export const looksLikeNote = (text: string): boolean =>
+  /^[※■▶◆*]|^# |^\[.*\]$|^<[^<]*>$|^\d{4} ?년|[:：]/.test(text)
 
 /** "As above". */
 export const isDitto = (text: string): boolean => /^(〃|"|”|″|상동)$/.test(text)
