@@ -72,7 +72,9 @@ describe('reads like a clean file', () => {
   })
 
   test('a marked name is no note when its line gives a job type', async () => {
-    expect(await rowsOf('성명,직종\n*김민수,사무직\n*표시는 반장')).toMatchObject([{ name: '*김민수' }])
+    expect(await rowsOf('성명,직종\n*김민수,사무직\n*표시는 반장')).toMatchObject([
+      { name: '*김민수' },
+    ])
   })
 
   test('rich text, formulas, links and merged cells', async () => {

@@ -23,7 +23,9 @@ export function ProgressCard({ progress, headline, detail }: Props): ReactNode {
         {t('recorded')}
       </AppText>
       <Row spread>
-        <AppText variant="title" style={styles.headline}>{headline}</AppText>
+        <AppText variant="title" style={styles.headline}>
+          {headline}
+        </AppText>
         <AppText variant="title" color={colors.accent} tabular>
           {`${percent}%`}
         </AppText>
