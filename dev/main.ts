@@ -8,7 +8,7 @@ import { STORE_PATH } from './billing/protocol'
 import { askStore, keepSubscribed } from './billing/store'
 import { fakeStoreVerifier } from './billing/verifier'
 import { DEMO_ORGANIZATION } from './demo/logins'
-import { seedDemo } from './demo/seed'
+import { hasDemo, seedDemo } from './demo/seed'
 import { startKakaoStandIn } from './kakao/standIn'
 import { prepareDatabase } from './server/database'
 import { startMailbox } from './server/mailbox'
@@ -54,7 +54,10 @@ const services: Services = {
   ...(await openServices(settings)),
   storeVerifiers: [fakeStoreVerifier],
 }
-await seedDemo(services)
+if (!(await hasDemo(services))) {
+  console.log('\n  Writing half a year of demo records. This happens once.')
+  await seedDemo(services)
+}
 await keepSubscribed(services, DEMO_ORGANIZATION.id)
 
 const preview = await startPreview(services, `http://${LOOPBACK}:${port}`, mailbox.url)

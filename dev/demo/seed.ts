@@ -1,62 +1,65 @@
-import { emailSubject } from '@musarok/backend/features/accounts/signIn'
-import type { Services } from '@musarok/backend/services'
-import type { Role } from '@musarok/domain/accounts/account'
-import { DEFAULT_TIME_ZONE } from '@musarok/domain/calendar'
-import { hash } from '@node-rs/argon2'
-import { addDays } from 'date-fns'
-import { DEMO_MANAGERS, DEMO_ORGANIZATION, DEMO_PASSWORD, DEMO_SUPERVISOR } from './logins'
+import { purgeOrganization } from '@musarok/backend/features/organizations/dissolve'
+import { makeReport } from '@musarok/backend/features/reports/make'
+import { audit } from '@musarok/backend/platform/audit'
+import type { Platform } from '@musarok/backend/platform/platform'
+import { addDays, DEFAULT_TIME_ZONE, localDate, type CalendarDate } from '@musarok/domain/calendar'
+import { CADENCES, daysOf, lastDuePeriod, periodOf } from '@musarok/domain/reports/periods'
+import { backAt, momentOn } from './clock'
+import { DEMO_ORGANIZATION } from './logins'
+import { foundDemo } from './organization'
+import { planDemo, type Plan } from './plan'
+import { addRecipients } from './recipients'
+import { createScribe } from './scribe'
+import { SITE_STORIES } from './sites'
 
-/** A subscribed organisation with three sites. Does nothing when it is there already. */
-export async function seedDemo({ db, now }: Services): Promise<void> {
-  const orgId = DEMO_ORGANIZATION.id
-  if (await db.selectFrom('organizations').select('id').where('id', '=', orgId).executeTakeFirst())
-    return
+const orgId = DEMO_ORGANIZATION.id
+/** Written last. Without it, whatever is there was left by a start that was cut short. */
+const SEEDED = 'demo.seeded'
 
-  const createdAt = addDays(now(), -200)
-  const paidUntil = addDays(now(), 365)
-  const passwordHash = await hash(DEMO_PASSWORD)
+export async function hasDemo({ db }: Platform): Promise<boolean> {
+  const mark = await db
+    .selectFrom('auditEvents')
+    .select('id')
+    .where(({ and }) => and({ orgId, action: SEEDED }))
+    .executeTakeFirst()
+  return mark !== undefined
+}
 
-  await db.transaction().execute(async (trx) => {
-    // The accounts may have outlived a demo organisation that was deleted in the app.
-    const addUser = ({ name, email }: typeof DEMO_SUPERVISOR, role: Role) =>
-      trx
-        .insertInto('users')
-        .values({
-          orgId,
-          role,
-          name,
-          email,
-          passwordHash,
-          createdAt,
-          authSubject: emailSubject(email),
-          language: 'ko',
-        })
-        .onConflict((conflict) =>
-          conflict.column('authSubject').doUpdateSet({ orgId, role, passwordHash, active: true })
-        )
-        .returning('id')
-        .executeTakeFirstOrThrow()
-
-    await trx
-      .insertInto('organizations')
-      .values({
-        ...DEMO_ORGANIZATION,
-        timeZone: DEFAULT_TIME_ZONE,
-        seatsPaid: 5,
-        subStatus: 'active',
-        trialEndsAt: addDays(createdAt, 7),
-        nextBillingAt: paidUntil,
-        accessEndsAt: paidUntil,
-        createdAt,
-      })
-      .execute()
-    await addUser(DEMO_SUPERVISOR, 'supervisor')
-    for (const manager of DEMO_MANAGERS) {
-      const { id: managerId } = await addUser(manager, 'manager')
-      await trx
-        .insertInto('sites')
-        .values({ orgId, managerId, name: manager.site, createdAt })
-        .execute()
-    }
+/** Lives through the plan day by day, so that each report holds what was known when it fell due. */
+export async function seedDemo(
+  platform: Platform,
+  plan: Plan = planDemo(platform.now())
+): Promise<void> {
+  const now = platform.now()
+  const foundedAt = momentOn(plan.foundedOn, 10)
+  await purgeOrganization(platform, { orgId })
+  const { supervisor, managers } = await foundDemo(platform, foundedAt)
+  const scribes = managers.flatMap((manager, index) => {
+    const story = SITE_STORIES[index]
+    return story ? createScribe(platform, manager, story) : []
   })
+  for (const scribe of scribes) await scribe.enrolCrew(foundedAt)
+
+  async function closePeriods(date: CalendarDate): Promise<void> {
+    for (const cadence of CADENCES) {
+      const period = periodOf(cadence, date)
+      const last = lastDuePeriod(cadence, now, DEFAULT_TIME_ZONE)
+      if (date !== period.end || date > last.end) continue
+      // They join just in time for the latest report, so the mailbox opens with one of each mail.
+      if (date === last.end)
+        await addRecipients(backAt(platform, momentOn(date, 18)), supervisor, cadence)
+      await makeReport(backAt(platform, momentOn(addDays(date, 1), 7)), {
+        orgId,
+        cadence,
+        ...period,
+      })
+    }
+  }
+
+  for (const day of daysOf({ start: plan.foundedOn, end: localDate(now, DEFAULT_TIME_ZONE) })) {
+    const documents = plan.documents.filter(({ date }) => date === day)
+    await Promise.all(scribes.map((scribe) => scribe.write(documents)))
+    await closePeriods(day)
+  }
+  await audit(platform.db, { action: SEEDED, at: now, orgId, actorId: null })
 }

@@ -1,4 +1,4 @@
-import { seedDemo } from '../../dev/demo/seed'
+import { foundDemo } from '../../dev/demo/organization'
 import { expect, test } from './support/test'
 
 test.use({ viewport: { width: 1280, height: 900 } })
@@ -8,7 +8,7 @@ test('the page around the preview signs in with one tap, and really cuts the net
   server,
   previewUrl,
 }) => {
-  await seedDemo(server.services)
+  await foundDemo(server.services, server.clock.now())
   await page.goto(previewUrl)
   const app = page.frameLocator('iframe')
 

@@ -10,6 +10,10 @@ const write = (date: CalendarDate, pattern: string): string => format(parseISO(d
 const day = (date: CalendarDate): string => write(date, 'd\u00A0MMM')
 const days = (dates: CalendarDate[]): string => dates.map(day).join(', ')
 const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`
+const halfYearAt = (elapsedPercent: number): string =>
+  elapsedPercent < 100
+    ? `with ${elapsedPercent}% of the half-year gone`
+    : 'at the end of the half-year'
 const UNITS = { weekly: 'week', monthly: 'month' }
 
 export const en = {
@@ -19,7 +23,7 @@ export const en = {
     monthly: ({ start }: Period): string => write(start, 'MMMM yyyy'),
   },
   before: { weekly: 'Week before', monthly: 'Month before' },
-  disclaimer: 'This report is AI-made reference material. It is not a statutory risk assessment.',
+  disclaimer: 'Reports are AI-made reference material, not a statutory risk assessment.',
   nothingStandsOut: 'Nothing in these records stands out.',
   headings: {
     headlines: 'Needs attention',
@@ -37,7 +41,7 @@ export const en = {
     attendance: 'Avg. attendees',
     trainings: 'Trainings held',
     hazards: 'Hazards raised',
-    unanswered: 'Unaddressed',
+    unanswered: 'With no measure',
   },
   days,
   meetings: (count: number): string => counted(count, 'meeting'),
@@ -50,14 +54,12 @@ export const en = {
   onPace: 'On pace',
   behindPace: 'Behind pace',
   pace: ({ percent, elapsedPercent, complete, workers }: Pace): string =>
-    `${percent}% of the required hours are recorded, with ${elapsedPercent}% of the half-year gone. ${complete} of ${counted(workers, 'worker')} complete.`,
+    `${percent}% of the required hours are recorded ${halfYearAt(elapsedPercent)}. ${complete} of ${counted(workers, 'worker')} complete.`,
   allSites: 'All sites',
   findings: {
-    silent: (finding: FindingOf<'silent'>): [string, string] => [
-      `No meeting for ${counted(finding.days, 'working day')}`,
-      finding.lastMeeting
-        ? `The last final record is of ${day(finding.lastMeeting)}. Check whether work has stopped, or drafts are waiting.`
-        : 'This site has no final meeting record yet. Check whether work has begun.',
+    silent: ({ lastMeeting, days: missed }: FindingOf<'silent'>): [string, string] => [
+      lastMeeting ? `No meeting recorded since ${day(lastMeeting)}` : 'No meeting recorded yet',
+      `That is ${counted(missed, 'working day')} of this period. Check whether work is going on, and whether drafts are waiting to be finalized.`,
     ],
     missed: ({ dates }: FindingOf<'missed'>): [string, string] => [
       `Meetings missed on ${counted(dates.length, 'day')}`,
@@ -81,7 +83,7 @@ export const en = {
     ],
     training: (finding: FindingOf<'training'>): [string, string] => [
       'Training hours are behind pace',
-      `${finding.percent}% are recorded, with ${finding.elapsedPercent}% of the half-year gone. ${finding.behind} of ${counted(finding.workers, 'worker')} behind.`,
+      `${finding.percent}% are recorded ${halfYearAt(finding.elapsedPercent)}. ${finding.behind} of ${counted(finding.workers, 'worker')} behind.`,
     ],
   },
 }

@@ -10,6 +10,8 @@ const days = (dates: CalendarDate[]): string =>
   dates
     .map((date, index) => (dates[index - 1]?.startsWith(date.slice(0, 7)) ? dayOfMonth : day)(date))
     .join(', ')
+const halfYearAt = (elapsedPercent: number): string =>
+  elapsedPercent < 100 ? `반기의 ${elapsedPercent}%가 지난 시점에` : '반기가 끝날 때까지'
 const before = { weekly: '전주', monthly: '전월' }
 
 export const ko: typeof en = {
@@ -19,7 +21,7 @@ export const ko: typeof en = {
     monthly: ({ start }) => `${start.slice(0, 4)}년 ${month(start)}`,
   },
   before,
-  disclaimer: '이 보고서는 AI가 만든 참고 자료이며, 법정 위험성평가를 대신하지 않습니다.',
+  disclaimer: '보고서는 AI가 만든 참고 자료이며, 법정 위험성평가를 대신하지 않습니다.',
   nothingStandsOut: '이 기간의 기록에서는 눈에 띄는 점이 없습니다.',
   headings: {
     headlines: '먼저 살펴볼 점',
@@ -49,14 +51,12 @@ export const ko: typeof en = {
   onPace: '순조로움',
   behindPace: '진도 부족',
   pace: ({ percent, elapsedPercent, complete, workers }) =>
-    `반기의 ${elapsedPercent}%가 지난 시점에 필요 시간의 ${percent}%가 기록되었습니다. ${workers}명 중 ${complete}명이 시간을 채웠습니다.`,
+    `${halfYearAt(elapsedPercent)} 필요 시간의 ${percent}%가 기록되었습니다. ${workers}명 중 ${complete}명이 시간을 채웠습니다.`,
   allSites: '전체 현장',
   findings: {
-    silent: (finding) => [
-      `작업일 ${finding.days}일째 TBM 기록이 없습니다`,
-      finding.lastMeeting
-        ? `마지막 확정 기록은 ${day(finding.lastMeeting)}입니다. 작업이 멈췄는지, 확정하지 않은 초안이 있는지 확인해 주세요.`
-        : '아직 확정된 TBM 기록이 없는 현장입니다. 작업을 시작했는지 확인해 주세요.',
+    silent: ({ lastMeeting, days: missed }) => [
+      lastMeeting ? `${day(lastMeeting)} 이후 TBM 기록이 없습니다` : '아직 TBM 기록이 없습니다',
+      `이번 기간에만 작업일 ${missed}일이 비었습니다. 작업 중인지, 확정하지 않은 초안이 있는지 확인해 주세요.`,
     ],
     missed: ({ dates }) => [
       `TBM 기록이 ${dates.length}일 빠졌습니다`,
@@ -79,8 +79,8 @@ export const ko: typeof en = {
       count === 1 ? `‘${hazard}’` : `가장 최근 것은 ‘${hazard}’입니다.`,
     ],
     training: ({ percent, elapsedPercent, behind, workers }) => [
-      '교육시간이 진도보다 부족합니다',
-      `반기의 ${elapsedPercent}%가 지났는데 기록된 시간은 ${percent}%입니다. ${workers}명 중 ${behind}명이 뒤처져 있습니다.`,
+      '교육시간 진도가 늦습니다',
+      `${halfYearAt(elapsedPercent)} 필요 시간의 ${percent}%만 기록되었습니다. ${workers}명 중 ${behind}명의 시간이 모자랍니다.`,
     ],
   },
 }

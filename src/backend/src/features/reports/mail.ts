@@ -10,14 +10,15 @@ import {
   wordFinding,
 } from '@musarok/domain/reports/wording'
 import { factLine } from '@musarok/domain/text'
-import { uniq } from 'es-toolkit'
+import { mapValues, uniq } from 'es-toolkit'
 import type { RecipientRow } from '../../platform/database/tables/reports'
 import { layOutMail, layOutPage, type Block } from '../../platform/mail/layout'
 import type { Mail } from '../../platform/mail/mailer'
 import { wayOut } from '../recipients/links'
 
 /** A mail is read in a minute, and Gmail cuts one off at 102 kB. The app holds the rest. */
-const MOST = { mentions: 6, findings: 5, kinds: 8, sites: 50 }
+const MOST = { mentions: 6, findings: 3, kinds: 8, sites: 50 }
+const ALL = mapValues(MOST, () => Infinity)
 
 const TEXTS = {
   ko: {
@@ -35,9 +36,9 @@ const TEXTS = {
 }
 
 /** "Records: Pangyo 4 Jan, 5 Jan · Seongsu 5 Jan and 9 more" */
-function recordsLine(finding: Finding, language: Language): string {
+function recordsLine(finding: Finding, language: Language, most: number): string {
   const texts = REPORT_TEXTS[language]
-  const named = finding.mentions.slice(0, MOST.mentions).reverse()
+  const named = finding.mentions.slice(0, most).reverse()
   if (named.length === 0) return ''
   const bySite = uniq(named.map(({ siteName }) => siteName)).map((site) => {
     const dates = uniq(named.filter(({ siteName }) => siteName === site).map(({ date }) => date))
@@ -47,7 +48,7 @@ function recordsLine(finding: Finding, language: Language): string {
   return `${texts.records}: ${factLine(...bySite)}${others > 0 ? ` ${texts.more(others)}` : ''}`
 }
 
-function blocksOf(report: ReportBody, language: Language): Block[] {
+function blocksOf(report: ReportBody, language: Language, limits: typeof MOST): Block[] {
   const { cadence, headlines, kinds, sites, training, daysOff } = report
   const texts = REPORT_TEXTS[language]
   const { headings } = texts
@@ -73,7 +74,7 @@ function blocksOf(report: ReportBody, language: Language): Block[] {
         label: place,
         title,
         text: detail,
-        aside: recordsLine(finding, language),
+        aside: recordsLine(finding, language, limits.mentions),
       }
     })
 
@@ -110,10 +111,10 @@ function blocksOf(report: ReportBody, language: Language): Block[] {
     ...section(
       headings.kinds,
       kinds.filter(({ count }) => count > 0),
-      MOST.kinds,
+      limits.kinds,
       kindBars
     ),
-    ...section(headings.sites, sites, MOST.sites, siteLines),
+    ...section(headings.sites, sites, limits.sites, siteLines),
     ...section(headings.training, training ? [training] : [], 1, (shown) =>
       shown.flatMap((pace): Block[] => [
         {
@@ -127,15 +128,15 @@ function blocksOf(report: ReportBody, language: Language): Block[] {
       ])
     ),
     ...groupFindings(report.findings, language).flatMap(({ heading, findings }) =>
-      section(heading, findings, MOST.findings, entries)
+      section(heading, findings, limits.findings, entries)
     ),
   ]
 }
 
-/** The report as a page that stands alone. */
+/** The whole report as a page that stands alone. */
 export function reportPage(report: ReportBody, language: Language): string {
   const title = REPORT_TEXTS[language].titles[report.cadence]
-  return layOutPage({ language, title, body: blocksOf(report, language) })
+  return layOutPage({ language, title, body: blocksOf(report, language, ALL) })
 }
 
 export function reportMail(report: ReportBody, recipient: RecipientRow, publicUrl: string): Mail {
@@ -150,7 +151,7 @@ export function reportMail(report: ReportBody, recipient: RecipientRow, publicUr
     headers,
     subject: factLine(title, organizationName, period),
     title,
-    body: blocksOf(report, language),
+    body: blocksOf(report, language, MOST),
     footer: [
       { kind: 'text', text: TEXTS[language].why(organizationName) },
       { kind: 'link', label: TEXTS[language].stop, url },

@@ -19,7 +19,7 @@ export function findRising(
 ): Finding[] {
   if (earlier.length < RISING_FROM.earlierDocuments) return []
   return kindsOf(documents, earlier).flatMap(({ kind, count, before }): Finding[] => {
-    const expected = (before * documents.length) / earlier.length
+    const expected = before * Math.max(1, documents.length / earlier.length)
     // A count scatters by about its square root.
     const deviations = (count - expected) / Math.sqrt(expected + 1)
     const isRising =

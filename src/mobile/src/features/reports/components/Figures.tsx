@@ -16,11 +16,13 @@ export function Figures({ report }: { report: ReportBody }): ReactNode {
           accessible
           role="group"
           aria-label={factLine(label, value, before)}
-          style={styles.tile}
+          style={styles.cell}
         >
-          <AppText variant="label">{label}</AppText>
-          <AppText variant="figure">{value}</AppText>
-          {!!before && <AppText variant="caption">{before}</AppText>}
+          <View style={styles.tile}>
+            <AppText variant="label">{label}</AppText>
+            <AppText variant="figure">{value}</AppText>
+            {!!before && <AppText variant="caption">{before}</AppText>}
+          </View>
         </View>
       ))}
     </View>
@@ -28,11 +30,9 @@ export function Figures({ report }: { report: ReportBody }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { flexGrow: 1, minWidth: '49.9%', maxWidth: '100%', padding: space.xs },
   tile: {
-    flexGrow: 1,
-    minWidth: '48%',
-    maxWidth: '100%',
     padding: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.strip,

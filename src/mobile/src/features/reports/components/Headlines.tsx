@@ -55,6 +55,14 @@ export function Headlines({ report: { headlines, cadence } }: { report: ReportBo
             onPress={() => navigation.navigate('Finding', { finding, cadence })}
           />
         )}
+        {finding.type === 'training' && (
+          <Button
+            variant="neutral"
+            compact
+            label={t('openHours')}
+            onPress={() => navigation.navigate('Hours')}
+          />
+        )}
       </Card>
     )
   })

@@ -17,6 +17,8 @@ export function KindChart({ report }: { report: ReportBody }): ReactNode {
   const { t } = useTranslation('reports')
   const language = useLanguage()
   const earlier = report.before && REPORT_TEXTS[language].before[report.cadence]
+  // Half a period against a whole one would always look like a drop.
+  const showsChange = !!earlier && report.through === report.end
   const most = Math.max(...report.kinds.flatMap(({ count, before }) => [count, before]))
   const lengthOf = (count: number): ViewStyle => ({ width: `${(100 * count) / most}%` })
 
@@ -39,7 +41,7 @@ export function KindChart({ report }: { report: ReportBody }): ReactNode {
               <Row spread>
                 <AppText style={styles.name}>{name}</AppText>
                 <Row>
-                  {!!earlier && count !== before && (
+                  {showsChange && count !== before && (
                     <AppText variant="caption" color={count > before ? colors.warning : undefined}>
                       {count > before ? `+${count - before}` : `−${before - count}`}
                     </AppText>

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View, type ViewStyle } from 'react-native'
 import { AppText } from '../../../components/AppText'
 import { Row } from '../../../components/layout'
-import { space } from '../../../components/theme'
 
 /** Screen readers skip it, since each row of a chart says its figures in words. */
 export function Legend({ keys }: { keys: [label: string, mark: ViewStyle][] }): ReactNode {
   return (
-    <Row aria-hidden gap="xs" style={styles.legend}>
+    <Row aria-hidden gap="lg">
       {keys.map(([label, mark]) => (
-        <Row key={label}>
+        <Row key={label} gap="xs">
           <View style={[mark, styles.mark]} />
           <AppText variant="caption">{label}</AppText>
         </Row>
@@ -19,6 +18,5 @@ export function Legend({ keys }: { keys: [label: string, mark: ViewStyle][] }): 
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.lg },
   mark: { width: 14 },
 })

@@ -1,5 +1,5 @@
 import type { ReportSummary } from '@musarok/domain/reports/report'
-import { wordCounts } from '@musarok/domain/reports/wording'
+import { REPORT_TEXTS, wordCounts } from '@musarok/domain/reports/wording'
 import { useNavigation } from '@react-navigation/native'
 import MailWarning from 'lucide-react-native/icons/mail-warning'
 import type { ReactNode } from 'react'
@@ -9,19 +9,17 @@ import { Badge } from '../../../components/Badge'
 import { ListRow } from '../../../components/ListRow'
 import { colors } from '../../../components/theme'
 import { useLanguage } from '../../../i18n/i18n'
-import { useFormat } from '../../session/hooks'
 
 export function ReportRow({ summary }: { summary: ReportSummary }): ReactNode {
   const { t } = useTranslation('reports')
   const navigation = useNavigation()
   const language = useLanguage()
-  const format = useFormat()
   const { id, cadence, counts, headline, mailing } = summary
   const unsent = mailing ? mailing.waiting + mailing.undelivered : 0
 
   return (
     <ListRow
-      title={cadence === 'monthly' ? format.month(summary.start) : format.period(summary)}
+      title={REPORT_TEXTS[language].periods[cadence](summary)}
       subtitle={wordCounts(counts, language)}
       value={
         unsent > 0 && (
