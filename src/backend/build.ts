@@ -1,5 +1,5 @@
 import { cp, readdir, rm } from 'node:fs/promises'
-import { basename, join } from 'node:path'
+import { basename, join, relative, sep } from 'node:path'
 import { build, type Plugin } from 'esbuild'
 
 const ROOT = join(import.meta.dirname, '../..')
@@ -13,9 +13,13 @@ const isEntry = (path: string): boolean => COMMANDS.includes(path) || path.endsW
 const librariesStayOutside: Plugin = {
   name: 'libraries-stay-outside',
   setup(bundler) {
-    bundler.onResolve({ filter: /^[^.]/ }, ({ path, kind }) =>
-      kind === 'entry-point' || path.startsWith('@musarok/') ? undefined : { external: true }
-    )
+    bundler.onResolve({ filter: /^[^.]/ }, async ({ path, kind, resolveDir, pluginData }) => {
+      if (pluginData || kind === 'entry-point' || path.startsWith('@musarok/')) return undefined
+      const { path: file } = await bundler.resolve(path, { kind, resolveDir, pluginData: 'asked' })
+      // Where npm keeps a library inside a workspace, its name would find another version or none.
+      const isNested = file.startsWith(join(ROOT, 'src'))
+      return { external: true, path: isNested ? relative(OUTPUT, file).replaceAll(sep, '/') : path }
+    })
   },
 }
 

@@ -15,6 +15,7 @@ export const LIMITS = {
   connectionSilenceSeconds: 2 * MINUTE,
   uploadSilenceSeconds: 30,
   cursorLength: 200,
+  highestOrdinal: 100_000,
   pageSize: 50,
 
   nameLength: 60,

@@ -9,7 +9,7 @@ import { newSupervisor, newUser } from '../support/fixtures'
 import { filesIn } from '../support/forms'
 import { newInvite } from '../support/team'
 import { nameOf, ownerOf, sendAs, type Reach, type Request, type Rule } from './rule'
-import { RULES } from './rules'
+import { RULES } from './rules/all'
 import { newStage, openTheatre, type Stage } from './stage'
 
 /** Fastify's own list, which also holds a route that was served with no access check. */

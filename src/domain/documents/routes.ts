@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { defineRoute } from '../api/route'
-import { idParams, idSchema } from '../api/schemas'
+import { idParams, idSchema, ordinalParam } from '../api/schemas'
 import { calendarDateSchema, instantSchema, monthSchema } from '../calendar'
 import { LIMITS } from '../limits'
 import { textSchema } from '../text'
@@ -95,7 +95,7 @@ export const deleteDocument = defineRoute({
 })
 
 const editionParams = idParams.extend({
-  edition: z.coerce.number<number>().int().min(1).max(100_000),
+  edition: ordinalParam,
 })
 
 export const getEdition = defineRoute({

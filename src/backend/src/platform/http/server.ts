@@ -25,6 +25,7 @@ export async function createHttpServer(
     requestTimeout: LIMITS.requestSeconds * 1000,
     connectionTimeout: LIMITS.connectionSilenceSeconds * 1000,
     http: { maxHeaderSize: LIMITS.headerBytes },
+    routerOptions: { maxParamLength: LIMITS.tokenLength },
     trustProxy: settings.TRUSTED_PROXIES,
     // A request that arrives on an open connection during shutdown is still answered.
     return503OnClosing: false,
