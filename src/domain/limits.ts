@@ -115,7 +115,7 @@ export const RATES = {
 
   badProofsPerSender: { count: 60, perSeconds: 10 * MINUTE },
 
-  rosterFilesPerUser: { count: 120, perSeconds: 10 * MINUTE },
+  rosterFilesPerUser: { count: 60, perSeconds: 10 * MINUTE },
   hoursWorkbooksPerUser: { count: 60, perSeconds: 10 * MINUTE },
 
   packsPerUser: { count: 60, perSeconds: HOUR },

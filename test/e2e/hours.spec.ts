@@ -92,6 +92,8 @@ test('a roster is previewed and imported, once, and a CP949 file is refused', as
   await expect(phone.text('Nobody new to add')).toBeVisible()
   await phone.button('Done').click()
   await expect(phone.button(/Never signed/)).toHaveCount(4)
+  await phone.page.getByPlaceholder('Find a worker').fill('삼우')
+  await expect(phone.button(/Never signed/)).toHaveText([/^김민수.*삼우철강/])
   expect(await phone.files()).toEqual([])
 })
 

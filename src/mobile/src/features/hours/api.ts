@@ -22,7 +22,8 @@ import { usePages, type Pages } from '../workers/usePages'
 export function useHours(
   filter: HoursFilter & { search: string }
 ): Pages<RouteOutput<typeof listHours>> {
-  return usePages('hours', filter, (api, input) => api.call(listHours, input))
+  const api = useApi()
+  return usePages('hours', filter, (input) => api.call(listHours, input))
 }
 
 export function useHoursSummary(query: HoursFilter): UseQueryResult<CrewProgress> {

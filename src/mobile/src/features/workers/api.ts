@@ -24,7 +24,8 @@ import { usePages, type Pages } from './usePages'
 type RosterFilter = Omit<RouteInput<typeof listWorkers>['query'], 'offset'>
 
 export function useRoster(filter: RosterFilter): Pages<RouteOutput<typeof listWorkers>> {
-  return usePages('roster', filter, (api, input) => api.call(listWorkers, input))
+  const api = useApi()
+  return usePages('roster', filter, (input) => api.call(listWorkers, input))
 }
 
 export function useFlaggedSignatures(

@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import type { Api } from '../../api/client'
 import { useOnline } from '../../device/useOnline'
-import { useApi } from '../session/hooks'
 
 interface Page {
   items: { id: string }[]
@@ -23,15 +21,13 @@ export interface Pages<P extends Page> {
 export function usePages<Filter extends { search?: string }, P extends Page>(
   name: string,
   filter: Filter,
-  load: (api: Api, input: { query: Filter & { offset: number }; signal: AbortSignal }) => Promise<P>
+  load: (input: { query: Filter & { offset: number }; signal: AbortSignal }) => Promise<P>
 ): Pages<P> {
-  const api = useApi()
   const isOnline = useOnline()
   const { data, error, refetch, fetchNextPage, hasNextPage, isFetchingNextPage } = useInfiniteQuery(
     {
       queryKey: [name, filter],
-      queryFn: ({ pageParam: offset, signal }) =>
-        load(api, { query: { ...filter, offset }, signal }),
+      queryFn: ({ pageParam: offset, signal }) => load({ query: { ...filter, offset }, signal }),
       initialPageParam: 0,
       getNextPageParam: ({ nextOffset }) => nextOffset,
       subscribed: useIsFocused(),

@@ -15,6 +15,7 @@ type Headings = [column: number, heading: string][]
 const KNOWN = new Set(Object.values(HEADINGS).flat())
 const TITLE_BLOCK_LINES = 3
 const TABLES_ACROSS = 10
+const SAMPLED_LINES = 200
 
 /** A heading that is merged across columns counts once. */
 function headingsOf({ cells }: Line): Headings {
@@ -55,7 +56,7 @@ function jobTypeColumn(headings: Headings, lines: Line[], taken: unknown[]): Tab
   if (answers !== undefined) return { column: answers, read: jobTypeOfAnswer }
 
   const hits = new Map<number | undefined, number>()
-  for (const { cells } of lines) {
+  for (const { cells } of lines.slice(0, SAMPLED_LINES)) {
     for (const [column, { text }] of cells) {
       if (!taken.includes(column) && jobTypeOf(text)) hits.set(column, (hits.get(column) ?? 0) + 1)
     }

@@ -4,6 +4,8 @@ import { storable } from '@musarok/domain/text'
 import type { Place } from '@musarok/domain/workers/roster'
 
 const QUOTED_LENGTH = 40
+/** Far more than a name may have. One huge text can be shared by every cell of a workbook. */
+const CELL_LENGTH = 500
 
 /** A merged cell is one object in several places. `line` is where it begins. */
 export interface Cell {
@@ -25,7 +27,8 @@ export interface Sheet {
 }
 
 export function cellText(raw: string): string {
-  return storable(raw.replace(/[\u200b\u2060\ufeff\u00ad]/g, ''))
+  const start = raw.trim().slice(0, CELL_LENGTH)
+  return storable(start.replace(/[\u200b\u2060\ufeff\u00ad]/g, ''))
     .replace(/\s+/g, ' ')
     .trim()
 }
@@ -40,7 +43,7 @@ export function refusalAt(
   code: ErrorCode,
   details?: ErrorDetails
 ): Refusal {
-  return new Refusal(code, { sheet: sheet && `[${quoted(sheet)}] `, line, ...details })
+  return new Refusal(code, { sheet: sheet && `[${sheet}] `, line, ...details })
 }
 
 export const tooLong = (place: Place): Refusal =>

@@ -1,6 +1,6 @@
 import { posix } from 'node:path'
 import { Refusal } from '@musarok/domain/api/errors'
-import { cellText, createBudget, type Budget, type Line, type Sheet } from './sheet'
+import { cellText, createBudget, quoted, type Budget, type Line, type Sheet } from './sheet'
 import { localName, openParts, type Attributes, type ReadPart } from './xlsxParts'
 
 const MAX_SHEETS = 400
@@ -122,7 +122,7 @@ async function readVisibleSheets(bytes: Buffer): Promise<Sheet[]> {
   for (const tab of visible) {
     const id = Object.entries(tab).find(([name]) => localName(name) === 'id')?.[1]
     const path = pathOf(links.find(({ Id }) => Id === id))
-    const name = visible.length > 1 ? cellText(tab.name ?? '') : ''
+    const name = visible.length > 1 ? quoted(cellText(tab.name ?? '')) : ''
     sheets.push(await readSheet({ readPart, strings, budget }, path, name))
   }
   return sheets
