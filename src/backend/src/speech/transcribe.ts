@@ -1,5 +1,6 @@
 import type { Language } from '@musarok/domain/language'
 import type { TimedSentence } from '@musarok/domain/minutes/transcript'
+import { findActivity } from './audio/activity'
 import type { Decoder } from './audio/decoder'
 import { joinSpans, sourceSpan } from './audio/join'
 import { samplesIn, secondsOf } from './audio/samples'
@@ -78,7 +79,7 @@ export async function* transcribe(
     if (toHundredths(secondsOf(ahead)) === 0) return
     const audio = samplesIn(ahead, { start: 0, end: LOOK_AHEAD_SECONDS })
     const final = complete && reachesEnd && audio.length === ahead.length
-    const window = firstWindow(audio, WINDOW_SECONDS[kind], final)
+    const window = firstWindow(findActivity(audio), WINDOW_SECONDS[kind], final)
     if (!window) return
 
     const heard = await sentencesIn(audio, window)

@@ -26,7 +26,8 @@ const hann = Float32Array.from(
   (_, i) => Math.sin((Math.PI * i) / FFT_SIZE) ** 2
 )
 
-interface Activity {
+export interface Activity {
+  seconds: number
   /** The parts that may hold speech, in order and apart. The rest is silence or steady noise. */
   spans: Span[]
   /** How far each frame stands out from its background, in decibels. */
@@ -118,5 +119,5 @@ export function findActivity(samples: Float32Array): Activity {
     })
     start = kept.indexOf(1, end)
   }
-  return { spans, rise }
+  return { seconds: secondsOf(samples), spans, rise }
 }

@@ -1,9 +1,11 @@
-import { findActivity, FRAME_SECONDS } from './activity'
-import { lengthOf, secondsOf, type Span } from './samples'
+import { FRAME_SECONDS, type Activity } from './activity'
+import { lengthOf, type Span } from './samples'
 
 /** This much audio always has a first window. */
 export const LOOK_AHEAD_SECONDS = 50
-/** A window ends in the last part of its room, at the best pause there. */
+/** A window ends at the best pause after this share of its room. */
+const EARLIEST_PAUSE = 0.65
+/** With no such pause, it ends at the quietest moment after this share. */
 const EARLIEST_CUT = 0.75
 const PAUSE_FRAMES = 10
 /** The end of a growing file may be a torn frame or the start of a word. */
@@ -31,16 +33,15 @@ function quietestMoment(rise: Float32Array, { start, end }: Span): number {
  * there is none while more of it could still change the window.
  */
 export function firstWindow(
-  samples: Float32Array,
+  { seconds, spans, rise }: Activity,
   room: number,
   final: boolean
 ): Window | undefined {
-  const { spans, rise } = findActivity(samples)
-  const settled = secondsOf(samples) - (final ? 0 : UNSETTLED_SECONDS)
+  const settled = seconds - (final ? 0 : UNSETTLED_SECONDS)
   let used = 0
   let pause: { count: number; worth: number } | undefined
   for (const [index, span] of spans.entries()) {
-    if (used >= room * EARLIEST_CUT) {
+    if (used >= room * EARLIEST_PAUSE) {
       // A long pause is likely a sentence's end, and a late one fills the window.
       const worth = Math.min(1, span.start - spans[index - 1]!.end) + used / room
       if (!pause || worth > pause.worth) pause = { count: index, worth }
@@ -56,6 +57,6 @@ export function firstWindow(
   }
   const quietFor = settled - (spans.at(-1)?.end ?? 0)
   if (final || quietFor >= LONG_PAUSE_SECONDS) return { spans, end: settled }
-  if (secondsOf(samples) < LOOK_AHEAD_SECONDS) return undefined
+  if (seconds < LOOK_AHEAD_SECONDS) return undefined
   return { spans: spans.slice(0, -1), end: spans.at(-1)!.start }
 }
