@@ -108,7 +108,7 @@ export interface Rate {
   perSeconds: number
 }
 
-/** Every rate limit. A whole crew shares one address, so only bad tokens count per address. */
+/** Every rate limit. A whole crew shares one address, so nothing that a crew does counts per address. */
 export const RATES = {
   badTokensPerAddress: { count: 60, perSeconds: 10 * MINUTE },
   submissionsPerSignSession: { count: 4_000, perSeconds: 10 * MINUTE },
@@ -127,8 +127,13 @@ export const RATES = {
   dailyConfirmationsPerEmail: { count: 10, perSeconds: DAY },
   dailyConfirmationsPerOrganization: { count: 150, perSeconds: DAY },
 
-  codesPerAccount: { count: 5, perSeconds: 15 * MINUTE },
-  dailyCodesPerAccount: { count: 10, perSeconds: DAY },
+  /** Room for all of an organisation's managers to sign up in one office. */
+  codesPerNetwork: { count: 100, perSeconds: HOUR },
+  /** An asker is one e-mail address on one network, so a stranger uses up only their own share. */
+  codesPerAsker: { count: 5, perSeconds: 15 * MINUTE },
+  dailyCodesPerAsker: { count: 10, perSeconds: DAY },
+  /** From all networks together. Each code brings its tries, so this bounds guessing too. */
+  dailyCodesPerAccount: { count: 40, perSeconds: DAY },
   codeTriesPerAccount: { count: 10, perSeconds: 15 * MINUTE },
   passwordTriesPerAccount: { count: 10, perSeconds: 15 * MINUTE },
 } as const satisfies Record<string, Rate>

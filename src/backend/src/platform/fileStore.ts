@@ -15,6 +15,8 @@ export interface FileStore {
   putBytes(key: string, content: Uint8Array): Promise<void>
   /** Stores a local file, from its byte `start` on. */
   putFile(key: string, path: string, start?: number): Promise<void>
+  /** Rejects when the store cannot say. */
+  exists(key: string): Promise<boolean>
   stream(key: string): Promise<Readable>
   bytes(key: string): Promise<Uint8Array>
   remove(key: string): Promise<void>
@@ -53,6 +55,7 @@ export async function openFileStore(settings: PlatformSettings): Promise<FileSto
         .putStream(key, content, { ...DURABLE, contentLength: size - start })
         .finally(() => content.destroy())
     },
+    exists: (key) => disk.exists(key),
     stream: (key) => disk.getStream(key),
     bytes: (key) => disk.getBytes(key),
     remove: (key) => disk.delete(key),

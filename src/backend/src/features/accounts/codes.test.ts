@@ -8,7 +8,7 @@ import {
   signUp,
 } from '@musarok/domain/accounts/routes'
 import { LIMITS, RATES } from '@musarok/domain/limits'
-import { afterAll, afterEach, expect, test } from 'vitest'
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest'
 import { mailedCode, newEmail } from '../../../../../test/support/accounts'
 import { createClient } from '../../../../../test/support/client'
 import { newUser, PASSWORD } from '../../../../../test/support/fixtures'
@@ -110,7 +110,7 @@ test('only the mail tells whether an address has an account', async () => {
 test.each([
   ['passwordTriesPerAccount', 'wrong_credentials', (email) => logIn(email, 'a wrong guess')],
   ['codeTriesPerAccount', 'code_wrong', (email) => register(email, '123456')],
-  ['codesPerAccount', 'ok', (email) => ask(email, requestResetCode)],
+  ['codesPerAsker', 'ok', (email) => ask(email, requestResetCode)],
 ])('%s holds alike with and without an account', async (rate, answer, attempt) => {
   const { count, perSeconds } = RATES[rate]
   const expected = [...Array(count).fill(answer), 'too_many_tries']
@@ -120,6 +120,27 @@ test.each([
 
   server.clock.advance(perSeconds)
   expect(await outcomeOf(attempt(email))).toBe(answer)
+})
+
+test("one network can neither mail the world nor use up a stranger's codes", async () => {
+  const send = vi.spyOn(services.jobs, 'send').mockResolvedValue()
+  onTestFinished(() => send.mockRestore())
+  const askFrom = (ip, email = newEmail()) =>
+    nobody.call(requestResetCode, { body: { email }, headers: { 'x-forwarded-for': ip } })
+
+  const email = newEmail()
+  const { count, perSeconds } = RATES.codesPerAsker
+  for (let asked = 0; asked < RATES.dailyCodesPerAccount.count; asked += count) {
+    await repeat(count, () => askFrom('192.0.2.1', email))
+    server.clock.advance(perSeconds)
+  }
+  expect(await outcomeOf(askFrom('192.0.2.1', email))).toBe('too_many_tries')
+  expect(await outcomeOf(askFrom('192.0.2.2', email))).toBe('ok')
+
+  const hosts = Array.from({ length: RATES.codesPerNetwork.count }, (_, host) => host + 1)
+  await Promise.all(hosts.map((host) => askFrom(`2001:db8:1:1::${host}`)))
+  expect(await outcomeOf(askFrom('2001:db8:1:1:a:b:c:d'))).toBe('too_many_tries')
+  expect(await outcomeOf(askFrom('2001:db8:1:2::1'))).toBe('ok')
 })
 
 test('a mail is tried again when SMTP is down, and not when the address is refused', async () => {
@@ -171,5 +192,5 @@ test('the clean-up removes what has lapsed, and nothing else', async () => {
   const rowsOf = (table) => services.db.selectFrom(table).selectAll().execute()
   expect(await rowsOf('sessions')).toMatchObject([{ userId: id }])
   expect(await rowsOf('mailedCodes')).toMatchObject([{ email }])
-  expect(await rowsOf('rateCounters')).toHaveLength(2)
+  expect(await rowsOf('rateCounters')).toHaveLength(4)
 })

@@ -22,9 +22,21 @@ export const mailCodeJob: Job<CodeRequest> = {
   work: { localConcurrency: 2, burstWhenBatchFull: true },
 }
 
+/** An IPv6 subscriber is free to choose the second half of their address. */
+const networkOf = (ip: string): string =>
+  ip.includes('.') ? ip : ip.replace(/::.*/, '').split(':', 4).join(':')
+
 /** Does the same work for every address. Only the mail tells whether it has an account. */
-export async function requestCode(platform: Platform, request: CodeRequest): Promise<void> {
-  await throttle(platform, 'codesPerAccount', request.email)
+export async function requestCode(
+  platform: Platform,
+  request: CodeRequest,
+  ip: string
+): Promise<void> {
+  const network = networkOf(ip)
+  const asker = `${request.email} ${network}`
+  await throttle(platform, 'codesPerNetwork', network)
+  await throttle(platform, 'codesPerAsker', asker)
+  await throttle(platform, 'dailyCodesPerAsker', asker)
   await throttle(platform, 'dailyCodesPerAccount', request.email)
   await platform.jobs.send(platform.db, mailCodeJob, request)
 }

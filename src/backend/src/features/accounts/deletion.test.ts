@@ -3,12 +3,22 @@ import { join } from 'node:path'
 import { deleteAccount, getAccount, signIn, signInToDelete } from '@musarok/domain/accounts/routes'
 import { getDocument } from '@musarok/domain/documents/routes'
 import { LIMITS } from '@musarok/domain/limits'
-import { handOverRole, listSuccessors } from '@musarok/domain/organizations/routes'
+import {
+  createOrganization,
+  handOverRole,
+  listSuccessors,
+} from '@musarok/domain/organizations/routes'
 import { sql } from 'kysely'
 import { afterAll, afterEach, expect, test } from 'vitest'
 import { createClient } from '../../../../../test/support/client'
 import { newFinalDocument } from '../../../../../test/support/documents'
-import { newDraft, newManager, newSupervisor, PASSWORD } from '../../../../../test/support/fixtures'
+import {
+  newDraft,
+  newManager,
+  newSupervisor,
+  newUser,
+  PASSWORD,
+} from '../../../../../test/support/fixtures'
 import { newRecording } from '../../../../../test/support/recordings'
 import { startTestServer } from '../../../../../test/support/server'
 import { organizationFolder } from '../../platform/fileStore'
@@ -101,6 +111,10 @@ test("deleting an organisation purges its rows and files, and nobody else's", as
   await expect.poll(() => hasFiles(supervisor)).toBe(false)
   expect(await tablesThatMention(id)).toEqual([])
   expect(await tablesThatMention(supervisor.orgId)).toEqual(['audit_events'])
+  const body = { id: supervisor.orgId, name: '한빛건설', siteName: '성수동 현장' }
+  await expect((await newUser(server)).call(createOrganization, { body })).rejects.toMatchObject({
+    status: 404,
+  })
   expect(hasFiles(neighbour)).toBe(true)
   expect(await neighbour.call(getDocument, { params: kept })).toMatchObject({ status: 'final' })
 })

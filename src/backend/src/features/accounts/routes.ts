@@ -24,13 +24,13 @@ function carried(token: string | undefined, request: FastifyRequest): CarriedInv
 
 function serveEmailEntry(api: Api, services: Services): void {
   api.handle(routes.requestSignUpCode, ({ body, request }) =>
-    requestCode(services, { ...body, purpose: 'signUp', language: languageOf(request) })
+    requestCode(services, { ...body, purpose: 'signUp', language: languageOf(request) }, request.ip)
   )
   api.handle(routes.signUp, ({ body, request }) =>
     signUpByEmail(services, body, languageOf(request))
   )
   api.handle(routes.requestResetCode, ({ body, request }) =>
-    requestCode(services, { ...body, purpose: 'reset', language: languageOf(request) })
+    requestCode(services, { ...body, purpose: 'reset', language: languageOf(request) }, request.ip)
   )
   api.handle(routes.resetPassword, ({ body }) => resetPasswordByCode(services, body))
   api.handle(routes.signIn, async ({ body, request }) =>

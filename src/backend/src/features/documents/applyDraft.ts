@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import {
   blankHazardRow,
   differingKeys,
-  hasText,
   type Changes,
   type HazardRow,
   type Source,
@@ -15,6 +14,7 @@ import { storable } from '@musarok/domain/text'
 import type { Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
 import { lockDocumentRow } from './access'
+import { withSpokenHazards } from './spokenHazards'
 import { contentColumns, recordChange } from './update'
 
 interface DraftResult {
@@ -24,7 +24,7 @@ interface DraftResult {
   at: Date
 }
 
-/** Fills the fields that no person has touched. A final or deleted document is left alone. */
+/** Fills in what no person has touched. A final or deleted document is left alone. */
 export async function applyDraft(
   trx: Trx,
   { id }: Pick<DocumentRow, 'id'>,
@@ -38,11 +38,12 @@ export async function applyDraft(
   const lines = free.flatMap((field) => evidenceFor(field, result))
   const textOf = (field: DraftedField): string =>
     lines.flatMap((line) => (line.field === field ? line.text : [])).join('\n')
+  const { hazards, draftedHazards } = withSpokenHazards(document, hazardRows(result))
   const changes: Changes = {
     fields: Object.fromEntries(
       free.map((field) => [field, fit(textOf(field), LIMITS.fieldLength)])
     ),
-    ...(isFree(document, 'hazards') && { hazards: hazardRows(document.hazards, result) }),
+    hazards,
   }
 
   const keys = differingKeys(document, changes)
@@ -55,16 +56,16 @@ export async function applyDraft(
     {
       ...contentColumns(document, changes, { keys, byPerson: false }),
       evidence: JSON.stringify([...keptLines, ...lines]),
+      draftedHazards: JSON.stringify(draftedHazards),
       aiDrafted: true,
     }
   )
 }
 
 /** Clearing the AI's text is a decision. Typing and clearing before it wrote anything is not. */
-function isFree(document: DocumentRow, key: DraftedField | 'hazards'): boolean {
+function isFree(document: DocumentRow, key: DraftedField): boolean {
   if (!document.fieldMarks[key]?.byPerson) return true
-  const isFilled = key === 'hazards' ? document.hazards.some(hasText) : document.fields[key]?.trim()
-  return !isFilled && !document.aiDrafted
+  return !document.fields[key]?.trim() && !document.aiDrafted
 }
 
 const fit = (text: string, maxLength: number): string =>
@@ -85,10 +86,9 @@ function evidenceFor(field: DraftedField, { draft, sentences }: DraftResult): Ev
   }))
 }
 
-function hazardRows(before: HazardRow[], { draft, sentences }: DraftResult): HazardRow[] {
-  return draft.hazards.slice(0, LIMITS.hazardsPerDocument).map((row, index) => ({
-    // With the same ids, the same result a second time is no change.
-    ...blankHazardRow(before[index]?.id ?? randomUUID()),
+function hazardRows({ draft, sentences }: DraftResult): HazardRow[] {
+  return draft.hazards.map((row) => ({
+    ...blankHazardRow(randomUUID()),
     hazard: fit(row.hazard, LIMITS.hazardTextLength),
     countermeasure: fit(row.countermeasure, LIMITS.hazardTextLength),
     kind: row.kind,

@@ -1,18 +1,15 @@
 import type { EarlierWording } from '@musarok/domain/documents/routes'
-import { matchKey } from '@musarok/domain/text'
 import type { Database } from '../../platform/database/database'
 import type { Member } from '../../platform/http/actor'
 import { hazardLikeness, SAME_HAZARD } from '../minutes/likeness'
 import { findDocument } from './access'
+import { wordingKey } from './spokenHazards'
 
 /** About a quarter of a year of meetings. The limits bound the comparisons of one request. */
 const RECENT_DOCUMENTS = 80
 const RECENT_ROWS = 400
 const COMPARED_ROWS = 40
 const COMPARED_LENGTH = 200
-
-const wordingKey = (row: Pick<EarlierWording, 'hazard' | 'countermeasure'>): string =>
-  `${matchKey(row.hazard)}\n${matchKey(row.countermeasure)}`
 
 /** For each hazard, the site's closest final wording of it; among equals, the latest. */
 export async function findEarlierWordings(

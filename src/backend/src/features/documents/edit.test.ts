@@ -141,6 +141,46 @@ describe("the AI's result", () => {
     })
   })
 
+  test('adds spoken hazards beside typed ones, and never undoes what a person did to a row', async () => {
+    const sentences = [0, 5, 10].map((start) => ({ ...source, start, end: start + 5, text: '…' }))
+    const typed = hazardRow('개구부 추락')
+    const { id } = await newFilledDraft(manager, { hazards: [typed] })
+    async function hear(...rows) {
+      const hazards = rows.map(([hazard, kind, at]) => ({
+        ...hazardRow(hazard, '', { kind }),
+        sentences: [at],
+      }))
+      await draftByAi(manager, id, { sentences, hazards })
+      return read({ id })
+    }
+
+    const first = await hear(['감전', 'electric', 0], ['화재', 'fire', 0], ['끼임', 'caught', 1])
+    expect(first.hazards).toMatchObject([
+      typed,
+      { hazard: '감전' },
+      { hazard: '화재' },
+      { hazard: '끼임' },
+    ])
+    const [, , fire, caught] = first.hazards
+    const changed = { ...caught, countermeasure: '덮개 설치' }
+    await edit(manager, first, { hazards: [typed, fire, changed] })
+
+    const reworded = [
+      ['전선 감전', 'electric', 0],
+      ['용접 화재', 'fire', 0],
+      ['롤러 끼임', 'caught', 1],
+      ['자재 낙하', 'struck', 2],
+    ]
+    const second = await hear(...reworded)
+    expect(second.hazards).toMatchObject([
+      typed,
+      { hazard: '용접 화재' },
+      changed,
+      { hazard: '자재 낙하' },
+    ])
+    expect(await hear(...reworded)).toEqual(second)
+  })
+
   test('is not held back by an empty row, and a second time changes nothing', async () => {
     const draft = await newFilledDraft(manager, { hazards: [hazardRow('')] })
     await draftByAi(manager, draft.id, result('비계 해체'))

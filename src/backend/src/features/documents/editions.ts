@@ -73,7 +73,8 @@ export async function isEditionIntact(
   const { text, snapshot, finalization } = await findEdition(db, member, key)
   const photos: Digests = {}
   for (const { id, fileKey } of await photoRows(db, snapshot.form.photos)) {
-    if (fileKey) photos[id] = sha256(Buffer.from(await files.bytes(fileKey)))
+    if (fileKey && (await files.exists(fileKey)))
+      photos[id] = sha256(Buffer.from(await files.bytes(fileKey)))
   }
   return (
     sha256(text) === finalization.sha256 &&

@@ -146,7 +146,7 @@ describe('editions', () => {
     )
   })
 
-  test('a swapped photo or altered strokes fail verification', async () => {
+  test('a swapped or lost photo, or altered strokes fail verification', async () => {
     const [first, second] = [await finalWithPhoto(), await finalWithPhoto()]
     const { fileKey } = await db
       .selectFrom('photos')
@@ -163,6 +163,8 @@ describe('editions', () => {
 
     expect(await on(verifyEdition, first, 1)).toEqual({ intact: false })
     expect(await on(verifyEdition, second, 1)).toEqual({ intact: false })
+    await files.remove(fileKey)
+    expect(await on(verifyEdition, first, 1)).toEqual({ intact: false })
   })
 
   test('an edition stays whole after its photo is removed and a signature voided', async () => {

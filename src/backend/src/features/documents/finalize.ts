@@ -2,6 +2,7 @@ import { Refusal } from '@musarok/domain/api/errors'
 import { hasText } from '@musarok/domain/documents/content'
 import type { Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
+import { closeSessions } from '../signing/sessions'
 import { lockDocument } from './access'
 import { storeEdition } from './editions'
 import { readDocument } from './read'
@@ -19,11 +20,7 @@ export async function finalize(platform: Platform, member: Member, id: string): 
     const at = platform.now()
     const hazards = document.hazards.filter(hasText)
     const edition = await storeEdition(trx, { ...document, hazards }, { at, byName: member.name })
-    await trx
-      .updateTable('signSessions')
-      .set({ open: false })
-      .where('documentId', '=', id)
-      .execute()
+    await closeSessions(trx, id)
     await recordChange(
       trx,
       row,

@@ -13,6 +13,7 @@ import type { Job } from '../../platform/jobs'
 import type { Platform } from '../../platform/platform'
 import { sha256 } from '../../platform/tokens'
 import { findDocument, lockDocument } from './access'
+import { claimFile } from './claimFile'
 import { encodePhoto } from './photoImage'
 import { recordChange } from './update'
 
@@ -35,32 +36,25 @@ export async function attachPhoto(
   const fileKey = `${folder}/photos/${randomUUID()}.jpg`
   await files.putBytes(fileKey, image)
 
-  try {
-    const isNew = await db.transaction().execute(async (trx) => {
-      const document = await lockDocument(trx, member, photo.documentId)
-      if (await findPhoto(trx, photo)) return false
-      await recordPhotoChange(platform, trx, member, document, 'photo.added', photo)
-      await requireRoom(trx, document.id)
-      await trx
-        .insertInto('photos')
-        .values({
-          ...photo,
-          takenAt: new Date(photo.takenAt),
-          position: document.revision,
-          fileKey,
-          sha256: sha256(image),
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('id')
-        .executeTakeFirstOrThrow(() => new Refusal('not_found'))
-      return true
-    })
-    if (!isNew) await files.remove(fileKey)
-  } catch (error) {
-    // After any other failure the commit may still have happened, so the file has to stay.
-    if (error instanceof Refusal) await files.remove(fileKey)
-    throw error
-  }
+  await claimFile(platform, fileKey, async (trx) => {
+    const document = await lockDocument(trx, member, photo.documentId)
+    if (await findPhoto(trx, photo)) return false
+    await recordPhotoChange(platform, trx, member, document, 'photo.added', photo)
+    await requireRoom(trx, document.id)
+    await trx
+      .insertInto('photos')
+      .values({
+        ...photo,
+        takenAt: new Date(photo.takenAt),
+        position: document.revision,
+        fileKey,
+        sha256: sha256(image),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('not_found'))
+    return true
+  })
 }
 
 export async function setCaption(

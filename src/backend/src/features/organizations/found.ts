@@ -4,6 +4,7 @@ import { LIMITS } from '@musarok/domain/limits'
 import { addSeconds } from 'date-fns'
 import { audit } from '../../platform/audit'
 import type { Platform } from '../../platform/platform'
+import { wasDeleted } from './dissolve'
 
 /** Makes the user the supervisor of a new organisation on trial. A repeat changes nothing. */
 export async function foundOrganization(
@@ -23,6 +24,8 @@ export async function foundOrganization(
       .executeTakeFirstOrThrow()
     if (user.orgId === orgId) return
     if (user.orgId) throw new Refusal('already_in_organization')
+    // A store goes on marking renewals with that id, and they must not reach a stranger.
+    if (await wasDeleted(trx, orgId)) throw new Refusal('not_found')
 
     await trx
       .insertInto('organizations')

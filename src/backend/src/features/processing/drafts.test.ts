@@ -97,7 +97,7 @@ test('what is typed while the form is being written stays', async () => {
   await gate.reached()
   await edit(suite.member, await suite.read(id), { hazards: [hazardRow('typed')] })
   gate.open()
-  expect(hazardsOf(await suite.processed(id))).toEqual(['typed'])
+  expect(hazardsOf(await suite.processed(id))).toEqual(['typed', 'said'])
 })
 
 describe('a training of several recordings', () => {

@@ -3,6 +3,7 @@ import type { Trx } from '../../platform/database/database'
 import type { SegmentRow } from '../../platform/database/tables/recordings'
 import type { Job } from '../../platform/jobs'
 import type { Platform } from '../../platform/platform'
+import { claimFile } from '../documents/claimFile'
 import { purgeFolder } from '../documents/delete'
 import { piecesFolder, recordingFolder } from './folders'
 import type { OpenRecording } from './open'
@@ -59,7 +60,7 @@ async function join(platform: Platform, segment: SegmentRow, folder: string): Pr
   const fileKey = `${folder}/${segment.position}-${randomUUID()}`
   await withSegmentFile(platform, segment.id, ({ path }) => files.putFile(fileKey, path))
 
-  const isUsed = await db.transaction().execute(async (trx) => {
+  await claimFile(platform, fileKey, async (trx) => {
     const { numDeletedRows } = await trx
       .deleteFrom('recordingPieces')
       .where('segmentId', '=', segment.id)
@@ -73,5 +74,4 @@ async function join(platform: Platform, segment: SegmentRow, folder: string): Pr
       .execute()
     return true
   })
-  if (!isUsed) await files.remove(fileKey)
 }

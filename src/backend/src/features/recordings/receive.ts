@@ -4,11 +4,13 @@ import { Refusal } from '@musarok/domain/api/errors'
 import { LIMITS } from '@musarok/domain/limits'
 import type { sendPiece } from '@musarok/domain/recordings/routes'
 import type { z } from 'zod'
+import type { Database } from '../../platform/database/database'
 import type { SegmentRow } from '../../platform/database/tables/recordings'
 import type { Member } from '../../platform/http/actor'
 import { tooLarge } from '../../platform/http/refusals'
 import type { Upload } from '../../platform/http/upload'
 import type { Platform } from '../../platform/platform'
+import { claimFile } from '../documents/claimFile'
 import { onAudio } from '../processing/events'
 import { piecesFolder, recordingFolder } from './folders'
 import { admitAudio, openRecording } from './open'
@@ -51,15 +53,12 @@ export async function receivePiece(
     platform.files.putFile(fileKey, path, start),
   ])
 
-  try {
-    const outcome = await append(platform, member, form, { onto, fileKey, endByte, hashState })
-    if (!outcome.appended) await platform.files.remove(fileKey)
-    return outcome.bytes
-  } catch (error) {
-    // After any other failure the commit may have gone through, so the file has to stay.
-    if (error instanceof Refusal) await platform.files.remove(fileKey)
-    throw error
-  }
+  const isAppended = await append(platform, member, form, { onto, fileKey, endByte, hashState })
+  return isAppended ? endByte : ((await findSegment(platform.db, form))?.bytes ?? 0)
+}
+
+async function findSegment(db: Database, form: PieceForm): Promise<SegmentRow | undefined> {
+  return (await segmentsOf(db, form.id)).find(({ position }) => position === form.segment)
 }
 
 function requireWithinLimits(segments: SegmentRow[], position: number, newBytes: number): void {
@@ -69,18 +68,17 @@ function requireWithinLimits(segments: SegmentRow[], position: number, newBytes:
     throw new Refusal('recording_fragmented')
 }
 
+/** False when another request has changed the segment first. */
 function append(
   platform: Platform,
   member: Member,
   form: PieceForm,
   { onto, fileKey, endByte, hashState }: Addition
-): Promise<{ appended: boolean; bytes: number }> {
-  return platform.db.transaction().execute(async (trx) => {
+): Promise<boolean> {
+  return claimFile(platform, fileKey, async (trx) => {
     const opened = await openRecording(trx, platform, member, form)
-    const segments = await segmentsOf(trx, form.id)
-    const current = segments.find(({ position }) => position === form.segment)
-    const wasOvertaken = current?.id !== onto?.id || current?.bytes !== onto?.bytes
-    if (wasOvertaken) return { appended: false, bytes: current?.bytes ?? 0 }
+    const current = await findSegment(trx, form)
+    if (current?.id !== onto?.id || current?.bytes !== onto?.bytes) return false
     if (opened.recording.state !== 'receiving') throw new Refusal('recording_sealed')
 
     const segmentId = onto?.id ?? randomUUID()
@@ -95,6 +93,6 @@ function append(
       .values({ segmentId, startByte: onto?.bytes ?? 0, endByte, fileKey })
       .execute()
     await onAudio(trx, platform, opened)
-    return { appended: true, bytes: endByte }
+    return true
   })
 }

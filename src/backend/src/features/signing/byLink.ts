@@ -4,6 +4,7 @@ import type { SessionState, SigningOutcome } from '@musarok/domain/signing/route
 import type { PageSignature } from '@musarok/domain/signing/submission'
 import { publicTopic } from '@musarok/domain/signing/topic'
 import { statusAt } from '@musarok/domain/subscription/status'
+import { sql } from 'kysely'
 import type { Database, Trx } from '../../platform/database/database'
 import type { Platform } from '../../platform/platform'
 import { throttle } from '../../platform/throttle'
@@ -25,6 +26,12 @@ interface LinkedSession {
   state: SessionState
 }
 
+/** Otherwise a manager who has lost the site could go on adding signatures through their link. */
+const isOpen = sql<boolean>`s.open and (
+  exists (select from sites where id = d.site_id and manager_id = s.opened_by)
+  or exists (select from users where id = s.opened_by and org_id = d.org_id and role = 'supervisor')
+)`
+
 async function findSession(
   db: Database,
   token: string,
@@ -34,7 +41,8 @@ async function findSession(
     .selectFrom('signSessions as s')
     .innerJoin('documents as d', 'd.id', 's.documentId')
     .innerJoin('organizations as o', 'o.id', 'd.orgId')
-    .select(['s.id', 's.documentId', 's.open', 's.expiresAt', 'o.subStatus', 'o.accessEndsAt'])
+    .select(['s.id', 's.documentId', 's.expiresAt', 'o.subStatus', 'o.accessEndsAt'])
+    .select(isOpen.as('open'))
     .where('s.token', '=', token)
     .executeTakeFirst()
   return session && { ...session, state: stateAt(session, statusAt(session, now), now) }

@@ -9,6 +9,7 @@ import {
 import { LIMITS, RATES } from '@musarok/domain/limits'
 import { drawSignature } from '@musarok/domain/signing/draw'
 import * as routes from '@musarok/domain/signing/routes'
+import { deactivateMember } from '@musarok/domain/team/routes'
 import { sql } from 'kysely'
 import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest'
 import { edit } from '../../../../../test/support/documents'
@@ -54,6 +55,25 @@ describe('a session', () => {
       state: 'open',
       signatures: [{ name: 'Nguyễn Văn Đức', method: 'qr', suggestion: '3층 난간이 흔들립니다' }],
     })
+  })
+
+  test("ends with its member's access, and Close signing ends everyone's", async () => {
+    const [leaver, other] = [await newManager(manager), await newManager(manager)]
+    const [left, moved] = [await newDraft(leaver), await newDraft(other)]
+    const lost = [await showQr(leaver, left.id), await showQr(other, moved.id)]
+    const own = await showQr(manager, left.id)
+
+    await manager.call(deactivateMember, { params: leaver })
+    await edit(manager, moved, { siteId: manager.siteId })
+    for (const { submit, token } of lost) {
+      await refused(submit(), 'signing_closed')
+      expect(await pageOf(token)).toEqual({ state: 'closed' })
+    }
+    expect(await own.submit()).toBe('signed')
+
+    const colleagues = await showQr(await newManager(manager, { siteId: manager.siteId }), draft.id)
+    await manager.call(routes.closeSignSession, { params: qr })
+    await refused(colleagues.submit(), 'signing_closed')
   })
 
   test('expires after two hours, and the next one has another token', async () => {

@@ -11,6 +11,7 @@ import {
 import type { SubscriptionStatus } from '@musarok/domain/subscription/status'
 import { addSeconds, differenceInSeconds } from 'date-fns'
 import { audit } from '../../platform/audit'
+import type { Trx } from '../../platform/database/database'
 import { lookUp } from '../../platform/database/lookUp'
 import { requireSite, type Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
@@ -29,6 +30,7 @@ export function stateAt(
   return now < session.expiresAt ? 'open' : 'expired'
 }
 
+/** Each member gets a token of their own, which ends with their access to the document. */
 export async function openSigning(
   services: Services,
   member: Member,
@@ -40,8 +42,7 @@ export async function openSigning(
     const current = await trx
       .selectFrom('signSessions')
       .selectAll()
-      .where('documentId', '=', documentId)
-      .where('open', '=', true)
+      .where(({ and }) => and({ documentId, openedBy: member.id, open: true }))
       .where('expiresAt', '>', at)
       .executeTakeFirst()
     if (current) return current
@@ -49,6 +50,7 @@ export async function openSigning(
     const session = {
       id: randomUUID(),
       documentId,
+      openedBy: member.id,
       token: randomToken(128),
       expiresAt: addSeconds(at, LIMITS.signSessionSeconds),
     }
@@ -92,6 +94,15 @@ export async function readSigning(
   return { state, secondsLeft, revision: session.revision, signatures: session.signatures }
 }
 
+/** Ends every member's QR code of a locked document. */
+export async function closeSessions(trx: Trx, documentId: string): Promise<void> {
+  await trx
+    .updateTable('signSessions')
+    .set({ open: false })
+    .where(({ and }) => and({ documentId, open: true }))
+    .execute()
+}
+
 /** Under the document's lock, so that no signature arrives after the answer. */
 export async function closeSigning(platform: Platform, member: Member, id: string): Promise<void> {
   await platform.db.transaction().execute(async (trx) => {
@@ -101,21 +112,16 @@ export async function closeSigning(platform: Platform, member: Member, id: strin
       .where('id', '=', id)
       .executeTakeFirstOrThrow(() => new Refusal('not_found'))
     const { orgId } = await lockDocument(trx, member, documentId)
-    const closed = await trx
-      .updateTable('signSessions')
-      .set({ open: false })
-      .where('id', '=', id)
-      .where('open', '=', true)
-      .returning('id as sessionId')
-      .executeTakeFirst()
-    if (!closed) return
+    // A late repeat must not close a session that was opened since.
+    if (!(await findSigning(trx, id))?.open) return
+    await closeSessions(trx, documentId)
     await audit(trx, {
       action: 'signing.closed',
       at: platform.now(),
       orgId,
       actorId: member.id,
       documentId,
-      details: closed,
+      details: { sessionId: id },
     })
   })
 }

@@ -9,6 +9,7 @@ export const documents = /* sql */ `
     date date not null,
     fields jsonb not null default '{}',
     hazards jsonb not null default '[]',
+    drafted_hazards jsonb not null default '[]',
     evidence jsonb not null default '[]',
     transcript text not null default '',
     entered_minutes integer,

@@ -2,6 +2,7 @@ export const signing = /* sql */ `
   create table sign_sessions (
     id uuid primary key,
     document_id uuid not null references documents on delete cascade,
+    opened_by uuid not null,
     token text not null unique,
     expires_at timestamptz not null,
     open boolean not null default true

@@ -30,6 +30,8 @@ export interface DocumentTables {
     date: string
     fields: JSONColumnType<Fields, string | undefined>
     hazards: JSONColumnType<HazardRow[], string | undefined>
+    /** The AI's rows as it wrote them, also those that a person has since changed or deleted. */
+    draftedHazards: JSONColumnType<HazardRow[], string | undefined>
     evidence: JSONColumnType<Evidence[], string | undefined>
     transcript: Generated<string>
     enteredMinutes: number | null

@@ -6,6 +6,8 @@ export interface SigningTables {
   signSessions: {
     id: string
     documentId: string
+    /** The only member who was given the token. */
+    openedBy: string
     token: string
     expiresAt: Date
     open: Generated<boolean>
