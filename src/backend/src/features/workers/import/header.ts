@@ -5,6 +5,8 @@ import { headingOf, HEADINGS, jobTypeOf, jobTypeOfAnswer } from './words'
 /** The lines under one header, and the columns in which they give a worker. */
 export interface Table {
   lines: Line[]
+  /** It has a line for each day, so a name that recurs is the same person. */
+  isLog: boolean
   name: number
   employer: number | undefined
   jobType: { column: number; read(text: string): JobType | undefined } | undefined
@@ -77,7 +79,14 @@ function tablesUnder(header: Line, lines: Line[], sheet: string): Table[] {
   return blocks.flatMap((block) =>
     columnsUnder(block, HEADINGS.name).map((name) => {
       const [employer] = columnsUnder(block, HEADINGS.employer)
-      return { lines, name, employer, jobType: jobTypeColumn(block, lines, [name, employer]) }
+      const isLog = columnsUnder(block, HEADINGS.day).length > 0
+      return {
+        lines,
+        isLog,
+        name,
+        employer,
+        jobType: jobTypeColumn(block, lines, [name, employer]),
+      }
     })
   )
 }

@@ -125,6 +125,13 @@ describe('reads like a clean file', () => {
     ])
   })
 
+  test('a log beside the roster, with a line for each worker and day', async () => {
+    const log = ['1/4', '1/5'].flatMap((day) => CLEAN.map(({ name }) => [name, day]))
+    expect(
+      await rowsOf(xlsxOf({ 명단: [HEADER, ...LINES], 내역: [['성명', '일자'], ...log] }))
+    ).toEqual(CLEAN)
+  })
+
   test('any roster, in any layout, as CSV and as .xlsx', async () => {
     const name = fc.oneof(
       fc.stringMatching(/^[김이박계소][가-깋]{1,3}$/),

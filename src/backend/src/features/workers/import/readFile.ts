@@ -30,11 +30,12 @@ async function sheetsOf(bytes: Buffer): Promise<Sheet[]> {
 
 /**
  * The people of an .xlsx or CSV roster. Within a sheet, every line is a person of its own. One who
- * recurs on a later sheet, as with a sheet for each month, is the same person.
+ * recurs in a log or on a later sheet, as with a sheet for each month, is the same person.
  */
 export async function readRosterFile(bytes: Buffer): Promise<RosterFile> {
   const file: RosterFile = { rows: [], skipped: [] }
   const inFile = new Map<string, number>()
+  const names = new Set<string>()
   let hasHeader = false
 
   for (const sheet of await sheetsOf(bytes)) {
@@ -45,19 +46,23 @@ export async function readRosterFile(bytes: Buffer): Promise<RosterFile> {
       file.skipped.push({ sheet: sheet.name, line: first.line, text: '', reason: 'noHeader' })
 
     const onSheet = new Map<string, number>()
-    for (const { row, ...line } of tables.flatMap((table) => [...readTable(table, sheet.name)])) {
+    const readings = tables.flatMap((table) => [...readTable(table, sheet.name)])
+    for (const { row, isLog, ...line } of readings) {
       if (!row) {
         file.skipped.push({ ...line, reason: 'noName' })
         continue
       }
-      const person = `${matchKey(row.name)} ${employerKey(row.employer)}`
+      const name = matchKey(row.name)
+      const person = `${name} ${employerKey(row.employer)}`
       const count = (onSheet.get(person) ?? 0) + 1
       onSheet.set(person, count)
-      if (count <= (inFile.get(person) ?? 0)) {
+      const isLoggedAgain = isLog && (row.employer ? inFile.has(person) : names.has(name))
+      if (isLoggedAgain || count <= (inFile.get(person) ?? 0)) {
         file.skipped.push({ ...line, reason: 'repeated' })
         continue
       }
       inFile.set(person, count)
+      names.add(name)
       if (file.rows.push(row) > LIMITS.rosterWorkers) throw tooLong(line)
     }
   }

@@ -12,7 +12,7 @@ const GARBLED = /^#[A-Z/0]+!?$|[?\uFFFD]|[\u00A1-\u00FF]{4}|<\/\w+>|&#?\w+;|\[[\
 const LOST = /^[?\uFFFD ]+$/
 
 /** A line of a table: a worker, or else what stands in the name's place. */
-export type Reading = Place & { text: string; row?: RosterRow }
+type Reading = Place & { text: string; row?: RosterRow; isLog?: boolean }
 
 function checked(text: string, place: Place): string {
   const details = { value: quoted(text), length: LIMITS.nameLength }
@@ -61,7 +61,12 @@ export function* readTable(table: Table, sheet: string): Generator<Reading> {
       // A name's cell that is merged across the other columns is a subheading.
       const isWorker = !others.includes(name) && namesWorker(table, line, name)
       if (isWorker) above = rowOf(table, line, place, above)
-      yield { ...place, text: quoted(name.text), row: isWorker ? above : undefined }
+      yield {
+        ...place,
+        text: quoted(name.text),
+        row: isWorker ? above : undefined,
+        isLog: table.isLog,
+      }
     }
   }
 }

@@ -26,6 +26,7 @@ export const HEADINGS = {
   ),
   jobType: words('직종구분 사무직구분 사무직비사무직 직종 직군 jobtype'),
   isOffice: words('사무직여부'),
+  day: words('일자 날짜 교육일 교육일자 작업일자 근무일자 출역일자 date'),
   /** Beside it, "이름" is only the given name. */
   familyName: words('성 surname lastname familyname'),
 }
