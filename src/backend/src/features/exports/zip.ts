@@ -1,10 +1,9 @@
 import { once } from 'node:events'
 import { createWriteStream } from 'node:fs'
-import { Readable, type PassThrough } from 'node:stream'
-import { finished, pipeline } from 'node:stream/promises'
-import { setImmediate } from 'node:timers/promises'
+import { Readable } from 'node:stream'
+import { pipeline } from 'node:stream/promises'
 import { LIMITS } from '@musarok/domain/limits'
-import { ZipFile } from 'yazl'
+import ZipStream from 'zip-stream'
 
 /** Each call resolves once the disk has caught up, which keeps memory flat. */
 export interface Zip {
@@ -17,40 +16,44 @@ export interface Zip {
 /** Writes a zip to a local file, and gives its size with what `fill` returned. */
 export async function writeZip<Result>(
   path: string,
-  mtime: Date,
+  date: Date,
   fill: (zip: Zip) => Promise<Result>
 ): Promise<Result & { bytes: number }> {
-  const zip = new ZipFile()
-  const output = zip.outputStream as PassThrough
+  const zip = new ZipStream({ zlib: { level: 1 } })
   const file = createWriteStream(path, { mode: 0o600 })
   // Either side's failure stops the other, which would wait for it for ever.
   const failure = new AbortController()
   const { signal } = failure
-  const written = pipeline(output, file, { signal }).catch((error: unknown) => failure.abort(error))
+  const written = pipeline(zip, file, { signal }).catch((error: unknown) => failure.abort(error))
   let entries = 0
+
+  async function addEntry(name: string, source: Buffer | Readable): Promise<void> {
+    entries += 1
+    // A stream is always deflated: Android cannot open a stored entry whose size comes after it.
+    const store = Buffer.isBuffer(source)
+    const added = once(zip, 'added', { signal })
+    zip.entry(source, { name, date, store }, (error) =>
+      error ? failure.abort(error) : zip.emit('added')
+    )
+    await added
+    if (zip.writableNeedDrain) await once(zip, 'drain', { signal })
+  }
 
   try {
     const result = await fill({
-      async add(name, content) {
-        entries += 1
-        zip.addBuffer(Buffer.from(content), name, { mtime, compress: false })
-        await setImmediate(undefined, { signal })
-        if (output.writableNeedDrain) await once(output, 'drain', { signal })
-      },
-      async addStream(name, content) {
-        entries += 1
-        const stream = Readable.from(content, { objectMode: false, signal })
-        // Also for audio: Android cannot open a stored entry whose size comes after it.
-        zip.addReadStream(stream, name, { mtime, compressionLevel: 1 })
-        await finished(stream)
-      },
+      add: (name, content) => addEntry(name, Buffer.from(content)),
+      addStream: (name, content) =>
+        addEntry(name, Readable.from(content, { objectMode: false, signal })),
       isFull: () =>
         file.bytesWritten >= LIMITS.archivePartBytes || entries >= LIMITS.archivePartFiles,
     })
-    zip.end()
+    zip.finalize()
     await written
     signal.throwIfAborted()
     return { ...result, bytes: file.bytesWritten }
+  } catch (error) {
+    // The first failure, and not the aborts that follow from it.
+    throw signal.reason ?? error
   } finally {
     failure.abort()
     await written
