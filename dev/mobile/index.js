@@ -6,7 +6,9 @@ import { createFakeBilling } from '../billing/fakeBilling'
 import { API_PORT } from './ports'
 
 // `npm run dev` runs on the computer that served this bundle.
-const { scriptURL } = TurboModuleRegistry.getEnforcing('SourceCode').getConstants()
+/** @type {{ getConstants(): { scriptURL: string } }} */
+const sourceCode = TurboModuleRegistry.getEnforcing('SourceCode')
+const { scriptURL } = sourceCode.getConstants()
 const serverUrl = `http://${new URL(scriptURL).hostname}:${API_PORT}`
 
 const device = createNativeDevice()

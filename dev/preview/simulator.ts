@@ -29,6 +29,7 @@ export interface SimulatorState {
   sharedText: string | null
   openedUrl: string | null
   openedSettings: 'app' | 'battery' | null
+  isScreenKeptOn: boolean
 }
 
 export const simulator = createStore<SimulatorState>(() => ({
@@ -51,6 +52,7 @@ export const simulator = createStore<SimulatorState>(() => ({
   sharedText: null,
   openedUrl: null,
   openedSettings: null,
+  isScreenKeptOn: false,
 }))
 
 /** Each value has a key of its own, so that the page and the phone never overwrite each other. */

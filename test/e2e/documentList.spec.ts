@@ -1,4 +1,6 @@
+import { signOut } from '@musarok/domain/accounts/routes'
 import { getDocument } from '@musarok/domain/documents/routes'
+import { LIMITS } from '@musarok/domain/limits'
 import { newFilledDraft, seedDocuments } from '../support/documents'
 import { newManager, newSupervisor } from '../support/fixtures'
 import { sign } from '../support/signing'
@@ -35,6 +37,31 @@ test('a draft is deleted by a swipe, or from its menu, after a count of its sign
   await expect(phone.text('No records yet')).toBeVisible()
   for (const params of drafts)
     await expect.poll(async () => (await member.send(getDocument, { params })).status).toBe(410)
+})
+
+test('no draft can be deleted once the trial has ended', async ({ phone, server }) => {
+  const member = await newSupervisor(server)
+  await newFilledDraft(member, { fields: { workSummary: 'Roofing' } })
+  server.clock.advance(LIMITS.trialSeconds)
+  await phone.open(member)
+  await expect(phone.text('Read-only').first()).toBeVisible()
+  await expect(phone.button(/^Roofing/)).toBeVisible()
+  await expect(phone.button('More: Roofing')).toBeHidden()
+})
+
+test('a question goes with the session that asked it', async ({ phone, server }) => {
+  const member = await newSupervisor(server)
+  await newFilledDraft(member, { fields: { workSummary: 'Roofing' } })
+  await phone.open(member)
+  await phone.button('More: Roofing').click()
+  await phone.answer('Delete')
+  await expect(phone.text('Delete this draft?')).toBeVisible()
+
+  await phone.set({ airplane: true })
+  await member.call(signOut)
+  await phone.set({ airplane: false })
+  await expect(phone.text('Delete this draft?')).toBeHidden()
+  await expect(phone.button('Sign in')).toBeVisible()
 })
 
 test.describe('in Korean', () => {

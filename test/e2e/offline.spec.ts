@@ -36,6 +36,7 @@ test('check 3: a meeting recorded offline becomes a draft once the network retur
 
   await phone.kill()
   await expect(phone.text('Will process when online').first()).toBeVisible()
+  await expect(phone.text('Recorded, not sent yet')).toBeVisible()
   await phone.screenshot('offline-home')
   await phone.button(/Will process when online/).click()
 

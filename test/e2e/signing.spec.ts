@@ -55,6 +55,7 @@ test('the QR works during a recording, is renewed once expired, and leads back',
   await phone.button('New meeting').click()
   await phone.button('Show signing QR').click()
   const first = await readQr(phone)
+  expect((await phone.state()).isScreenKeptOn).toBe(true)
   await phone.screenshot('signing-qr-recording')
 
   server.clock.advance(LIMITS.signSessionSeconds)
@@ -65,6 +66,27 @@ test('the QR works during a recording, is renewed once expired, and leads back',
 
   await phone.button(/Back to the recording/).click()
   await expect(phone.button('Pause')).toBeVisible()
+  await expect.poll(phone.state).toMatchObject({ isScreenKeptOn: false })
+})
+
+test("the recording's bar does not take away a signature that is being made", async ({
+  phone,
+  server,
+}) => {
+  await phone.open(await newSupervisor(server))
+  await phone.button('New meeting').click()
+  await phone.button('Show signing QR').click()
+  await phone.advance(20)
+  await phone.button('Sign on this phone').click()
+  const form = signPageOf(phone.page)
+  await form.fill()
+
+  await phone.button(/Back to the recording/).click()
+  await phone.answer('Keep editing')
+  await phone.button('Stop').click()
+  await expect(phone.button('Stop')).toBeHidden()
+  await form.submit()
+  await expect(form.ending('signed')).toBeVisible()
 })
 
 test.describe('in Korean', () => {

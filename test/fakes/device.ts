@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto'
 import type { Device } from '../../src/mobile/src/device/device'
+import { createRecordingNotifier } from './notifier'
 
 function createSignal<Value>() {
   const listeners = new Set<(value: Value) => void>()
@@ -39,7 +40,7 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
     /** Every file that the microphone wrote, as it was left, also after the app has deleted it. */
     recorded: new Map<string, Buffer>(),
     shared: [] as ({ title: string; content: Buffer } | string)[],
-    notifications: [] as { title: string; body: string }[],
+    notifier: createRecordingNotifier(),
     indicator: undefined as { title: string; body: string } | undefined,
 
     isOnline: true,
@@ -182,12 +183,10 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
       isBatteryRestricted: async () => false,
       openBatterySettings: async () => {},
     },
-    notifier: {
-      requestPermission: async () => true,
-      show: async (title, body) => void phone.notifications.push({ title, body }),
-    },
+    notifier: phone.notifier,
     sharing: {
-      file: async ({ name, title }) => void phone.shared.push({ title, content: read(name) }),
+      file: async (...files) =>
+        files.forEach(({ name, title }) => phone.shared.push({ title, content: read(name) })),
       text: async (message) => void phone.shared.push(message),
     },
   })

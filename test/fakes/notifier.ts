@@ -6,17 +6,16 @@ export interface RecordingNotifier extends Notifier {
 }
 
 /** A `Notifier` that records its calls. */
-export function createRecordingNotifier({ granted = true } = {}): RecordingNotifier {
+export function createRecordingNotifier(): RecordingNotifier {
   const notifier: RecordingNotifier = {
     permissionRequests: 0,
     shown: [],
-    requestPermission() {
+    async requestPermission() {
       notifier.permissionRequests++
-      return Promise.resolve(granted)
+      return true
     },
-    show(title, body) {
+    async show(title, body) {
       notifier.shown.push({ title, body })
-      return Promise.resolve()
     },
   }
   return notifier

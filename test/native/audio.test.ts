@@ -40,6 +40,15 @@ describe.each(SYSTEMS)('on %s', (os) => {
     expect(audio.isWatching).toBe(false)
   })
 
+  test('opening the app counts as the end of a call only where a start would be refused', async () => {
+    const { recorder, audio, system, heard } = await recording(os)
+    audio.setCall(true)
+    await recorder.stop()
+    system.setAppState('active')
+    expect(heard).toEqual(os === 'ios' ? ['began', 'ended'] : ['began'])
+    expect(audio.isWatching).toBe(true)
+  })
+
   test('a call while the user has paused resumes nothing', async () => {
     const { recorder, audio, heard } = await recording(os)
     await recorder.stop()

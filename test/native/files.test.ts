@@ -72,11 +72,15 @@ describe.each(SYSTEMS)('on %s', (os) => {
     }
   )
 
-  test('a file is shared under its title, and the copy lasts until the next launch', async () => {
+  test('files are shared in one sheet under their titles, and the copies last until the next launch', async () => {
     const { device, pickers, root } = await launch(os)
     await device.files.writeBase64('a.aac', btoa('sound'))
-    await device.sharing.file({ ...slice, title: 'A동/B동 #2 100%.aac' })
-    const [copy] = pickers.shared
+    await device.sharing.file(
+      { ...slice, title: 'A동/B동 #2 100%.aac' },
+      { ...slice, title: 'b.aac' }
+    )
+    const [[copy, second]] = pickers.shared
+    expect(path.basename(second)).toBe('b.aac')
     expect(path.basename(copy)).toBe('A동_B동 #2 100%.aac')
     expect(fs.readFileSync(copy, 'utf8')).toBe('sound')
 

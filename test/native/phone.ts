@@ -36,6 +36,7 @@ export async function launch(
     AppStore: os === 'ios' ? appStore : null,
     BuildSettings: { getServerHost: () => 'safety.example.com', getAppVersion: () => '1.2.3' },
     CallWatcher: audio.callWatcher,
+    Display: { setKeptOn() {} },
     RNDocumentPicker: pickers.documents,
     RNKeychainManager: keychain,
   })

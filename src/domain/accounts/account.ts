@@ -7,7 +7,7 @@ import { subscriptionStatusSchema } from '../subscription/status'
 export const roleSchema = z.enum(['supervisor', 'manager'])
 export type Role = z.infer<typeof roleSchema>
 
-export const siteSchema = z.object({
+const siteSchema = z.object({
   id: idSchema,
   name: z.string(),
   /** The language of its last recording. */
@@ -15,7 +15,7 @@ export const siteSchema = z.object({
 })
 export type Site = z.infer<typeof siteSchema>
 
-export const membershipSchema = z.object({
+const membershipSchema = z.object({
   role: roleSchema,
   organization: z.object({
     id: idSchema,

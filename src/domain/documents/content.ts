@@ -33,7 +33,7 @@ export type Tick = z.infer<typeof tickSchema>
 const text = textSchema(LIMITS.fieldLength)
 
 /** The form's flat fields. One that is missing is empty. */
-export const fieldsSchema = z
+const fieldsSchema = z
   .strictObject({
     /** 작업내용, or in a training 교육내용. */
     workSummary: text,

@@ -17,7 +17,7 @@ import {
 export const documentStatusSchema = z.enum(['processing', 'draft', 'final'])
 export type DocumentStatus = z.infer<typeof documentStatusSchema>
 
-export const photoSchema = z.object({
+const photoSchema = z.object({
   id: idSchema,
   caption: z.string(),
   takenAt: instantSchema,
@@ -25,7 +25,7 @@ export const photoSchema = z.object({
 export type Photo = z.infer<typeof photoSchema>
 
 /** A line that the AI wrote into a flat field, and where it was said. */
-export const evidenceSchema = z.object({
+const evidenceSchema = z.object({
   field: z.enum(DRAFTED_FIELDS),
   text: z.string(),
   sources: z.array(sourceSchema),

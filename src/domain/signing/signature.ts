@@ -4,7 +4,7 @@ import { instantSchema } from '../calendar'
 import { jobTypeSchema } from '../workers/jobType'
 
 /** On the attendee's own phone through the QR, or on the manager's. */
-export const signingMethodSchema = z.enum(['qr', 'managerPhone'])
+const signingMethodSchema = z.enum(['qr', 'managerPhone'])
 export type SigningMethod = z.infer<typeof signingMethodSchema>
 
 /** Why a manager should look at a signature. */

@@ -119,7 +119,13 @@ export function Navigator(): ReactNode {
 
   return (
     <ScreenBannersContext value={banners}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        // From iOS 26 a swipe anywhere goes back, and a signature's stroke is such a swipe.
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          gestureEnabled: route.name !== 'SignHere',
+        })}
+      >
         <Stack.Group navigationKey={stage}>
           {Object.entries(screens).map(([name, screen]) => (
             <Stack.Screen key={name} name={name} component={screen as ComponentType} />

@@ -9,20 +9,24 @@ const FLOURISH: Strokes = [
   [[280, 80], [275, 300], [350, 170], [400, 260], [520, 190]],
 ]
 
-/** Draws on a signature pad, on the sign page or in the app. */
+/** Draws with a finger on a signature pad, on the sign page or in the app. */
 export async function drawOn(pad: Locator, strokes = FLOURISH) {
-  const { mouse } = pad.page()
+  const page = pad.page()
+  const screen = await page.context().newCDPSession(page)
   await pad.evaluate((element) => element.scrollIntoView({ block: 'center' }))
   await pad.hover()
   const box = await pad.boundingBox()
   const scale = box.width / PAD.width
   for (const stroke of strokes) {
     for (const [index, [x, y]] of stroke.entries()) {
-      await mouse.move(box.x + x * scale, box.y + y * scale)
-      if (index === 0) await mouse.down()
+      await screen.send('Input.dispatchTouchEvent', {
+        type: index === 0 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x: box.x + x * scale, y: box.y + y * scale }],
+      })
     }
-    await mouse.up()
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
   }
+  await screen.detach()
 }
 
 /** The address in the QR code on the phone's screen, once there is one. */

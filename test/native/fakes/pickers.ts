@@ -6,7 +6,8 @@ import { vi } from 'vitest'
 
 /** The photo picker and resizer, the document picker and the share sheet. The user cancels by default. */
 export function fakePickers(cache) {
-  const shared = [] as string[]
+  /** The files of each sheet. */
+  const shared = [] as string[][]
 
   async function createResizedImage(uri, width, height, format, quality, ...rest) {
     const [, , keepMeta, { onlyScaleDown }] = rest
@@ -35,10 +36,11 @@ export function fakePickers(cache) {
       },
     },
     share: {
-      async open({ url, failOnCancel = true }) {
-        const path = fileURLToPath(url)
-        if (!path.startsWith(cache)) throw new Error('Failed to find configured root')
-        shared.push(path)
+      async open({ urls, failOnCancel = true }) {
+        const paths = urls.map((url) => fileURLToPath(url))
+        if (!paths.every((path) => path.startsWith(cache)))
+          throw new Error('Failed to find configured root')
+        shared.push(paths)
         if (failOnCancel) throw new Error('User did not share')
       },
     },

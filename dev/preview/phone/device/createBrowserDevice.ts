@@ -13,6 +13,7 @@ import { createPlayer } from './player'
 import {
   createNetwork,
   createRecordingIndicator,
+  display,
   lifecycle,
   links,
   notifier,
@@ -29,6 +30,7 @@ export async function createBrowserDevice(): Promise<Device> {
     systemLanguage: simulator.getState().language,
     randomId: () => crypto.randomUUID(),
     clock,
+    display,
     lifecycle,
     recorder: createRecorder(disk),
     recordingIndicator: createRecordingIndicator(),

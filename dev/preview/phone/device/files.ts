@@ -40,9 +40,11 @@ export function createFiles(disk: Disk): Files {
 /** A shared file is downloaded, and shared text is shown by the page around the phone. */
 export function createSharing(disk: Disk): Sharing {
   return {
-    async file({ name, title, mimeType }) {
-      const href = URL.createObjectURL(new Blob([disk.read(name)], { type: mimeType }))
-      Object.assign(document.createElement('a'), { href, download: title }).click()
+    async file(...files) {
+      for (const { name, title, mimeType } of files) {
+        const href = URL.createObjectURL(new Blob([disk.read(name)], { type: mimeType }))
+        Object.assign(document.createElement('a'), { href, download: title }).click()
+      }
     },
     text: async (sharedText) => simulate({ sharedText }),
   }

@@ -1,6 +1,7 @@
 import type { RecordingIndicator } from '../../../../src/mobile/src/device/audio'
 import { storageUnder } from '../../../../src/mobile/src/device/storage'
 import type {
+  Display,
   Lifecycle,
   Links,
   Network,
@@ -54,6 +55,8 @@ export const lifecycle: Lifecycle = {
     return () => stops.forEach((stop) => stop())
   },
 }
+
+export const display: Display = { setKeptOn: (isScreenKeptOn) => simulate({ isScreenKeptOn }) }
 
 export const permissions: Permissions = {
   async request(name) {

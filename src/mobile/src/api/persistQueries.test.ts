@@ -1,6 +1,8 @@
+import { InfiniteQueryObserver } from '@tanstack/react-query'
 import fc from 'fast-check'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { createFakePhone } from '../../../../test/fakes/device'
+import { dropLaterPages } from './pages'
 import { persistQueries } from './persistQueries'
 import { createQueryClient } from './queryClient'
 
@@ -40,4 +42,23 @@ test('the saved answers stay within their limit, and the newest is always among 
     }),
     { numRuns: 10 }
   )
+})
+
+test('a list that was scrolled far is not fetched again whole when the app returns', async () => {
+  const client = createQueryClient()
+  const queryKey = ['list']
+  const queryFn = vi.fn(({ pageParam }) => pageParam)
+  const options = { queryKey, queryFn, initialPageParam: 0, getNextPageParam: (page) => page + 1 }
+  await client.fetchInfiniteQuery({ ...options, pages: 30 })
+  new InfiniteQueryObserver(client, { ...options, refetchOnMount: false }).subscribe(() => {})
+
+  async function requestsOnReturn() {
+    queryFn.mockClear()
+    client.getQueryCache().onFocus()
+    await client.getQueryCache().find({ queryKey }).promise
+    return queryFn.mock.calls.length
+  }
+  expect(await requestsOnReturn()).toBe(0)
+  await dropLaterPages(client, queryKey)
+  expect(await requestsOnReturn()).toBe(2)
 })

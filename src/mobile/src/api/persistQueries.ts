@@ -1,10 +1,10 @@
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query'
+import type { Query, QueryClient } from '@tanstack/react-query'
 import { z } from 'zod'
 import { readStored, storeIfRoom } from '../device/storage'
 import type { Storage, Unsubscribe } from '../device/system'
+import { firstPages } from './pages'
 
 const MAX_CHARACTERS = 2_000_000
-const PAGES_KEPT = 2
 
 const savedSchema = z.object({
   appVersion: z.string(),
@@ -77,10 +77,4 @@ export function persistQueries(
     const hasAnswer = event.type === 'updated' && event.action.type === 'success'
     if (hasAnswer && event.query.meta?.persist !== false) save(event.query)
   })
-}
-
-function firstPages(data: unknown): unknown {
-  if (!(data instanceof Object && 'pageParams' in data)) return data
-  const { pages, pageParams } = data as InfiniteData<unknown>
-  return { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
 }

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query'
 import type { Device } from '../device/device'
 import { isApiError } from './ApiError'
+import { isLongList } from './pages'
 
 const RETRIES = 2
 
@@ -11,6 +12,8 @@ export function createQueryClient(): QueryClient {
         // The network's state is only a hint, so a request is always tried once.
         networkMode: 'offlineFirst',
         retry: (failures, error) => failures < RETRIES && isApiError(error) && error.isTransient,
+        refetchOnWindowFocus: ({ state }) => !isLongList(state.data),
+        refetchOnReconnect: ({ state }) => !isLongList(state.data),
         // Answers stay for offline use. `persistQueries` drops the oldest.
         gcTime: Infinity,
       },

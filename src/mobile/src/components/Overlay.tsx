@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState, type ReactNode } from 'react'
 import {
   Animated,
   KeyboardAvoidingView,
@@ -9,6 +9,8 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, space } from './theme'
+
+const PRESENT_AGAIN_MS = 1_500
 
 interface Props {
   visible: boolean
@@ -36,14 +38,17 @@ export function Overlay({ visible, label, position, onClose, onGone, children }:
     wasVisible.current = visible
   }, [visible, entrance])
 
+  const { attempt, onShow } = usePresentation(visible)
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [space.xxl, 0] })
   return (
     <Modal
+      key={attempt}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
       visible={visible}
+      onShow={onShow}
       onRequestClose={onClose}
       onDismiss={onGone}
     >
@@ -70,6 +75,24 @@ export function Overlay({ visible, label, position, onClose, onGone, children }:
       </KeyboardAvoidingView>
     </Modal>
   )
+}
+
+/**
+ * While the camera, the share sheet or another overlay is up, iOS drops a modal without a word. A
+ * question that never shows would hold back all later ones, so it is presented until it has shown.
+ */
+function usePresentation(visible: boolean): { attempt: number; onShow(): void } {
+  const [attempt, setAttempt] = useState(0)
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined)
+
+  // Before the modal can report that it shows.
+  useLayoutEffect(() => {
+    if (!visible || Platform.OS !== 'ios') return undefined
+    timer.current = setTimeout(() => setAttempt(attempt + 1), PRESENT_AGAIN_MS)
+    return () => clearTimeout(timer.current)
+  }, [visible, attempt])
+
+  return { attempt, onShow: () => clearTimeout(timer.current) }
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,13 @@
-import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native'
+import {
+  useFocusEffect,
+  useNavigation,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native'
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
-import type { ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { BackHandler, Platform, StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 import { sizes, space } from './theme'
@@ -22,6 +27,18 @@ export function TopBar({ title, leading, trailing, onBack }: TopBarProps): React
   const { key } = useRoute()
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key)
   const goBack = onBack ?? (isFirst ? undefined : navigation.goBack)
+  // Android's own back button does what the arrow does.
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return undefined
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack()
+        return true
+      })
+      return () => listener.remove()
+    }, [onBack])
+  )
+
   if (!goBack && !title && !leading && !trailing) return null
 
   return (

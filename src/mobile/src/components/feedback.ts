@@ -52,6 +52,16 @@ export function confirm(question: Question): Promise<boolean> {
   })
 }
 
+/** Says something in a dialog, which stays until it is read. */
+export function inform(text: Pick<Question, 'title' | 'message'>): void {
+  void confirm({ ...text, confirmLabel: i18n.t('ok'), cancelLabel: null })
+}
+
+/** Answers every open question with no. */
+export function withdrawQuestions(): void {
+  feedbackStore.getState().questions.forEach(({ answer }) => answer(false))
+}
+
 /** Asks before typed text is lost. */
 export function confirmDiscard(): Promise<boolean> {
   return confirm({

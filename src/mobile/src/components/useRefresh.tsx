@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { RefreshControl, type RefreshControlProps } from 'react-native'
+import { useOnline } from '../device/useOnline'
 import { colors } from './theme'
 
 /** A list's `refreshControl`. It spins for a pull only, never for a refresh in the background. */
@@ -7,11 +8,13 @@ export function useRefresh(
   refresh: (() => Promise<unknown>) | undefined
 ): ReactElement<RefreshControlProps> | undefined {
   const [refreshing, setRefreshing] = useState(false)
+  // Offline, a query waits for the network to return, and the wheel would spin until then.
+  const isOnline = useOnline()
   if (!refresh) return undefined
 
   return (
     <RefreshControl
-      refreshing={refreshing}
+      refreshing={refreshing && isOnline}
       colors={[colors.accent]}
       tintColor={colors.accent}
       onRefresh={() => {

@@ -5,6 +5,7 @@ import type { FilePicker, Files, Photos, Sharing } from './files'
 import type {
   Clock,
   DatePicker,
+  Display,
   Lifecycle,
   Links,
   Network,
@@ -24,6 +25,7 @@ export interface Device {
   randomId(): string
   clock: Clock
   lifecycle: Lifecycle
+  display: Display
   recorder: Recorder
   recordingIndicator: RecordingIndicator
   player: Player

@@ -60,9 +60,17 @@ export interface Photos {
   pick(source: 'camera' | 'gallery', atMost: number): Promise<PickedPhoto[]>
 }
 
+export interface SharedFile {
+  /** In `Files`. */
+  name: string
+  /** The file name that the other app sees. */
+  title: string
+  mimeType: string
+}
+
 /** The system's share sheet. Cancelling is no error. */
 export interface Sharing {
-  /** Shares a file of `Files` under the file name `title`. */
-  file(file: { name: string; title: string; mimeType: string }): Promise<void>
+  /** Several go in one sheet. Android answers once an app is chosen, and a second would cover it. */
+  file(...files: SharedFile[]): Promise<void>
   text(message: string): Promise<void>
 }

@@ -17,6 +17,11 @@ export interface Lifecycle {
   onChange(listener: (active: boolean) => void): Unsubscribe
 }
 
+export interface Display {
+  /** While true, the screen neither dims nor locks by itself. */
+  setKeptOn(isKeptOn: boolean): void
+}
+
 /** Small values. A write has reached the disk when it returns. */
 export interface Storage {
   get(key: string): string | undefined

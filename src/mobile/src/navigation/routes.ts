@@ -64,6 +64,16 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 /** For `useNavigation<Navigation>()`, where `replace` or `popTo` is needed. */
 export type Navigation = NativeStackNavigationProp<Routes>
 
+/** Whether an entry of the stack is that screen of that document. */
+export function isScreenOf(
+  route: { name: string; params?: object } | undefined,
+  name: keyof Routes,
+  documentId: string
+): boolean {
+  const params = route?.params ?? {}
+  return route?.name === name && 'documentId' in params && params.documentId === documentId
+}
+
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its types here
   namespace ReactNavigation {

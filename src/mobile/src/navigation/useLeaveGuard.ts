@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { confirmDiscard } from '../components/feedback'
 
-const GOING_BACK = ['GO_BACK', 'POP']
+const GOING_BACK = ['GO_BACK', 'POP', 'NAVIGATE']
 
 /** Asks before going back from typed text. Leaving with `replace` or `popTo` after a save is free. */
 export function useLeaveGuard(unsaved: boolean): void {

@@ -1,4 +1,3 @@
-import { LIMITS } from '@musarok/domain/limits'
 import FolderArchive from 'lucide-react-native/icons/folder-archive'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useState, type ReactNode } from 'react'
@@ -60,11 +59,7 @@ export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): React
       offline={t('list.offline')}
     >
       <Pinned>
-        <SearchField
-          label={t('list.search')}
-          value={typed}
-          onChangeText={(text) => setTyped(text.slice(0, LIMITS.searchLength))}
-        />
+        <SearchField label={t('list.search')} value={typed} onChangeText={setTyped} />
         <DocumentFilters filter={filter} onChange={setFilter} />
         {isOnline && list.data && (
           <ErrorNotice

@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@musarok/domain/language'
 import { findBestLanguageTag } from 'react-native-localize'
 import BuildSettings from '../../../specs/NativeBuildSettings'
+import display from '../../../specs/NativeDisplay'
 import type { Device } from '../device'
 import { createBilling } from './billing'
 import { DatePicker } from './DatePicker'
@@ -34,6 +35,7 @@ export function createNativeDevice(): Device {
     randomId,
     clock,
     lifecycle,
+    display,
     recorder,
     recordingIndicator: createRecordingIndicator(systemLanguage),
     player: createPlayer(folders, recorder.isRecording),

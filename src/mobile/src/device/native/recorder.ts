@@ -10,6 +10,7 @@ import CallWatcher from '../../../specs/NativeCallWatcher'
 import type { Recorder, RecorderTick } from '../audio'
 import type { Folders } from './folders'
 import { createListeners } from './listeners'
+import { lifecycle } from './system'
 
 const TICK_SECONDS = 0.2
 const SILENCE_DB = -160
@@ -72,6 +73,11 @@ export function createRecorder(folders: Folders): Recorder & { isRecording: () =
   }
 
   CallWatcher.onInterruption((phase) => (phase === 'began' ? interrupt() : endInterruption()))
+  // iOS may never tell a suspended app that the call has ended. To try is harmless there, since it
+  // refuses the microphone during a call, where Android would record silence.
+  lifecycle.onChange((isActive) => {
+    if (isActive && interrupted && Platform.OS === 'ios') interruptions.emit('ended')
+  })
   sound.setSubscriptionDuration(TICK_SECONDS)
   sound.addRecordBackListener(({ isRecording, currentPosition, currentMetering }) => {
     // Android goes on ticking through a call, and after a stop that failed.

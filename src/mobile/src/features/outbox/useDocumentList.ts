@@ -1,8 +1,9 @@
 import type { DocumentSummary } from '@musarok/domain/documents/document'
 import { listDocuments } from '@musarok/domain/documents/routes'
-import { useInfiniteQuery } from '@tanstack/react-query'
-import { useMemo } from 'react'
+import { useInfiniteQuery, useQueryClient, type InfiniteData } from '@tanstack/react-query'
+import { useEffect, useMemo } from 'react'
 import { useStore } from 'zustand'
+import { dropLaterPages, isLongList } from '../../api/pages'
 import { useOnline } from '../../device/useOnline'
 import { useAccount, useApi } from '../session/hooks'
 import { listKey } from './documents/cache'
@@ -10,7 +11,7 @@ import { heldRows, withUnsentRows } from './documents/rows'
 import type { DocumentFilter, Page } from './documents/summaries'
 import { useOutbox } from './hooks'
 
-const POLL_MS_PER_PAGE = 5_000
+const POLL_MS = 5_000
 
 export interface DocumentList {
   /** Newest first. `undefined` while the first page loads. */
@@ -23,10 +24,9 @@ export interface DocumentList {
   refetch(): Promise<unknown>
 }
 
-/** A refresh fetches every loaded page, so a long list is refreshed less often. */
-function pollMs(pages: Page[] = []): number | false {
-  const isProcessing = pages[0]?.items.some(({ status }) => status === 'processing') ?? false
-  return isProcessing && pages.length * POLL_MS_PER_PAGE
+function pollMs(list: InfiniteData<Page> | undefined): number | false {
+  const isProcessing = list?.pages[0]?.items.some(({ status }) => status === 'processing') ?? false
+  return isProcessing && !isLongList(list) && POLL_MS
 }
 
 /** The server's list, page by page, with this phone's unsent documents and changes in it. */
@@ -37,6 +37,7 @@ export function useDocumentList({
   search: typed,
 }: DocumentFilter = {}): DocumentList {
   const api = useApi()
+  const queryClient = useQueryClient()
   const account = useAccount()
   const isOnline = useOnline()
   const { documents, store } = useOutbox()
@@ -55,9 +56,11 @@ export function useDocumentList({
       },
       initialPageParam: null as string | null,
       getNextPageParam: (page) => page.nextCursor,
-      refetchInterval: ({ state }) => pollMs(state.data?.pages),
+      refetchInterval: ({ state }) => pollMs(state.data),
       ...(search && { meta: { persist: false }, gcTime: 60_000 }),
     })
+
+  useEffect(() => () => void dropLaterPages(queryClient, listKey(filter)), [queryClient, filter])
 
   const pages = data?.pages
   const isPartial = !pages && (!isOnline || failureCount > 0)
@@ -77,6 +80,6 @@ export function useDocumentList({
     isPartial,
     isLoadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && !isFetchingNextPage && fetchNextPage()),
-    refetch,
+    refetch: () => dropLaterPages(queryClient, listKey(filter)).then(() => refetch()),
   }
 }

@@ -5,15 +5,7 @@ import { isNearLimit, secondsLeft, type RecorderState } from './state'
 
 // What the recorder tells someone who is not looking at the app.
 
-type Alert =
-  | 'nearLimit'
-  | 'limit'
-  | 'call'
-  | 'callOver'
-  | 'hearsNothing'
-  | 'spaceLow'
-  | 'diskFull'
-  | 'signedOut'
+type Alert = 'nearLimit' | 'limit' | 'call' | 'callOver' | 'hearsNothing' | 'spaceLow' | 'diskFull'
 
 const MINUTES = {
   limit: LIMITS.recordingMaxSeconds / 60,
@@ -28,7 +20,7 @@ export function alertText(alert: Alert): { title: string; message: string } {
 }
 
 /** A notification that fails must not disturb the recording. */
-export function notify({ notifier }: Device, alert: Alert): void {
+function notify({ notifier }: Device, alert: Alert): void {
   const { title, message } = alertText(alert)
   notifier.show(title, message).catch(console.warn)
 }

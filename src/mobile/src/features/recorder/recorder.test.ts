@@ -11,6 +11,7 @@ import { whenProcessed } from '../../../../../test/support/processing'
 import { storedAudio } from '../../../../../test/support/recordings'
 import { startTestServer, type TestServer } from '../../../../../test/support/server'
 import { sign } from '../../../../../test/support/signing'
+import { isRightlyTooShort } from './handOver'
 import { startRecorder } from './recorder'
 import { secondsLeft } from './state'
 
@@ -37,7 +38,7 @@ afterAll(() => server.close())
 
 const recorder = () => app.session.service(startRecorder)
 const state = () => recorder().store.getState()
-const alerts = () => app.phone.notifications.map(({ title }) => title)
+const alerts = () => app.phone.notifier.shown.map(({ title }) => title)
 const documents = async () => (await member.call(listDocuments)).items
 
 async function start(plan = {}) {
@@ -75,6 +76,7 @@ describe('starting', () => {
     await started
     expect(show).toHaveBeenCalledBefore(open)
     expect(state().phase).toBe('recording')
+    expect(app.phone.notifier.permissionRequests).toBe(1)
   })
 
   test.each([
@@ -166,7 +168,7 @@ describe('a call', () => {
     await recorder().resume()
     expect(state()).toMatchObject({ phase: 'paused', pauseReason: 'call' })
     expect(app.phone.indicator.title).toBe('Paused')
-    expect(app.phone.notifications).toMatchObject([
+    expect(app.phone.notifier.shown).toMatchObject([
       { body: expect.stringMatching('tap to continue') },
     ])
     await recorder().finish()
@@ -179,8 +181,18 @@ describe('a call', () => {
     vi.spyOn(app.session.device.recorder, 'start').mockRejectedValueOnce(new Error('Locked'))
     app.phone.setInCall(false)
     await pass(5)
-    expect(app.phone.notifications.at(-1).body).toBe('Tap to continue.')
+    expect(app.phone.notifier.shown.at(-1).body).toBe('Tap to continue.')
     app.phone.setActive(true)
+    await pass(5)
+    expect(state()).toMatchObject({ phase: 'recording', seconds: 125 })
+  })
+
+  test('whose end was reported too early still resumes at its real end', async () => {
+    await callAfterTwoMinutes()
+    vi.spyOn(app.session.device.recorder, 'start').mockRejectedValueOnce(new Error('In a call'))
+    app.phone.setInCall(false)
+    await pass(5)
+    app.phone.setInCall(false)
     await pass(5)
     expect(state()).toMatchObject({ phase: 'recording', seconds: 125 })
   })
@@ -220,17 +232,39 @@ describe('nothing is lost', () => {
     expect((await draftOf(recording)).recordedSeconds).toBe(30)
   })
 
-  test('when the server ends the session', async () => {
+  test('when the server ends the session: it records until Stop', async () => {
+    const recording = await start()
+    await member.call(signOut)
+    await app.actions.refreshAccount()
+    await pass(30)
+    expect(state().phase).toBe('recording')
+    await recorder().finish()
+    await app.until(() => !app.session && !app.phone.indicator)
+
+    await app.actions.signIn(await openSession(server.services, member.id))
+    await app.drained()
+    expect(await storedAudio(server, recording.id)).toEqual([Buffer.alloc(30 * BYTES_PER_SECOND)])
+  })
+
+  test('when the user signs out', async () => {
     const { id } = await start()
     await pass(30)
-    await member.call(signOut)
-    await app.until(() => !app.session && !app.phone.indicator)
-    expect(alerts()).toEqual(['Signed out: the recording has stopped'])
+    await app.actions.signOut()
 
     await app.actions.signIn(await openSession(server.services, member.id))
     await app.drained()
     expect(state().recovered).toHaveLength(1)
     expect(await storedAudio(server, id)).toEqual([...app.phone.recorded.values()])
+  })
+
+  test('when the server can read only seconds of a long recording', async () => {
+    app.phone.sound = () => Buffer.alloc(1)
+    await start()
+    await pass(60)
+    await recorder().finish()
+    await app.drained()
+    expect(app.items()).toMatchObject([{ refusal: { code: 'recording_too_short' } }])
+    expect(app.items().some(isRightlyTooShort)).toBe(false)
   })
 
   test('when the ticks stay away', async () => {

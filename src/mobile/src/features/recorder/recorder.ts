@@ -6,7 +6,7 @@ import { startOutbox } from '../outbox/outbox'
 import type { Service, Session } from '../session/session'
 import { getReady, whenActive } from './getReady'
 import { handOver, recover } from './handOver'
-import { notify, reportChange, showIndicator } from './pocket'
+import { reportChange, showIndicator } from './pocket'
 import { checkSpace } from './space'
 import {
   AT_REST,
@@ -165,9 +165,10 @@ export function startRecorder(session: Session): MeetingRecorder {
 
   const stopFor = (cause: StopCause): Promise<void> => inPhase(UNDER_WAY, () => finish(cause))
 
-  function continueAfter(reason: PauseReason): Promise<void> {
+  function continueAfter(...reasons: PauseReason[]): Promise<void> {
     return inPhase(['paused'], async () => {
-      if (getState().pauseReason === reason) await resume('callOver')
+      const { pauseReason } = getState()
+      if (pauseReason && reasons.includes(pauseReason)) await resume('callOver')
     })
   }
 
@@ -201,7 +202,9 @@ export function startRecorder(session: Session): MeetingRecorder {
     store.subscribe((state, before) => reportChange(device, state, before)),
     device.recorder.onTick(onTick),
     device.recorder.onInterruption((phase) =>
-      phase === 'began' ? inPhase(['recording'], () => pause('call')) : continueAfter('call')
+      phase === 'began'
+        ? inPhase(['recording'], () => pause('call'))
+        : continueAfter('call', 'callOver')
     ),
     // This is what the tap on "tap to continue" does.
     device.lifecycle.onChange((isActive) => isActive && continueAfter('callOver')),
@@ -233,13 +236,12 @@ export function startRecorder(session: Session): MeetingRecorder {
       return recovered
     },
 
+    // A meeting cannot be held twice, so it is recorded to its end even if the server refuses it.
+    isBusy: () => getState().recording !== undefined,
     async stop() {
       signOut()
       // It stays unfinished, so that the account's next sign-in announces and sends it.
-      await inPhase(UNDER_WAY, async () => {
-        await end(async () => ({}))
-        notify(device, 'signedOut')
-      })
+      await inPhase(UNDER_WAY, () => end(async () => ({})))
       subscriptions.forEach((unsubscribe) => unsubscribe())
     },
   }

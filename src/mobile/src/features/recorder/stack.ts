@@ -3,6 +3,7 @@ import {
   type NavigationAction,
   type NavigationState,
 } from '@react-navigation/native'
+import { isScreenOf } from '../../navigation/routes'
 import type { Ending } from './state'
 
 // A recording can end while any screen is in front, so these rewrite the whole stack.
@@ -14,10 +15,7 @@ const resetTo = (routes: Route[]): NavigationAction =>
   CommonActions.reset({ routes, index: routes.length - 1 })
 
 function withoutProcessing(routes: Route[], documentId: string): Route[] {
-  return routes.filter(
-    ({ name, params = {} }) =>
-      !(name === 'Processing' && 'documentId' in params && params.documentId === documentId)
-  )
+  return routes.filter((route) => !isScreenOf(route, 'Processing', documentId))
 }
 
 export const closeProcessing =
@@ -25,14 +23,15 @@ export const closeProcessing =
   (state) =>
     resetTo(withoutProcessing(state.routes, documentId))
 
-/** The user's Stop leads to Processing. An automatic one leaves a crew that is signing undisturbed. */
+/** The user's Stop leads to Processing, unless a worker is signing. An automatic one disturbs nobody. */
 export const leaveRecorder =
   ({ documentId, result, cause }: Ending): StackChange =>
   (state) => {
     const routes = withoutProcessing(state.routes, documentId)
     const at = routes.findIndex(({ name }) => name === 'Recorder')
     const next = result === 'saved' ? [{ name: 'Processing', params: { documentId } }] : []
-    if (at < 0) return resetTo(cause === 'user' ? [...routes, ...next] : state.routes)
-    const above = cause === 'user' ? [] : routes.slice(at + 1)
+    const leadsOn = cause === 'user' && routes.at(-1)?.name !== 'SignHere'
+    if (at < 0) return resetTo(leadsOn ? [...routes, ...next] : state.routes)
+    const above = leadsOn ? [] : routes.slice(at + 1)
     return resetTo([...routes.slice(0, at), ...next, ...above])
   }

@@ -1,13 +1,11 @@
 import type { Changes, DocumentType } from '@musarok/domain/documents/content'
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { confirm, toastError } from '../../components/feedback'
+import { confirm, inform, toastError } from '../../components/feedback'
+import { waitBriefly } from '../../device/waitBriefly'
 import { useOutbox } from '../outbox/hooks'
 import { useSession, useSessionActions, useSite } from '../session/hooks'
 import type { RecordingPlan } from './state'
-
-/** The crew is waiting, so on a bad link what the phone last knew has to do. */
-const REFRESH_PATIENCE_MS = 1_500
 
 /** A new document on the chosen site, or one that exists. */
 export type AudioTarget = { type: DocumentType; changes?: Changes } | { documentId: string }
@@ -25,8 +23,7 @@ export function usePlan(): (target: AudioTarget) => Promise<RecordingPlan | unde
     const title = t('expired.title')
     const message = t('expired.message')
     if (!canSubscribe) {
-      const advice = `${message} ${t('common:readOnly.askSupervisor')}`
-      await confirm({ title, message: advice, confirmLabel: t('common:ok'), cancelLabel: null })
+      inform({ title, message: `${message} ${t('common:readOnly.askSupervisor')}` })
     } else if (await confirm({ title, message, confirmLabel: t('common:readOnly.subscribe') })) {
       navigation.navigate('Subscription')
     }
@@ -35,10 +32,7 @@ export function usePlan(): (target: AudioTarget) => Promise<RecordingPlan | unde
   return async (target) => {
     const { clock, network } = session.device
     // The subscription may have ended, or been bought, since the app came to the front.
-    if (network.isOnline()) {
-      const patience = new Promise<void>((resolve) => clock.after(REFRESH_PATIENCE_MS, resolve))
-      await Promise.race([refreshAccount(), patience])
-    }
+    if (network.isOnline()) await waitBriefly(clock, refreshAccount())
     const { membership } = session.account()
     if (membership?.organization.subStatus === 'expired')
       return void (await offerSubscription(membership.role === 'supervisor'))

@@ -1,7 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { createQueryClient } from '../../api/queryClient'
+import { withdrawQuestions } from '../../components/feedback'
 import { SessionStoreContext, SignedInContext } from './context'
 import type { SessionStore } from './store'
 
@@ -14,12 +15,16 @@ interface Props {
 export function SessionProvider({ store, children }: Props): ReactNode {
   const current = useStore(store, (state) => state.current)
   const [signedOutClient] = useState(createQueryClient)
+  const accountId = current?.account.id
+
+  // A question is drawn outside the screens, and may name the account's workers or sites.
+  useEffect(() => withdrawQuestions, [accountId])
 
   return (
     <SessionStoreContext value={store}>
       <SignedInContext value={current}>
         <QueryClientProvider
-          key={current?.account.id}
+          key={accountId}
           client={current?.session.queryClient ?? signedOutClient}
         >
           {children}

@@ -10,6 +10,8 @@ import type { Storage, Unsubscribe } from '../../device/system'
 export interface Service {
   /** Called at sign-out. Unsent work stays in `Session.storage` for the next sign-in. */
   stop(): void | Promise<void>
+  /** While true, only the user can end the session. The server's next refusal ends it afterwards. */
+  isBusy?(): boolean
 }
 
 /** Starts something that lives outside React for as long as one account is signed in. */
@@ -29,6 +31,7 @@ export interface Session {
 }
 
 export interface OpenSession extends Session {
+  isBusy(): boolean
   /** Stops the services and forgets what can be fetched again. */
   close(): Promise<void>
 }
@@ -56,6 +59,7 @@ export function openSession(
       return services.get(start) as S
     },
 
+    isBusy: () => [...services.values()].some((service) => service.isBusy?.()),
     async close() {
       stopPersisting()
       answers.keys().forEach((key) => answers.remove(key))

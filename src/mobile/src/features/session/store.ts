@@ -42,7 +42,7 @@ export interface SessionActions {
 
 interface SessionState {
   current: SignedInState | undefined
-  /** Why the server ended the last session. */
+  /** Why the server ended the last session, or this one, which a recording keeps open. */
   signOutReason: ErrorCode | undefined
   /** For the calls that need no account. */
   publicApi: Api
@@ -122,7 +122,10 @@ export function createSessionStore(device: Device, services: StartService[]): Se
         token: async () => (token ??= own() && (await secrets.get(TOKEN_KEY))),
         onRefusal({ code }) {
           if (!own()) return
-          if (SESSION_ENDED.includes(code)) void end(code)
+          if (SESSION_ENDED.includes(code)) {
+            if (session.isBusy()) store.setState({ signOutReason: code })
+            else void end(code)
+          }
           if (ACCOUNT_OUTDATED.includes(code)) void actions.refreshAccount()
         },
       }),

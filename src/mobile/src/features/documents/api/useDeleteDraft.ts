@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { confirm, toast } from '../../../components/feedback'
 import { useDevice } from '../../../device/context'
+import { waitBriefly } from '../../../device/waitBriefly'
 import { useOutbox, useUploadStatus } from '../../outbox/hooks'
-
-const RECOUNT_MS = 1_500
 
 /** Asks first, and resolves to whether the draft was deleted. */
 export function useDeleteDraft(id: string, knownSignatures: number): () => Promise<boolean> {
@@ -12,10 +11,9 @@ export function useDeleteDraft(id: string, knownSignatures: number): () => Promi
   const outbox = useOutbox()
   const { isRecording } = useUploadStatus(id)
 
-  /** The crew may have signed since the phone last asked. A slow link does not hold the user up. */
+  /** The crew may have signed since the phone last asked. */
   async function countSignatures(): Promise<number> {
-    const patience = new Promise<void>((resolve) => clock.after(RECOUNT_MS, resolve))
-    await Promise.race([outbox.documents.refresh(id), patience])
+    await waitBriefly(clock, outbox.documents.refresh(id))
     return outbox.view(id)?.signatures.length ?? knownSignatures
   }
 

@@ -1,13 +1,12 @@
 import { finalizeDocument, reopenDocument } from '@musarok/domain/documents/routes'
 import { useNavigation } from '@react-navigation/native'
-import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { isApiError } from '../../../api/ApiError'
 import type { Action } from '../../../components/Button'
-import { confirm, toastError } from '../../../components/feedback'
+import { confirm, inform, toastError } from '../../../components/feedback'
 import { useOnline } from '../../../device/useOnline'
 import { errorText } from '../../../i18n/errorText'
-import { listKey } from '../../outbox/documents/cache'
 import { useOutbox } from '../../outbox/hooks'
 import { useApi } from '../../session/hooks'
 
@@ -16,15 +15,7 @@ type StatusRoute = typeof finalizeDocument | typeof reopenDocument
 function useStatusChange(route: StatusRoute, id: string): () => Promise<void> {
   const api = useApi()
   const { documents } = useOutbox()
-  const queryClient = useQueryClient()
-  return async () => {
-    documents.remember(await api.call(route, { params: { id } }))
-    // Hours, history and signing all follow from which documents are final.
-    // Lists have the change already, and would fetch every loaded page again.
-    void queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => queryKey[0] !== listKey({})[0],
-    })
-  }
+  return () => api.call(route, { params: { id } }).then(documents.rememberWithEffects)
 }
 
 /** The server judges the signature rule, since it may hold signatures that the phone has not seen. */
@@ -39,7 +30,7 @@ export function useFinalize(documentId: string): Action {
     const title = t('finalize.blocked')
     const message = isOnline ? errorText(error) : t('finalize.offline')
     if (!isApiError(error, 'signature_required')) {
-      await confirm({ title, message, confirmLabel: t('common:ok'), cancelLabel: null })
+      inform({ title, message })
     } else if (await confirm({ title, message, confirmLabel: t('editor.showQr') })) {
       navigation.navigate('SigningQr', { documentId })
     }

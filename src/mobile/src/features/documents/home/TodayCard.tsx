@@ -13,13 +13,15 @@ import { colors, radius, sizes, space } from '../../../components/theme'
 import { factLine } from '../../../i18n/format'
 import { useExportDocument } from '../../exports/form/useExport'
 import { useUploadStatus } from '../../outbox/hooks'
+import type { UploadStatus } from '../../outbox/status'
 import { useFormat, useReadOnly } from '../../session/hooks'
 
-type Stage = 'none' | 'recording' | 'processing' | 'unsigned' | 'signed' | 'final'
+type Stage = 'none' | 'recording' | 'unsent' | 'processing' | 'unsigned' | 'signed' | 'final'
 
-function stageOf(meeting: DocumentSummary | undefined, isRecording: boolean): Stage {
+function stageOf(meeting: DocumentSummary | undefined, upload: UploadStatus): Stage {
   if (!meeting) return 'none'
-  if (isRecording) return 'recording'
+  if (upload.isRecording) return 'recording'
+  if (meeting.status === 'processing' && upload.hasAudio) return 'unsent'
   if (meeting.status !== 'draft') return meeting.status
   return meeting.signatureCount > 0 ? 'signed' : 'unsigned'
 }
@@ -29,7 +31,7 @@ export function TodayCard({ meeting }: { meeting: DocumentSummary | undefined })
   const { t } = useTranslation('documents')
   const format = useFormat()
   const documentId = meeting?.id ?? ''
-  const stage = stageOf(meeting, useUploadStatus(documentId).isRecording)
+  const stage = stageOf(meeting, useUploadStatus(documentId))
   const next = useNextStep(stage, documentId)
   const signatures = meeting?.signatureCount ?? 0
 
@@ -71,7 +73,7 @@ function useNextStep(stage: Stage, documentId: string): Action | undefined {
     navigation.navigate(screen, { documentId })
 
   if (stage === 'none' || stage === 'recording') return undefined
-  if (stage === 'processing')
+  if (stage === 'unsent' || stage === 'processing')
     return { label: t('today.next.progress'), onPress: open('Processing') }
   if (stage === 'final') return exportAction
   if (isReadOnly) return { label: t('today.next.view'), onPress: open('Document') }

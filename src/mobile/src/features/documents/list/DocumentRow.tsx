@@ -12,7 +12,7 @@ import { MenuButton } from '../../../components/MenuSheet'
 import { factLine } from '../../../i18n/format'
 import { UploadLine } from '../../outbox/components/UploadLine'
 import { useUploadStatus } from '../../outbox/hooks'
-import { useFormat } from '../../session/hooks'
+import { useFormat, useReadOnly } from '../../session/hooks'
 import { useDeleteDraft } from '../api/useDeleteDraft'
 import { SwipeToDelete } from './SwipeToDelete'
 
@@ -30,7 +30,8 @@ interface Props {
 
 export const DocumentRow = memo(function DocumentRow(props: Props): ReactNode {
   const { id, status } = props.summary
-  return status === 'draft' ? <DraftRow key={id} {...props} /> : <SummaryRow {...props} />
+  const canDelete = !useReadOnly() && status === 'draft'
+  return canDelete ? <DraftRow key={id} {...props} /> : <SummaryRow {...props} />
 })
 
 /** The menu does what the swipe does, for those who cannot swipe or do not know to. */

@@ -35,6 +35,8 @@ export interface DocumentCache {
   fetch(id: string): Promise<Known>
   /** Takes a document that a write has returned. */
   remember(document: SafetyDocument): void
+  /** The same for a write that also changes hours, rosters or history, which are fetched again. */
+  rememberWithEffects(document: SafetyDocument): void
   forget(id: string): void
   /** Asks the server again, after a change that did not return the document. Never rejects. */
   refresh(id: string): Promise<void>
@@ -88,6 +90,8 @@ export function createDocumentCache({ api, device, queryClient }: Session): Docu
     return held && held.revision > answer.revision ? held : answer
   }
 
+  const remember = (document: SafetyDocument) => store(document.id, { document: newerOf(document) })
+
   async function fetch(id: string): Promise<Known> {
     const before = get(id)
     try {
@@ -130,7 +134,12 @@ export function createDocumentCache({ api, device, queryClient }: Session): Docu
       const document = get(id)
       return document ? summaryOf(document) : summaries().find((row) => row.id === id)
     },
-    remember: (document) => store(document.id, { document: newerOf(document) }),
+    remember,
+    rememberWithEffects(document) {
+      remember(document)
+      // Lists have the change already, and would fetch every loaded page again.
+      void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== LISTS })
+    },
     forget: (id) => store(id, { gone: 'document_deleted' }),
 
     async keepRecent(rows) {

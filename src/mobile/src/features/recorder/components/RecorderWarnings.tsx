@@ -5,6 +5,8 @@ import Phone from 'lucide-react-native/icons/phone'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../components/Notice'
+import { errorText } from '../../../i18n/errorText'
+import { useSignOutReason } from '../../session/hooks'
 import { useRecorderState } from '../hooks'
 import { alertText } from '../pocket'
 import { isNearLimit } from '../state'
@@ -15,6 +17,7 @@ export function RecorderWarnings(): ReactNode {
   const hearsNothing = useRecorderState((state) => state.hearsNothing && !state.pauseReason)
   const isSpaceLow = useRecorderState((state) => state.isSpaceLow)
   const isLate = useRecorderState(isNearLimit)
+  const signOutReason = useSignOutReason()
 
   return (
     <>
@@ -32,6 +35,9 @@ export function RecorderWarnings(): ReactNode {
       {isLate && <Notice tone="warning" icon={AlarmClock} {...alertText('nearLimit')} />}
       {hearsNothing && <Notice tone="warning" icon={MicOff} {...alertText('hearsNothing')} />}
       {isSpaceLow && <Notice tone="warning" icon={HardDrive} {...alertText('spaceLow')} />}
+      {signOutReason && (
+        <Notice tone="warning" title={errorText(signOutReason)} message={t('signedOut')} />
+      )}
     </>
   )
 }

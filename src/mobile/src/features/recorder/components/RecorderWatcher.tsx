@@ -2,21 +2,18 @@ import { LIMITS } from '@musarok/domain/limits'
 import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useStore } from 'zustand'
-import { confirm } from '../../../components/feedback'
+import { confirm, inform } from '../../../components/feedback'
 import { errorText } from '../../../i18n/errorText'
 import { i18n } from '../../../i18n/i18n'
 import { useOutbox } from '../../outbox/hooks'
 import { useFormat } from '../../session/hooks'
+import { isRightlyTooShort } from '../handOver'
 import { useRecorder, useRecorderState } from '../hooks'
 import { alertText } from '../pocket'
 import { closeProcessing, leaveRecorder } from '../stack'
 
-function announce(text: { title: string; message: string }): void {
-  void confirm({ ...text, confirmLabel: i18n.t('ok'), cancelLabel: null })
-}
-
 function announceTooShort(): void {
-  announce({
+  inform({
     title: errorText('recording_too_short'),
     message: i18n.t('recorder:tooShort', { seconds: LIMITS.recordingMinSeconds }),
   })
@@ -29,16 +26,14 @@ export function RecorderWatcher(): null {
   const outbox = useOutbox()
   const recorder = useRecorder()
   const hasRecovered = useRecorderState((state) => state.recovered.length > 0)
-  const refused = useStore(outbox.store, ({ items }) =>
-    items.find(({ refusal }) => refusal?.code === 'recording_too_short')
-  )
+  const refused = useStore(outbox.store, ({ items }) => items.find(isRightlyTooShort))
 
   useEffect(
     () =>
       recorder.store.subscribe(({ ending }, before) => {
         if (!ending || ending === before.ending) return
         navigation.dispatch(leaveRecorder(ending))
-        if (ending.cause !== 'user') announce(alertText(ending.cause))
+        if (ending.cause !== 'user') inform(alertText(ending.cause))
         if (ending.result === 'tooShort') announceTooShort()
       }),
     [navigation, recorder]

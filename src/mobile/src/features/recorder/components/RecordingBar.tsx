@@ -13,6 +13,9 @@ import { useRecorder, useRecorderState } from '../hooks'
 import { secondsLeft } from '../state'
 import { useStatus } from './useStatus'
 
+/** The most at which each text stays one line beside Stop, on the narrowest phone. */
+const MAX_TEXT_SCALE = 1.5
+
 /** Stands on every other screen while a recording runs, and leads back to it. */
 export function RecordingBar(): ReactNode {
   const isUnderWay = useRecorderState((state) => state.recording !== undefined)
@@ -39,10 +42,10 @@ function Bar(): ReactNode {
           style={({ pressed }) => [styles.link, pressed && styles.pressed]}
         >
           <View style={styles.text}>
-            <AppText variant="label" color={ink}>
+            <AppText variant="label" color={ink} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {label}
             </AppText>
-            <AppText variant="caption" color={ink} tabular>
+            <AppText variant="caption" color={ink} maxFontSizeMultiplier={MAX_TEXT_SCALE} tabular>
               {left}
             </AppText>
           </View>

@@ -8,13 +8,7 @@ import {
   type Candidate,
 } from '@musarok/domain/signing/routes'
 import type { Signature } from '@musarok/domain/signing/signature'
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query'
+import { keepPreviousData, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { toastError } from '../../../components/feedback'
 import { useOutbox } from '../../outbox/hooks'
 import { useApi } from '../../session/hooks'
@@ -45,13 +39,11 @@ export interface Corrections {
 export function useCorrections(id: string, onSaved: (signature?: Signature) => void): Corrections {
   const api = useApi()
   const { documents } = useOutbox()
-  const queryClient = useQueryClient()
+
   const { mutate, isPending } = useMutation({
     mutationFn: (call: () => Promise<SafetyDocument>) => call(),
     onSuccess(document) {
-      documents.remember(document)
-      // Workers and their hours may have changed with it.
-      void queryClient.invalidateQueries()
+      documents.rememberWithEffects(document)
       onSaved(document.signatures.find((signature) => signature.id === id))
     },
     onError: toastError,

@@ -1,7 +1,8 @@
+import { useFocusEffect } from '@react-navigation/native'
 import Clock from 'lucide-react-native/icons/clock'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Lock from 'lucide-react-native/icons/lock'
-import type { ReactNode } from 'react'
+import { useCallback, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
@@ -9,6 +10,7 @@ import { AppText } from '../../../components/AppText'
 import { Column } from '../../../components/layout'
 import { ErrorNotice, Notice } from '../../../components/Notice'
 import { colors, radius, space } from '../../../components/theme'
+import { useDevice } from '../../../device/context'
 import { useOnline } from '../../../device/useOnline'
 import { UploadState } from '../../outbox/components/UploadState'
 import { useIsOnServer } from '../../outbox/hooks'
@@ -64,9 +66,7 @@ export function QrPanel({ documentId, session }: Props): ReactNode {
     <>
       {state === 'open' ? (
         <Column gap="none" style={styles.code}>
-          <View accessible role="img" aria-label={t('qr.code')} style={styles.quietZone}>
-            <QRCode value={opened.url} size={size} />
-          </View>
+          <Code url={opened.url} size={size} />
           <AppText variant="strong" align="center">
             {t('qr.scan')}
           </AppText>
@@ -87,6 +87,25 @@ export function QrPanel({ documentId, session }: Props): ReactNode {
       )}
       <ErrorNotice error={error} />
     </>
+  )
+}
+
+function Code({ url, size }: { url: string; size: number }): ReactNode {
+  const { t } = useTranslation('signing')
+  const { display } = useDevice()
+
+  // Nobody touches the phone while the crew scans it.
+  useFocusEffect(
+    useCallback(() => {
+      display.setKeptOn(true)
+      return () => display.setKeptOn(false)
+    }, [display])
+  )
+
+  return (
+    <View accessible role="img" aria-label={t('qr.code')} style={styles.quietZone}>
+      <QRCode value={url} size={size} />
+    </View>
   )
 }
 
