@@ -10,7 +10,9 @@ export const TOKENISERS: Record<Language, (text: string) => Token[]> = {
 }
 
 /** Words that may stand inside a cue without breaking it. */
-const SKIPPED = wordSet('a an the your their his her 다 좀 또 확 막 잘 바로 그냥 많이 계속 엄청 전혀 따로 아예')
+const SKIPPED = wordSet(
+  'a an the your their his her 다 좀 또 확 막 잘 바로 그냥 많이 계속 엄청 전혀 따로 아예'
+)
 
 interface Stem {
   stem: string
@@ -55,7 +57,10 @@ export function cuesIn(tokens: Token[], language: Language): Cue[] {
     for (const spelling of tokens[token]?.category ? [stem] : spellings(stem)) {
       for (const { name, stems } of index.get(spelling) ?? []) {
         const last = said[start + stems.length - 1]
-        if (last && stems.every((next, offset) => offset === 0 || said[start + offset]?.stem === next)) {
+        if (
+          last &&
+          stems.every((next, offset) => offset === 0 || said[start + offset]?.stem === next)
+        ) {
           cues.push({ name, token: last.token })
         }
       }

@@ -40,7 +40,9 @@ export function listItems(line: string): string[] {
 
 /** A file of comma-separated lists, by heading. */
 export function readLists(path: string): Map<string, string[]> {
-  return new Map(readSections(path).map(({ heading, lines }) => [heading, lines.flatMap(listItems)]))
+  return new Map(
+    readSections(path).map(({ heading, lines }) => [heading, lines.flatMap(listItems)])
+  )
 }
 
 /** Data is read on first use, so that a process pays only for what it needs. */

@@ -16,6 +16,8 @@ interface Grammar {
   correction: RegExp
   /** Parts of words, which survive a mishearing or an unknown compound. */
   fragments(tokens: Token[]): string[]
+  /** A clause ends after this word, whatever the corpus says. */
+  endsClause(tokens: Token[], index: number): boolean
   /** A clause must not end after this word, or a "don't" would lose part of what it forbids. */
   bindsToNext(tokens: Token[], index: number): boolean
   /** The number that a clause opens with, as in "second" or "number two". */

@@ -1,4 +1,6 @@
 import type { AccidentKind } from '@musarok/domain/minutes/accidentKinds'
+import { cuesIn, TOKENISERS } from './cues'
+import { GRAMMARS } from './grammar'
 
 export interface HazardWording {
   hazard: string
@@ -8,25 +10,59 @@ export interface HazardWording {
 /** From this likeness up, two rows are the same hazard in different words. */
 export const SAME_HAZARD = 0.5
 
-const wordsOf = (text: string): Set<string> =>
-  new Set(text.toLowerCase().match(/[가-힣]{2}(?=[가-힣]*)|[a-z]{4,}/g))
+/** What tells a hazard from others of its kind, by weight: the things in it count most. */
+type Marks = Map<string, number>
+
+function marksOf({ hazard, kind }: HazardWording): Marks {
+  const language = /[가-힣]/.test(hazard) ? 'ko' : 'en'
+  const tokens = TOKENISERS[language](GRAMMARS[language].standard(hazard))
+  const cues = cuesIn(tokens, language)
+  const marks: Marks = new Map()
+  tokens.forEach(({ content, stems, category }, index) => {
+    const cued = (name: string): boolean => cues.some((cue) => cue.token === index && cue.name === name)
+    const thing = cued(`source ${kind}`) || /^(?:equipment|material|place)$/.test(category ?? '')
+    // Every fall says "fall" and "risk", and the kind has said so already.
+    if (!content || cued('danger') || (!thing && kind !== 'other' && cued(`accident ${kind}`))) return
+    for (const stem of stems) marks.set(`${kind} ${stem}`, thing ? 3 : 1)
+  })
+  return marks.size > 0 ? marks : new Map([[kind, 1]])
+}
+
+function likenessOf(a: Marks, b: Marks): number {
+  const total = (weights: Iterable<number>): number => [...weights].reduce((sum, weight) => sum + weight, 0)
+  const shared = total([...a].map(([mark, weight]) => Math.min(weight, b.get(mark) ?? 0)))
+  return shared / Math.sqrt(total(a.values()) * total(b.values()))
+}
 
 /** How alike two hazard rows are, from 0 to 1. */
 export function hazardLikeness(a: HazardWording, b: HazardWording): number {
-  if (a.kind !== b.kind) return 0
-  if (a.hazard === b.hazard) return 1
-  const [first, second] = [wordsOf(a.hazard), wordsOf(b.hazard)]
-  const shared = [...first].filter((word) => second.has(word)).length
-  return (2 * shared) / Math.max(1, first.size + second.size)
+  return a.kind === b.kind ? likenessOf(marksOf(a), marksOf(b)) : 0
 }
 
-/** Groups the rows that are the same hazard, keeping their order. Suits thousands of rows. */
+/** A row is compared with this many groups for each of its words, which keeps the time linear. */
+const GROUPS_PER_MARK = 40
+
+/** Groups the rows that are the same hazard, keeping their order. */
 export function groupHazards<Row extends HazardWording>(rows: Row[]): Row[][] {
-  const groups: [Row, ...Row[]][] = []
-  for (const row of rows) {
-    const group = groups.find(([first]) => hazardLikeness(first, row) >= SAME_HAZARD)
-    if (group) group.push(row)
-    else groups.push([row])
+  type Group = { marks: Marks; rows: Row[] }
+  const groups: Group[] = []
+  const byMark = new Map<string, Group[]>()
+  const byWording = new Map<string, Group>()
+  const groupFor = (marks: Marks): Group => {
+    const [closest] = [...new Set([...marks.keys()].flatMap((mark) => byMark.get(mark) ?? []))]
+      .map((group) => ({ group, likeness: likenessOf(group.marks, marks) }))
+      .sort((a, b) => b.likeness - a.likeness)
+    if (closest && closest.likeness >= SAME_HAZARD) return closest.group
+    const group = { marks, rows: [] }
+    groups.push(group)
+    for (const mark of marks.keys()) byMark.set(mark, [...(byMark.get(mark) ?? []), group].slice(-GROUPS_PER_MARK))
+    return group
   }
-  return groups
+  for (const row of rows) {
+    const wording = `${row.kind} ${row.hazard}`
+    const group = byWording.get(wording) ?? groupFor(marksOf(row))
+    byWording.set(wording, group)
+    group.rows.push(row)
+  }
+  return groups.map((group) => group.rows)
 }

@@ -14,7 +14,8 @@ export interface Token {
 }
 
 export function splitWords(text: string): Pick<Token, 'text' | 'mark'>[] {
-  const pattern = /([-−]?[\p{L}\p{N}](?:[\p{L}\p{N}%°℃]|['’/&~·-](?=[\p{L}\p{N}])|(?<=\d)[.,:](?=\d))*)([^\p{L}\p{N}−-]*)/gu
+  const pattern =
+    /([-−]?[\p{L}\p{N}](?:[\p{L}\p{N}%°℃]|['’/&~·-](?=[\p{L}\p{N}])|(?<=\d)[.,:](?=\d))*)([^\p{L}\p{N}−-]*)/gu
   return Array.from(text.matchAll(pattern), ([, word = '', after = '']) => ({
     text: word.replace('’', "'"),
     mark: markOf(after),

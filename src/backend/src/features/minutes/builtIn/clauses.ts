@@ -8,21 +8,26 @@ export interface Clause {
   tokens: Token[]
   /** The names of the cue lists that its words are on. */
   cues: Set<string>
+  /** The indexes of the words that name an accident. */
+  harms: number[]
   stems: Set<string>
   /** It ends a sentence, whether or not the transcript has a full stop there. */
   closes: boolean
 }
 
-export function clauseOf(tokens: Token[], closes: boolean, language: Language): Clause {
-  const cues = new Set(cuesIn(tokens, language).map(({ name }) => name))
-  return { tokens, cues, stems: contentStems(tokens), closes }
+function clauseOf(tokens: Token[], closes: boolean, language: Language): Clause {
+  const cues = cuesIn(tokens, language)
+  const harms = cues.flatMap(({ name, token }) => (name.startsWith('accident') ? [token] : []))
+  return { tokens, cues: new Set(cues.map(({ name }) => name)), harms, stems: contentStems(tokens), closes }
 }
 
 /** What can follow a word: more of its clause, another clause, or another sentence. */
 export const GAPS = ['none', 'clause', 'sentence'] as const
 
-/** Cutting too often costs little, since neighbours with one role are joined again. */
-const CUT_FROM = 0.4
+type Gap = (typeof GAPS)[number]
+
+/** With more words than these for each mark, a text has lost its punctuation. */
+const RUN_ON_WORDS = { ko: 16, en: 24 }
 /** A clause is cut here at the latest, which keeps the work on any text linear. */
 const MOST_WORDS = 40
 
@@ -75,19 +80,30 @@ export function gapExamples(clauses: Clause[]): Labelled[] {
   return examples
 }
 
-export function cutClauses(model: Linear, tokens: Token[], language: Language): Clause[] {
+/** Cuts a sentence where its grammar says so, and where `gapAfter` does. */
+export function cutClauses(tokens: Token[], language: Language, gapAfter: (index: number, start: number) => Gap): Clause[] {
+  const { endsClause, bindsToNext } = GRAMMARS[language]
   const clauses: Clause[] = []
   let start = 0
   tokens.forEach(({ mark }, index) => {
-    let closes = /[.?]/.test(mark) || index === tokens.length - 1
-    if (!closes) {
-      const [, clause = 0, sentence = 0] = classify(model, gapFeatures(tokens, index, start))
-      const cut = clause + sentence >= CUT_FROM && !GRAMMARS[language].bindsToNext(tokens, index)
-      if (!cut && index - start < MOST_WORDS) return
-      closes = sentence > clause
-    }
-    clauses.push(clauseOf(tokens.slice(start, index + 1), closes, language))
+    const stops = /[.?]/.test(mark)
+    const gap = stops ? 'sentence' : gapAfter(index, start)
+    const cut = (gap !== 'none' || (index > start && endsClause(tokens, index))) && !bindsToNext(tokens, index)
+    if (!cut && !stops && index < tokens.length - 1 && index - start < MOST_WORDS) return
+    clauses.push(clauseOf(tokens.slice(start, index + 1), gap === 'sentence', language))
     start = index + 1
   })
   return clauses
+}
+
+/** A sentence's clauses. The model is needed mostly where a recogniser left the punctuation out. */
+export function clausesOf(model: Linear, tokens: Token[], language: Language): Clause[] {
+  const runOn = tokens.length / Math.max(1, tokens.filter(({ mark }) => mark).length) > RUN_ON_WORDS[language]
+  return cutClauses(tokens, language, (index, start) => {
+    if (index === tokens.length - 1) return 'sentence'
+    const [none = 0, clause = 0, sentence = 0] = classify(model, gapFeatures(tokens, index, start))
+    const likely = runOn || tokens[index]?.mark || tokens[index + 1]?.tag === 'and'
+    if (1 - none < (likely ? 0.45 : language === 'ko' ? 0.7 : 0.97)) return 'none'
+    return sentence > clause && !tokens[index]?.mark ? 'sentence' : 'clause'
+  })
 }

@@ -1,7 +1,7 @@
 import type { Language } from '@musarok/domain/language'
 import { TOKENISERS } from '../cues'
 import { GRAMMARS } from '../grammar'
-import type { Token } from '../token'
+import { textOf, type Token } from '../token'
 
 /** A correction takes back no more words than these. */
 const REACH = 6
@@ -29,8 +29,10 @@ export function correctedTokens(text: string, language: Language): Token[] {
   const tokens = TOKENISERS[language](first)
   for (const part of corrections) {
     const correction = TOKENISERS[language](part)
-    const start = slipStart(tokens, correction) ?? tokens.length - Number(correction[0]?.content ?? false)
-    tokens.length = Math.max(0, start)
+    const start =
+      slipStart(tokens, correction) ?? tokens.length - Number(correction[0]?.content ?? false)
+    // What only sounded like a correction must not cost a "don't".
+    if (!GRAMMARS[language].negation.test(textOf(tokens.slice(start)))) tokens.length = Math.max(0, start)
     for (const token of correction) tokens.push(token)
   }
   return tokens

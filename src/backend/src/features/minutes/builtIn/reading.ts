@@ -1,19 +1,18 @@
 import { GRAMMARS } from '../grammar'
 import { tellsOfHealth } from '../health'
-import { labelChain } from '../learning/chain'
 import { best } from '../learning/linear'
 import type { MinutesRequest } from '../writer'
-import { type Clause, cutClauses } from './clauses'
+import { type Clause, clausesOf } from './clauses'
 import { type Role, ROLES } from './corpus'
 import { correctedTokens } from './corrections'
+import { roleChances } from './flow'
 import { roleLinks } from './roles'
 import type { Models } from './training'
 
 /** A clause of the transcript, with the part that it plays in the meeting. */
 export interface ReadClause extends Clause {
   role: Role
-  /** How sure the model is of that role, from 0 to 1. */
-  confidence: number
+  chances: Record<Role, number>
   /** The index of its sentence in the transcript. */
   sentence: number
   /** Its index among all clauses. */
@@ -22,14 +21,13 @@ export interface ReadClause extends Clause {
   unclear: boolean
 }
 
-/** A missed hazard costs more than a spare one, and a spare instruction more than a missed one. */
+/** Roles that cost more to miss than to give too often. */
 const LEANING: Partial<Record<Role, number>> = {
   hazard: 1.3,
   countermeasure: 1.2,
   work: 1.5,
-  instruction: 1,
   topic: 2,
-  instructor: 3,
+  instructor: 2,
   health: 1.5,
   ruledOut: 1.5,
 }
@@ -47,16 +45,19 @@ export function readClauses(
     const heard = sentences[sentence]!
     const standard = grammar.standard(text)
     const unclear = heard.doubtful || text !== heard.text || grammar.correction.test(standard)
-    return cutClauses(models.gaps, correctedTokens(standard, language), language).map((clause) => ({
+    return clausesOf(models.gaps, correctedTokens(standard, language), language).map((clause) => ({
       ...clause,
       sentence,
       unclear,
     }))
   })
-  return labelChain(models.roles, roleLinks(clauses, type, language)).map((chances, place) => {
+  return roleChances(models, clauses, roleLinks(clauses, type, language), type).map((chances, place) => {
     const clause = clauses[place]!
-    const likeliest = best(ROLES.map((role, index) => chances[index]! * (LEANING[role] ?? 1)))
+    const likeliest = best(
+      ROLES.map((role, index) => chances[index]! * (LEANING[role] ?? 1))
+    )
     const role = tellsOfHealth(clause.tokens, language) ? 'health' : ROLES[likeliest]!
-    return { ...clause, place, role, confidence: chances[likeliest]! }
+    const byRole = Object.fromEntries(ROLES.map((name, index) => [name, chances[index]]))
+    return { ...clause, place, role, chances: byRole as Record<Role, number> }
   })
 }

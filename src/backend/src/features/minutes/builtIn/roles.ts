@@ -4,7 +4,11 @@ import type { Link } from '../learning/chain'
 import { type Features, hashed } from '../learning/linear'
 import type { Clause } from './clauses'
 
-const sortsOf = (clause: Clause | undefined): string[] => [...new Set([...(clause?.cues ?? [])].map((cue) => cue.replace(/^(accident|source|control) .*/, '$1')))]
+const sortsOf = (clause: Clause | undefined): string[] => [
+  ...new Set(
+    [...(clause?.cues ?? [])].map((cue) => cue.replace(/^(accident|source|control) .*/, '$1'))
+  ),
+]
 
 /** The accident kinds that a clause names in one of these ways: accident, source or control. */
 export function kindsCued(clause: Clause | undefined, ...sorts: string[]): string[] {
@@ -14,10 +18,12 @@ export function kindsCued(clause: Clause | undefined, ...sorts: string[]): strin
   })
 }
 
-export const sharedStems = (a: Set<string>, b: Set<string>): string[] => [...a].filter((stem) => b.has(stem))
+export const sharedStems = (a: Set<string>, b: Set<string>): string[] =>
+  [...a].filter((stem) => b.has(stem))
 
 /** A feature that is given several times learns faster, which suits those that generalise. */
-const stressed = (names: string[]): string[] => names.flatMap((name) => [name, `${name}'`, `${name}"`])
+const stressed = (names: string[]): string[] =>
+  names.flatMap((name) => [name, `${name}'`, `${name}"`])
 
 function wordFeatures({ tokens }: Clause, language: Language): string[] {
   const names = GRAMMARS[language].fragments(tokens)
@@ -35,27 +41,51 @@ function grammarFeatures(clause: Clause, type: string): string[] {
   const { tokens } = clause
   const [first, last] = [tokens[0], tokens.at(-1)]
   const tags = tokens.map(({ tag }) => tag)
-  const opening = tags.slice(Math.max(0, tags.findIndex((tag) => !/^(?:and|so|but|degree)$/.test(tag)))).slice(0, 2)
+  const opening = tags
+    .slice(
+      Math.max(
+        0,
+        tags.findIndex((tag) => !/^(?:and|so|but|degree)$/.test(tag))
+      )
+    )
+    .slice(0, 2)
   const sorts = sortsOf(clause)
   const size = Math.round(2 * Math.log2(1 + clause.stems.size))
   const terms = Math.min(4, tokens.filter(({ category }) => category).length)
   return [
-    ...tokens.flatMap(({ tag, category, stems }, index) => [`tag ${tag}`, `tags ${tags[index - 1]} ${tag}`, `category ${category} ${tag}`, `used ${stems.at(-1)} ${tag}`]),
+    ...tokens.flatMap(({ tag, category, stems }, index) => [
+      `tag ${tag}`,
+      `tags ${tags[index - 1]} ${tag}`,
+      `category ${category} ${tag}`,
+      `used ${stems.at(-1)} ${tag}`,
+    ]),
     `first ${first?.text.toLowerCase()}`,
     `first ${first?.text.toLowerCase()} ${tokens[1]?.text}`,
     `last ${last?.text}`,
     `last ${last?.text.slice(-2)}`,
     `last ${last?.text.slice(-3)}`,
+    ...clause.harms.flatMap((place) => [`harm after ${tokens[place - 1]?.category} ${tokens[place - 1]?.tag}`, `harm before ${tokens[place + 1]?.text}`]),
     `last tags ${tags.slice(-2).join()}`,
     `opening ${opening.join()}`,
-    ...sorts.flatMap((sort) => [`${sort} ${last?.tag}`, `${sort} opening ${opening[0]}`, `${sort} ${type}`, ...sorts.filter((other) => other < sort).map((other) => `${sort} ${other}`)]),
+    ...sorts.flatMap((sort) => [
+      `${sort} ${last?.tag}`,
+      `${sort} opening ${opening[0]}`,
+      `${sort} ${type}`,
+      ...sorts.filter((other) => other < sort).map((other) => `${sort} ${other}`),
+    ]),
     ...clause.cues,
     ...stressed([
       ...sorts,
-      `cued ${sorts.filter((sort) => /accident|source|control|harm/.test(sort)).sort().join()}`,
+      `cued ${sorts
+        .filter((sort) => /accident|source|control|harm/.test(sort))
+        .sort()
+        .join()}`,
       `agreed ${kindsCued(clause, 'accident').some((kind) => clause.cues.has(`source ${kind}`))}`,
       `last tag ${last?.tag}`,
       `opening tag ${opening[0]}`,
+      `last is ${last?.category} ${last?.tag.replace(/-.*/, '')}`,
+      ...clause.harms.map((place) => `harm at ${Math.min(2, place)} ${Math.min(4, tokens.length - place)}`),
+      ...clause.harms.map((place) => `harm as ${tokens[place]?.tag}`),
       `asks ${last?.mark === '?'}`,
       `size ${size}`,
       `terms ${terms}`,
@@ -68,7 +98,12 @@ const NEARBY = 12
 
 function contextFeatures(clauses: Clause[], index: number, type: string): string[] {
   const clause = clauses[index]!
-  const names = [`type ${type}`, `place ${type} ${Math.floor((8 * index) / clauses.length)}`, `from start ${Math.min(6, index >> 1)}`, `from end ${Math.min(6, (clauses.length - index) >> 1)}`]
+  const names = [
+    `type ${type}`,
+    `place ${type} ${Math.floor((8 * index) / clauses.length)}`,
+    `from start ${Math.min(6, index >> 1)}`,
+    `from end ${Math.min(6, (clauses.length - index) >> 1)}`,
+  ]
   const controls = kindsCued(clause, 'control', 'source')
   const dangers = kindsCued(clause, 'accident', 'source')
   for (const offset of [-2, -1, 1, 2]) {
@@ -77,14 +112,27 @@ function contextFeatures(clauses: Clause[], index: number, type: string): string
     const joined = Math.abs(offset) === 1 && !(offset < 0 ? other : clause).closes
     const side = `${offset} ${joined}`
     const last = other.tokens.at(-1)
-    names.push(...sortsOf(other).map((sort) => `${side} ${sort}`), `${side} ends ${last?.tag} ${last?.mark === '?'}`)
-    if (Math.abs(offset) === 1) names.push(`${side} opens ${other.tokens[0]?.text.toLowerCase()}`, `${side} opening ${other.tokens[0]?.tag}`)
+    names.push(
+      ...sortsOf(other).map((sort) => `${side} ${sort}`),
+      `${side} ends ${last?.tag} ${last?.mark === '?'}`
+    )
+    if (Math.abs(offset) === 1)
+      names.push(
+        `${side} opens ${other.tokens[0]?.text.toLowerCase()}`,
+        `${side} opening ${other.tokens[0]?.tag}`
+      )
     if (sharedStems(clause.stems, other.stems).length > 0) names.push(`${side} shares`)
-    if (kindsCued(other, 'accident').some((kind) => controls.includes(kind))) names.push(`${side} is answered`)
-    if (kindsCued(other, 'control').some((kind) => dangers.includes(kind))) names.push(`${side} answers`)
+    if (kindsCued(other, 'accident').some((kind) => controls.includes(kind)))
+      names.push(`${side} is answered`)
+    if (kindsCued(other, 'control').some((kind) => dangers.includes(kind)))
+      names.push(`${side} answers`)
   }
-  const earlier = clauses.slice(Math.max(0, index - NEARBY), index).filter((other) => kindsCued(other, 'accident').length > 0)
-  const later = clauses.slice(index + 1, index + NEARBY).filter((other) => kindsCued(other, 'accident').length > 0)
+  const earlier = clauses
+    .slice(Math.max(0, index - NEARBY), index)
+    .filter((other) => kindsCued(other, 'accident').length > 0)
+  const later = clauses
+    .slice(index + 1, index + NEARBY)
+    .filter((other) => kindsCued(other, 'accident').length > 0)
   return [
     ...names,
     ...stressed([
@@ -93,6 +141,14 @@ function contextFeatures(clauses: Clause[], index: number, type: string): string
       `recalls earlier ${earlier.some((other) => sharedStems(clause.stems, other.stems).length > 0)}`,
     ]),
   ]
+}
+
+/** A cause is followed by its consequence, where "and" mostly goes on in the same role. */
+function jointOf(before: Clause | undefined, clause: Clause): string {
+  if (!before || before.closes) return before ? 'sentence' : 'start'
+  const [last, first] = [before.tokens.at(-1), clause.tokens[0]]
+  if (first?.tag === 'so' || last?.tag.endsWith('-because')) return 'so'
+  return first?.tag === 'and' || last?.tag.endsWith('-and') ? 'and' : 'clause'
 }
 
 /** A meeting's clauses as the chain that the role model labels. */
@@ -104,19 +160,40 @@ export function roleLinks(clauses: Clause[], type: string, language: Language): 
       ...grammarFeatures(clause, type),
       ...(type === 'clauses' ? stressed(['alone']) : contextFeatures(clauses, index, type)),
     ]),
-    joint: String(clauses[index - 1]?.closes),
+    joint: jointOf(clauses[index - 1], clause),
   }))
+}
+
+/** Whether a thing stands right before a word as its subject: 볼트가 떨어진다, "a bolt falls". */
+function subjectOf({ tokens }: Clause, place: number): boolean {
+  const subject = tokens.slice(Math.max(0, place - 3), place).findLast(({ content }) => content)
+  return /^(?:material|equipment)$/.test(subject?.category ?? '') && /^(?:\+[이가도]?|word|actions(?:-s)?)$/.test(subject?.tag ?? '')
 }
 
 /** What the kind model sees of a hazard or a countermeasure. */
 export function kindFeatures(clauses: Clause[], role: string, language: Language): Features {
   return hashed(
     clauses.flatMap((clause) => [
-      ...wordFeatures(clause, language),
+      ...wordFeatures(
+        { ...clause, tokens: clause.tokens.filter(({ content }) => content) },
+        language
+      ),
+      // What falls decides between a fall and being struck.
+      ...kindsCued(clause, 'accident').flatMap((kind) => [
+        ...kindsCued(clause, 'source').map((source) => `${kind} from ${source}`),
+        ...clause.tokens.flatMap(({ category, tag }) =>
+          category ? [`${kind} of ${category} ${tag}`] : []
+        ),
+      ]),
       ...[...clause.stems].map((stem) => `${role} ${stem}`),
       ...stressed([...clause.cues].flatMap((cue) => [cue, `${role} ${cue}`])),
+      ...stressed(clause.harms.map((place) => `${clause.tokens[place]?.stems[0]} ${subjectOf(clause, place)}`)),
       // The harm is named last: 미끄러져 떨어진다 is a fall.
-      ...stressed(kindsCued(clause, 'accident').slice(-1).map((kind) => `outcome ${kind}`)),
+      ...stressed(
+        kindsCued(clause, 'accident')
+          .slice(-1)
+          .map((kind) => `outcome ${kind}`)
+      ),
     ])
   )
 }

@@ -20,6 +20,13 @@ function fragments(tokens: Token[]): string[] {
   )
 }
 
+function endsClause(tokens: Token[], index: number): boolean {
+  const [word, next, later] = tokens.slice(index, index + 3)
+  if (!later) return false
+  if (next?.text === 'because' || (next?.tag === 'so' && later.tag === 'actions')) return true
+  return word?.mark === ',' && /^(?:so|and|but)$/.test(next?.tag ?? '')
+}
+
 /** In "don't stand on the rail and lean out", the "don't" covers both verbs. */
 function bindsToNext(tokens: Token[], index: number): boolean {
   const [word, next] = [tokens[index], tokens[index + 1]]
@@ -52,8 +59,9 @@ export const englishGrammar = {
   mishear: (text: string): string => text.toLowerCase(),
   standard: standardEnglish,
   correction:
-    /,(?: (?:no|oh|er|wait|hang on|hold on),?)* (?:no,? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|scratch that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|I mean|make that|it's))*,? /i,
+    /,(?: (?:no|na[wh]|oh|er|wait|hang on|hold on),?)* (?:(?:no|na[wh]),? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|(?:scratch|scrub|strike|cancel) that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|I mean|make that|it's))*,? /i,
   fragments,
+  endsClause,
   bindsToNext,
   ordinal,
   negation:

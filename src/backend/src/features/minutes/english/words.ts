@@ -28,7 +28,8 @@ const FUNCTION_WORDS = {
   if: 'if when whenever while unless once because as',
   until: 'until till before after',
   wh: "what who why how where which what's who's how's where's",
-  preposition: 'in on at to of for from with by into onto over under through between behind near across along around round about than',
+  preposition:
+    'in on at to of for from with by into onto over under through between behind near across along around round about than',
   particle: 'up down out off away',
   degree: 'all only just very too really still always now well right okay yeah yes oh',
 }
@@ -50,7 +51,13 @@ export const englishVerbs = once(
 )
 
 const categories = once(
-  () => new Map([...glossaryOf('en')].map(([term, { category }]) => [stemmer(term.replace(/.* /, '')), category]))
+  () =>
+    new Map(
+      [...glossaryOf('en')].map(([term, { category }]) => [
+        stemmer(term.replace(/.* /, '')),
+        category,
+      ])
+    )
 )
 
 function tagOf(text: string, stem: string, opening: boolean): string {
@@ -69,10 +76,18 @@ export function englishWords(text: string): Token[] {
   return splitWords(text).map((word, index, words) => {
     const lower = word.text.toLowerCase()
     const closed = TAGS.get(lower)
-    if (closed) return { ...word, stems: [lower], tag: closed, content: false }
+    if (closed)
+      return { text: word.text, mark: word.mark, stems: [lower], tag: closed, content: false }
     const stem = stemmer(lower.replace(/'(?:s|ll)$/, ''))
     const opening = /[.?]/.test(words[index - 1]?.mark ?? '.')
-    return { ...word, stems: [stem], tag: tagOf(word.text, stem, opening), content: true, category: categories().get(stem) }
+    return {
+      text: word.text,
+      mark: word.mark,
+      stems: [stem],
+      tag: tagOf(word.text, stem, opening),
+      content: true,
+      category: categories().get(stem),
+    }
   })
 }
 

@@ -41,7 +41,8 @@ export type Ending =
 const ENDINGS: Record<Base, Partial<Record<Ending, string>>> = {
   stem: {
     order: '자 자고 자구 소',
-    statement: '죠 쥬 제 지요 지유 지예 지라 잖아 잖여 잖어 거든 더라 더라고 대 대요 답니다 단다 심더 다요 데이 데예 잖소 니더 당께 드만 더만',
+    statement:
+      '요 여 죠 쥬 제 지요 지유 지예 지라 잖아 잖여 잖어 거든 더라 더라고 대 대요 답니다 단다 심더 다요 데이 데예 잖소 니더 당께 드만 더만',
     question: '냐 니 나요 던가',
     and: '고 구 고는 고서 며',
     or: '거나 든지 든가 든',
@@ -91,7 +92,7 @@ const ENDINGS: Record<Base, Partial<Record<Ending, string>>> = {
     purpose: '라고 라믄 라면',
     if: '수록',
   },
-  noun: { noun: '-', while: '서' },
+  noun: { noun: '-', while: '서', statement: '다' },
   formal: { statement: '니다 니더 니데이 디다', order: '시다 시더 시데이', question: '니까 니꺼' },
   plain: {
     statement: '다 대요 답니다 단다 데이 대유 답니더 다네 당께 다이 다카이 다요',
@@ -114,7 +115,7 @@ export function endingOf(base: Base, rest: string): Ending | undefined {
 
 const COPULA_ENDINGS: Partial<Record<Ending, string>> = {
   statement:
-    '입니다 입니더 입니데이 이에요 예요 에요 이다 다 이야 야 이여 여 이유 유 이요 요 이죠 죠 이지 이제 이쥬 이거든 거든 이거든요 거든요 이잖아 잖아 이잖아요 잖아요 이랍니다 랍니다 이래요 래요 이란다 란다 이네요 이라예 라예 이데이 이어라 여라',
+    '입니다 입니더 입니데이 이에요 예요 에요 이다 다 이야 야 이여 여 이유 유 이요 요 이죠 죠 이지 이제 이쥬 이거든 거든 이거든요 거든요 이잖아 잖아 이잖아요 잖아요 이랍니다 랍니다 이래요 래요 이란다 란다 이네요 이라예 라예 예 이데이 이어라 여라',
   and: '이며 이고 이고요 고요 고 이구요 구요',
   because: '이니까 니까 이니께 니께 이라 라 이라서 라서 이니까요 니까요 인께 잉께 이므로 이어서',
   but: '인데 인데요 인디 이지만',
@@ -128,7 +129,8 @@ export const COPULAS = new Map(
   )
 )
 
-const CASES = '- 에 에서 에게 한테 께 로 으로 까지 부터 에서부터 마다 하고 허고 까정 와 과 랑 이랑 보다 처럼 대로 씩 에다 에다가 끼리 쯤'
+const CASES =
+  '- 에 에서 에게 한테 께 로 으로 까지 부터 에서부터 마다 하고 허고 까정 와 과 랑 이랑 보다 처럼 대로 씩 에다 에다가 끼리 쯤'
 const FOCUS = '- 은 는 도 만 나 이나 라도 이라도'
 
 /** Every run of particles that can follow a noun, the empty one too. */

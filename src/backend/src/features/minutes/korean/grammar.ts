@@ -23,6 +23,12 @@ function fragments(tokens: Token[]): string[] {
   return syllables.slice(1).map((syllable, index) => syllables[index] + syllable)
 }
 
+function endsClause(tokens: Token[], index: number): boolean {
+  const { text, tag, mark } = tokens[index]!
+  if (mark) return /-(?:because|but|order|statement|and|bare)$/.test(tag) || /^[거것]$/.test(text)
+  return /-(?:because|but)$/.test(tag) || (/-(?:order|statement|and)$/.test(tag) && /.(?:니[다더]|시다|요|이소|시고)$/.test(text))
+}
+
 function bindsToNext(tokens: Token[], index: number): boolean {
   const [word, next] = [tokens[index], tokens[index + 1]]
   const denied =
@@ -43,8 +49,9 @@ export const koreanGrammar = {
   mishear,
   standard: standardKorean,
   correction:
-    /(?:, (?:아 )?| 아,? )(?:(?:아니다|아니지|아니죠|아니고|아니네|아니야|아니|아이다|아이고 아니다|아니구나|아니여)(?:,? (?:[내제]가 )?잘못 \S+?)?|(?:[내제]가 )?잘못 (?:봤|말했|읽었)\S*?|죄송합니다|정정합니다)[,.]? /,
+    /(?:, (?:아 )?| 아,? )(?:(?:아니다|아니지|아니죠|아니고|아니네|아니야|아니|아이[다래제지네]|아녀|아이고 아니다|아니구나|아니여)(?:,? (?:[내제]가 )?잘못 \S+?)?|(?:[내제]가 )?잘못 (?:봤|말했|읽었)\S*?|죄송합니다|정정합니다)[,.]? /,
   fragments,
+  endsClause,
   bindsToNext,
   ordinal,
   negation:

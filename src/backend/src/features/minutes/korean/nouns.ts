@@ -13,8 +13,14 @@ const wordingsByVerb = once(() => {
   const index = new Map<string, Wording[]>()
   for (const { heading, lines } of readSections('wording/ko.txt')) {
     for (const line of lines) {
-      const [, bracket, objects, verbs = '', noun = ''] = /^(?:([[(])(.+)[\])] )?(.+?) *= *(.+)$/.exec(line) ?? []
-      const wording = { section: heading, objects: objects?.split(' ') ?? [], absorbs: bracket === '[', noun }
+      const [, bracket, objects, verbs = '', noun = ''] =
+        /^(?:([[(])(.+)[\])] )?(.+?) *= *(.+)$/.exec(line) ?? []
+      const wording = {
+        section: heading,
+        objects: objects?.split(' ') ?? [],
+        absorbs: bracket === '[',
+        noun,
+      }
       for (const verb of verbs.split(' ')) index.set(verb, [...(index.get(verb) ?? []), wording])
     }
   }
@@ -37,13 +43,24 @@ function fits(word: Word, { objects, absorbs }: Wording): boolean {
 /** The noun that a form writes for a verb: 확인 for 확인하다, 착용 for 쓰다 after 안전모. */
 export function verbalNoun(word: Word, before: Word[], sections: string[]): VerbalNoun | undefined {
   const [reading] = word.readings
-  if (word.noun) return /^(?:하|시키|드리)$/.test(reading?.verb.stem ?? '') ? { noun: word.noun, before } : undefined
-  const object = before.findLast(({ content, noun, particle }) => content && /^(?:[을를은는이가도만]|부터)?$/.test(particle) && !/^\d+[가-힣]+$/.test(noun))
+  const plain = wordingsByVerb().get(`${word.noun}하다`)?.[0]?.noun ?? word.noun
+  if (word.noun)
+    return /^(?:하|시키|드리)$/.test(reading?.verb.stem ?? '')
+      ? { noun: plain, before }
+      : undefined
+  const object = before.findLast(
+    ({ content, noun, particle }) =>
+      content && /^(?:[을를은는이가도만]|부터)?$/.test(particle) && !/^\d+[가-힣]+$/.test(noun)
+  )
   for (const { verb } of word.readings) {
     for (const wording of wordingsByVerb().get(`${verb.stem}다`) ?? []) {
       if (!sections.includes(wording.section)) continue
-      if (wording.objects.length === 0 ? verb !== reading?.verb : !object || !fits(object, wording)) continue
-      return { noun: wording.noun, before: before.filter((other) => !wording.absorbs || other !== object) }
+      if (wording.objects.length === 0 ? verb !== reading?.verb : !object || !fits(object, wording))
+        continue
+      return {
+        noun: wording.noun,
+        before: before.filter((other) => !wording.absorbs || other !== object),
+      }
     }
   }
   return undefined

@@ -20,12 +20,16 @@ const SYMBOLS: Record<string, string> = {
   피피엠: 'ppm',
   볼트: 'V',
 }
-const MEASURES = `${Object.keys(SYMBOLS).join('|')}|킬로|밀리|리터|루베|헤베|인치|호기|호선|톤|층`
+const MEASURES = `${Object.keys(SYMBOLS).join('|')}|킬로|키로|그램|밀리|미리|리터|루베|헤베|인치|호기|호선|톤|층`
 const SINO_COUNTERS = `${MEASURES}|개월|공구|구역|구간|라인|공장|차로|차선|단계|등급|분|초|도|번|호|동|단|차|인|조|반|열|월|일|년|주|회|급|종|개|명|장|대|본|원|세대|박스|포|배`
-const NATIVE_COUNTERS = '시간|군데|가지|세대|박스|바퀴|번째|시|명|개|대|장|줄|칸|통|병|컵|포|겹|단|층|조|팀|곳|건|본'
+const NATIVE_COUNTERS =
+  '시간|군데|가지|세대|박스|바퀴|번째|시|명|개|대|장|줄|칸|통|병|컵|포|겹|단|층|조|팀|곳|건|본'
 
 const SINO_NUMBER = '(?:[일이삼사오육칠팔구십백천]*[만천백] )*[영공일이삼사오육칠팔구십백천만]+'
-const SINO = new RegExp(`(?<![가-힣\\d])(${SINO_NUMBER})(?: ?점 ?([${DIGITS}]+))?( ?)(${SINO_COUNTERS})([가-힣]*)`, 'g')
+const SINO = new RegExp(
+  `(?<![가-힣\\d])(${SINO_NUMBER})(?: ?점 ?([${DIGITS}]+))?( ?)(${SINO_COUNTERS})([가-힣]*)`,
+  'g'
+)
 const NATIVE = new RegExp(
   `(?<![가-힣])(?=[가-힣])(스무|${NATIVE_TENS.slice(1).join('|')})?(?:(?<=[가-힣]) )?(${NATIVE_ONES.slice(1).join('|')})?( ?)(${NATIVE_COUNTERS})([가-힣]*)`,
   'g'
@@ -50,24 +54,43 @@ function sinoValue(spoken: string): string | undefined {
 }
 
 const endsCounter = (rest: string): boolean =>
-  PARTICLES.has(rest) || COPULAS.has(rest) || /^(?:짜리|간|째|당|경|이상|이하|이내|씩|까지|부터|면$|이면$)/.test(rest)
+  PARTICLES.has(rest) ||
+  COPULAS.has(rest) ||
+  /^(?:짜리|간|째|당|경|이상|이하|이내|씩|까지|부터|면$|이면$)/.test(rest)
 
-function sinoToDigits(whole: string, spoken: string, decimals: string | undefined, space: string, counter: string, rest: string): string {
+function sinoToDigits(
+  whole: string,
+  spoken: string,
+  decimals: string | undefined,
+  space: string,
+  counter: string,
+  rest: string
+): string {
   const measure = new RegExp(`^(?:${MEASURES})$`).test(counter)
   // Unspaced, 일단, 구분 and 이동 are ordinary words. So are 이 (this), 일 (work) and 만 (only).
   const ordinary =
     (!space && !measure && !(spoken.length > 1 && /[십백]/.test(spoken))) ||
-    (spoken === '이' && !measure && !/^(?:번|단|인|차|차로|차선|회|급|종|등급|주|개월)$/.test(counter)) ||
+    (spoken === '이' &&
+      !measure &&
+      !/^(?:번|단|인|차|차로|차선|회|급|종|등급|주|개월)$/.test(counter)) ||
     (/^[공만]$/.test(spoken) && !measure)
   const value = ordinary && !decimals ? undefined : sinoValue(spoken)
   if (value === undefined || !endsCounter(rest)) return whole
   return value + (decimals ? `.${digitsOf(decimals)}` : '') + counter + rest
 }
 
-function nativeToDigits(whole: string, tens = '', ones = '', space: string, counter: string, rest: string): string {
+function nativeToDigits(
+  whole: string,
+  tens = '',
+  ones = '',
+  space: string,
+  counter: string,
+  rest: string
+): string {
   const value = 10 * NATIVE_TENS.indexOf(tens.replace('스무', '스물')) + NATIVE_ONES.indexOf(ones)
   const spaced = space !== '' || whole.includes(' ')
-  if (value === 0 || !endsCounter(rest) || (!spaced && !/^(?:시|시간|명|개|번째)$/.test(counter))) return whole
+  if (value === 0 || !endsCounter(rest) || (!spaced && !/^(?:시|시간|명|개|번째)$/.test(counter)))
+    return whole
   return value + counter + rest
 }
 
@@ -76,5 +99,7 @@ export function koreanDigits(text: string): string {
   return text
     .replace(NATIVE, nativeToDigits)
     .replace(SINO, sinoToDigits)
-    .replace(SPELLED_UNIT, (whole, unit: string, rest: string) => (endsCounter(rest) ? SYMBOLS[unit] + rest : whole))
+    .replace(SPELLED_UNIT, (whole, unit: string, rest: string) =>
+      endsCounter(rest) ? SYMBOLS[unit] + rest : whole
+    )
 }

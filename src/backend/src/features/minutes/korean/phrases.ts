@@ -1,7 +1,6 @@
 import { once, readLists } from '../dataFiles'
 import { splitWords, textOf } from '../token'
 import type { Ending } from './endings'
-import { AUXILIARIES } from './verbs'
 import { koreanWords, verbStem, type Word } from './words'
 
 /** A word, or a verb together with the words that only inflect it: 잡아 주셔야 돼요. */
@@ -19,7 +18,7 @@ const fillers = once(() => {
   return {
     // 그 is a filler, except where it points: 그 위에서, 그 전에.
     anywhere: new RegExp(
-      `(?<=^| )(?!그 (?:위|밑|아래|안|옆|앞|뒤|전|사이|이상|외))(?:${anyOf('anywhere')})(?:,? |,?$|(?=[.?]))`,
+      `(?<=^| )(?!그거 없|그 (?:위|밑|아래|안|옆|앞|뒤|전|사이|이상|외))(?:${anyOf('anywhere')})(?:,? |,?$|(?=[.?]))`,
       'g'
     ),
     opening: new RegExp(`^(?!다음 [주달날])(?:${anyOf('opening')})[,.]?(?: |$)`),
@@ -28,7 +27,7 @@ const fillers = once(() => {
 
 function withoutFillers(text: string): string {
   const { anywhere, opening } = fillers()
-  const shorter = text.replace(opening, '').replace(ORDINAL, '')
+  const shorter = text.replace(/^.{0,20}?(?:빼먹었|깜빡했|말했|말씀드렸|말하|말씀드리)(?:는데|지만),? /, '').replace(opening, '').replace(ORDINAL, '')
   if (shorter !== text) return withoutFillers(shorter)
   const plain = text.replace(anywhere, '')
   return plain === text ? textOf(splitWords(text)) : withoutFillers(plain)
@@ -51,9 +50,12 @@ const CONSTRUCTIONS: Construction[] = [
   { after: ['if', 'so'], words: /^안\+ 되다 /, sense: 'prohibited', only: /(?:[면믄모]은?|서는)$/ },
   { after: ['doing'], words: new RegExp(`^${THING} (?:금지\\+|안\\+ 되다) `), sense: 'prohibited' },
   { after: ['doing'], words: new RegExp(`^${THING} (?:잊다|빼먹다) 말다 `), orders: true },
-  { after: ['bare'], words: new RegExp(`^(?:${[...AUXILIARIES].join('|')})다 `) },
-  { after: ['must'], words: /^[되하]다 /, orders: true },
-  { after: ['if'], words: /^되다 /, orders: true },
+  { after: ['bare'], words: /^(?:주|놓|두|버리|드리|불|부르|가지)다 / },
+  { after: ['bare'], words: /^보다 /, only: /.해$/ },
+  { after: ['doing'], words: /^(?:걸\+로|것\+으로) (?:하다 |$)/, orders: true },
+  { after: ['doing'], words: /^[거것]\+이다 / },
+  { after: ['must'], words: /^[되하쓰]다 /, orders: true },
+  { after: ['if'], words: /^[되좋]다 /, orders: true },
   { after: ['purpose', 'noun'], words: /^하다 /, orders: true, only: /(?:도록|기로)$/ },
   { after: ['noun'], words: /^바라다 /, orders: true },
   { after: ['quotedOrder'], words: /^(?:하|그러)다 /, orders: true },
@@ -110,9 +112,24 @@ function absorbed(phrase: Phrase, next: Word[], denied: boolean): [Phrase, numbe
   return undefined
 }
 
+/** A short remark before the first comma or after the last, such as 들었죠 or 하나 빼먹었다. */
+function isAside(words: Word[]): boolean {
+  const last = words.at(-1)
+  const remark = last?.readings[0]?.past || last?.ending === 'question' || !words.some(({ content }) => content)
+  return remark && words.length <= 3 && !words.some(({ category, text }) => category || /^[안못]$|않|없|^[마말맙]|\d/.test(text))
+}
+
+function withoutAsides(words: Word[]): Word[] {
+  const first = words.findIndex(({ mark }) => mark) + 1
+  const last = words.slice(0, -1).findLastIndex(({ mark }) => mark) + 1
+  if (last === 0) return words
+  if (isAside(words.slice(0, first))) return withoutAsides(words.slice(first))
+  return isAside(words.slice(last)) ? words.slice(0, last) : words
+}
+
 /** Speech as phrases, without its fillers and stammered words. */
 export function phrasesOf(text: string): Phrase[] {
-  const words = koreanWords(withoutFillers(text)).filter(
+  const words = withoutAsides(koreanWords(withoutFillers(text))).filter(
     (word, index, all) => word.text !== all[index + 1]?.text
   )
   const phrases: Phrase[] = []

@@ -24,9 +24,13 @@ function standardWord({ text, noun, particle, stems }: Word): string {
 /** A recogniser often runs a negation into its verb, where it would go unseen. */
 const spaceNegations = (text: string): string =>
   text
-    .replace(/(?<=[가-힣]지)(?=마[세라십시이소쇼요]|말[고아라랍자것]|맙시|않|못[하해합]|마(?![가-힣]))/g, ' ')
+    .replace(
+      /(?<=[가-힣]지)(?=마[세라십시이소쇼요]|말[고아라랍자것]|맙시|않|못[하해합]|마(?![가-힣]))/g,
+      ' '
+    )
     .replace(/(?<![가-힣])([가-힣]*(?:면|서는))?안(?=[돼되됩된됨])/g, '$1 안 ')
     .replace(/말것/g, '말 것')
+    .replace(/(?<=[가-힣]는)(?=(?:거|것|게|사고)[는도요가]?(?![가-힣]))/g, ' ')
     .replace(/(?<=[할될을갈올릴질낄일칠길울들열쓸])(?=때|수(?:가|도)? ?[있없])/g, ' ')
     .replace(/(?<= 수[가도]?)(?=[있없])/g, ' ')
 

@@ -22,10 +22,19 @@ const withFinal = (stem: string, final: string): string =>
   stem.slice(0, -1) + (jamo(stem).slice(0, 2).join('') + final).normalize('NFC')
 const finalOf = (syllable: string): string => jamo(syllable)[2] ?? ''
 const vowelOf = (syllable: string): string => jamo(syllable)[1] ?? ''
-const [N, L, M, B, SS, LM] = [...'안알암압았앎'].map(finalOf) as [string, string, string, string, string, string]
+const [N, L, M, B, SS, LM] = [...'안알암압았앎'].map(finalOf) as [
+  string,
+  string,
+  string,
+  string,
+  string,
+  string,
+]
 
 const BRIGHT = [...'아야오'].map(vowelOf)
-const CONTRACTED = new Map(['오와', '우워', '이여', '외왜'].map((pair) => [vowelOf(pair.charAt(0)), vowelOf(pair)]))
+const CONTRACTED = new Map(
+  ['오와', '우워', '이여', '외왜'].map((pair) => [vowelOf(pair.charAt(0)), vowelOf(pair)])
+)
 
 function infinitives(stem: string): [string, ...string[]] {
   if (stem.endsWith('하')) return [`${stem.slice(0, -1)}해`, `${stem}여`]
@@ -106,8 +115,10 @@ const lexicon = once(() => {
   return index
 })
 
+export const verbForms = (): Iterable<string> => lexicon().keys()
+
 /** Verbs that only colour the one before them: 잡아 주다, 묶어 놓다. */
-export const AUXILIARIES = wordSet('주 놓 두 보 버리 드리 불')
+const AUXILIARIES = wordSet('주 놓 두 보 버리 드리 불')
 const HONORIFIC = indexBases([conjugate('시', 'actions')])
 /** After 았 and 겠 every verb goes on as 있다 does. */
 const TENSED = indexBases([conjugate('있', 'qualities')])
@@ -125,7 +136,8 @@ function inflection(base: Base, rest: string): Inflection | undefined {
   if (base === 'short') return readingsIn(HONORIFIC, rest)[0]
   if (base === 'stem' && /^[겠겄]./.test(rest)) return readingsIn(TENSED, `있${rest.slice(1)}`)[0]
   if (base !== 'infinitive') return undefined
-  if (/^야./.test(rest)) return readingsOf(rest.slice(1)).find(({ verb }) => /^[하되]$/.test(verb.stem))
+  if (/^야./.test(rest))
+    return readingsOf(rest.slice(1)).find(({ verb }) => /^[하되]$/.test(verb.stem))
   return readingsOf(rest).find(({ verb }) => AUXILIARIES.has(verb.stem))
 }
 
@@ -149,10 +161,25 @@ export function readingsOf(word: string): Reading[] {
   return readings.sort((a, b) => unlikely(a) - unlikely(b))
 }
 
-const UNMISTAKABLE = /^(.+?)(?:으?(?:세요|십시오|시고요?|니까|면서|이소)|습니다|겠습니다|다가|거든요|잖아요?|도록)$/
+const UNMISTAKABLE =
+  /^(.+?)(?:으?(?:세요|십시오|시고요?|니까|면서|이소)|습니다|겠습니다|다가|거든요|잖아요?|도록)$/
 
-/** Reads a verb that is in no list, where its ending leaves no doubt that it is one. */
+/** 빨아들이다 is in no list, but 빨다 and 들이다 are. */
+function compoundReading(word: string): Reading | undefined {
+  for (let length = 2; length < word.length - 1; length++) {
+    const head = word.slice(0, length)
+    const [reading] = lexicon().get(head)?.some(([, base]) => base === 'infinitive') ? readingsOf(word.slice(length)) : []
+    if (!reading) continue
+    const { stem, sort, bases } = reading.verb
+    return { ...reading, verb: conjugate(head + stem, sort, head + bases.infinitive[0]) }
+  }
+  return undefined
+}
+
+/** Reads a verb that is in no list, where its form leaves no doubt that it is one. */
 export function guessReading(word: string, beforeNegation: boolean): Reading | undefined {
+  const compound = compoundReading(word)
+  if (compound) return compound
   const formal = /^(.+)(?:니다|시다|니더)$/.exec(word)?.[1]
   const stem =
     UNMISTAKABLE.exec(word)?.[1] ??

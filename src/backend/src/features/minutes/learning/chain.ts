@@ -1,14 +1,4 @@
-import {
-  descend,
-  errorsOf,
-  type Features,
-  hashed,
-  type Linear,
-  normalised,
-  type Schedule,
-  scoresOf,
-  softmax,
-} from './linear'
+import { descend, errorsOf, type Features, hashed, type Labelled, type Linear, normalised, type Schedule, scoresOf, softmax } from './linear'
 
 /** One item of a sequence that is labelled as a whole: a conditional random field. */
 export interface Link {
@@ -17,78 +7,65 @@ export interface Link {
   joint: string
 }
 
-const transitionRows = new Map<string, Features[]>()
-
-function transitionsOf(joint: string, outputs: number): Features[] {
-  const key = `${joint}/${outputs}`
-  const rows =
-    transitionRows.get(key) ??
-    Array.from({ length: outputs }, (_, from) => hashed([`${key} after ${from}`]))
-  transitionRows.set(key, rows)
-  return rows
-}
+const transitionsOf = (joint: string, outputs: number): Features[] =>
+  Array.from({ length: outputs }, (_, from) => hashed([`${joint} after ${from}`]))
 
 interface Marginals {
-  labels: number[]
-  /** The chance of each label before with each label here. */
-  pairs: number[][]
+  /** For each item, the chance of each label. */
+  labels: number[][]
+  /** For each joint, how often each label is expected to follow each other one. */
+  transitions: Map<string, number[][]>
 }
 
 /** The forward-backward algorithm, rescaled at each item so that long sequences do not underflow. */
-function marginals(model: Linear, links: Link[]): Marginals[] {
-  const matrices = new Map<string, number[][]>()
-  let forward = new Array<number>(model.outputs).fill(1)
+function marginals(model: Linear, links: Link[]): Marginals {
+  const zeros = (): number[] => new Array<number>(model.outputs).fill(0)
+  const joints = [...new Set(links.map(({ joint }) => joint))]
+  const matrices = new Map(joints.map((joint) => [joint, transitionsOf(joint, model.outputs).map((row) => scoresOf(model, row).map(Math.exp))]))
+
+  let forward = zeros().fill(1)
   const steps = links.map(({ features, joint }) => {
-    const matrix =
-      matrices.get(joint) ??
-      transitionsOf(joint, model.outputs).map((row) => scoresOf(model, row).map(Math.exp))
-    matrices.set(joint, matrix)
-    const own = softmax(scoresOf(model, features))
-    const pairs = matrix.map((row, from) =>
-      row.map((weight, to) => forward[from]! * weight * own[to]!)
-    )
-    const reached = own.map((_, to) => pairs.reduce((sum, row) => sum + row[to]!, Number.MIN_VALUE))
-    forward = normalised(reached)
-    return { pairs, reached }
+    const [before, reached] = [forward, zeros()]
+    matrices.get(joint)!.forEach((row, from) => row.forEach((weight, to) => (reached[to]! += before[from]! * weight)))
+    forward = normalised(softmax(scoresOf(model, features)).map((chance, to) => chance * reached[to]!))
+    return { joint, before, reached }
   })
-  let labels = forward
-  return steps
-    .reverse()
-    .map(({ pairs, reached }) => {
-      const here = {
-        labels,
-        pairs: pairs.map((row) => row.map((weight, to) => (weight / reached[to]!) * labels[to]!)),
-      }
-      labels = here.pairs.map((row) => row.reduce((sum, chance) => sum + chance, 0))
-      return here
-    })
-    .reverse()
+
+  const transitions = new Map(joints.map((joint) => [joint, zeros().map(zeros)]))
+  let chances = forward
+  const labels = steps.reverse().map(({ joint, before, reached }) => {
+    const [here, expected] = [chances, transitions.get(joint)!]
+    chances = zeros()
+    matrices.get(joint)!.forEach((row, from) =>
+      row.forEach((weight, to) => {
+        const both = (before[from]! * weight * here[to]!) / reached[to]!
+        expected[from]![to]! += both
+        chances[from]! += both
+      })
+    )
+    return here
+  })
+  return { labels: labels.reverse(), transitions }
 }
 
 /** The chance of each label for each item, given the whole sequence. */
 export function labelChain(model: Linear, links: Link[]): number[][] {
-  return marginals(model, links).map(({ labels }) => labels)
+  return marginals(model, links).labels
 }
 
-export function trainChain(
-  chains: (Link & { answer: number })[][],
-  outputs: number,
-  schedule: Schedule
-): Promise<Linear> {
+/** A chain's first item must have a joint that no other has, since nothing comes before it. */
+export function trainChain(chains: (Link & Labelled)[][], outputs: number, schedule: Schedule): Promise<Linear> {
   return descend(chains, outputs, schedule, (chain, step) => {
-    const seen = chain.map(({ features, joint, answer }) => ({
-      features: step.thinned(features),
-      joint,
-      answer,
-    }))
-    marginals(step.model, seen).forEach(({ labels, pairs }, index) => {
-      const { features, joint, answer } = seen[index]!
-      step.correct(features, errorsOf(labels, answer))
-      const before = seen[index - 1]?.answer
-      if (before === undefined) return
-      transitionsOf(joint, outputs).forEach((row, from) =>
-        step.correct(row, errorsOf(pairs[from]!, from === before ? answer : -1))
-      )
+    const seen = chain.map(({ features, joint, answer }) => ({ features: step.thinned(features), joint, answer }))
+    const { labels, transitions } = marginals(step.model, seen)
+    seen.forEach(({ features, joint, answer }, index) => {
+      step.correct(features, errorsOf(labels[index]!, answer))
+      const before = seen[index - 1]
+      if (before) transitions.get(joint)![before.answer]![answer]! -= 1
+      else transitions.delete(joint)
     })
+    for (const [joint, errors] of transitions) {
+      transitionsOf(joint, outputs).forEach((row, from) => step.correct(row, errors[from]!))
+    }
   })
 }

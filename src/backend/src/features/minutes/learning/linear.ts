@@ -36,6 +36,11 @@ export function seededRandom(seed: number): () => number {
   return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32
 }
 
+export function shuffled<Item>(items: Item[], random: () => number): Item[] {
+  const placed = items.map((item) => ({ item, place: random() }))
+  return placed.sort((a, b) => a.place - b.place).map(({ item }) => item)
+}
+
 export function scoresOf({ outputs, weights }: Linear, features: Features): number[] {
   const mask = weights.length / outputs - 1
   const scores = new Array<number>(outputs).fill(0)
@@ -113,9 +118,7 @@ export async function descend<Example>(
     },
   }
   for (let epoch = 0; epoch < epochs; epoch++) {
-    const shuffled = examples.map((example) => ({ example, place: random() }))
-    shuffled.sort((a, b) => a.place - b.place)
-    await mapInTurns(shuffled, ({ example }) => {
+    await mapInTurns(shuffled(examples, random), (example) => {
       learn(example, step)
       pace -= rate / (epochs * examples.length)
     })
