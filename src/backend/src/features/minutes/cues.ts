@@ -11,7 +11,7 @@ export const TOKENISERS: Record<Language, (text: string) => Token[]> = {
 
 /** Words that may stand inside a cue without breaking it. */
 const SKIPPED = wordSet(
-  'a an the your their his her 다 좀 또 확 막 잘 바로 그냥 많이 계속 엄청 전혀 따로 아예'
+  'a an the your their his her right straight 다 좀 또 확 막 잘 바로 그냥 많이 계속 엄청 전혀 따로 아예'
 )
 
 interface Stem {
@@ -66,5 +66,13 @@ export function cuesIn(tokens: Token[], language: Language): Cue[] {
       }
     }
   })
-  return cues
+  // 5m 떨어져 있어요 is about distance, and nobody falls.
+  return cues.filter(
+    ({ token }) =>
+      !(
+        tokens[token]?.text.startsWith('떨어져') &&
+        (/\dc?m$/.test(tokens[token - 1]?.text ?? '') ||
+          /^(?:있|계|서[세라서]?)/.test(tokens[token + 1]?.text ?? ''))
+      )
+  )
 }

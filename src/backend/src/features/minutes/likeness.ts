@@ -19,24 +19,36 @@ function marksOf({ hazard, kind }: HazardWording): Marks {
   const cues = cuesIn(tokens, language)
   const marks: Marks = new Map()
   tokens.forEach(({ content, stems, category }, index) => {
-    const cued = (name: string): boolean => cues.some((cue) => cue.token === index && cue.name === name)
+    const cued = (name: string): boolean =>
+      cues.some((cue) => cue.token === index && cue.name === name)
     const thing = cued(`source ${kind}`) || /^(?:equipment|material|place)$/.test(category ?? '')
     // Every fall says "fall" and "risk", and the kind has said so already.
-    if (!content || cued('danger') || (!thing && kind !== 'other' && cued(`accident ${kind}`))) return
+    if (!content || cued('danger') || (!thing && kind !== 'other' && cued(`accident ${kind}`)))
+      return
     for (const stem of stems) marks.set(`${kind} ${stem}`, thing ? 3 : 1)
   })
   return marks.size > 0 ? marks : new Map([[kind, 1]])
 }
 
 function likenessOf(a: Marks, b: Marks): number {
-  const total = (weights: Iterable<number>): number => [...weights].reduce((sum, weight) => sum + weight, 0)
+  const total = (weights: Iterable<number>): number =>
+    [...weights].reduce((sum, weight) => sum + weight, 0)
   const shared = total([...a].map(([mark, weight]) => Math.min(weight, b.get(mark) ?? 0)))
   return shared / Math.sqrt(total(a.values()) * total(b.values()))
 }
 
+/** Callers compare each of many rows with each of many others. */
+const readRows = new WeakMap<Readonly<HazardWording>, Marks>()
+
+function rememberedMarks(row: HazardWording): Marks {
+  const marks = readRows.get(row) ?? marksOf(row)
+  readRows.set(row, marks)
+  return marks
+}
+
 /** How alike two hazard rows are, from 0 to 1. */
 export function hazardLikeness(a: HazardWording, b: HazardWording): number {
-  return a.kind === b.kind ? likenessOf(marksOf(a), marksOf(b)) : 0
+  return a.kind === b.kind ? likenessOf(rememberedMarks(a), rememberedMarks(b)) : 0
 }
 
 /** A row is compared with this many groups for each of its words, which keeps the time linear. */
@@ -55,7 +67,8 @@ export function groupHazards<Row extends HazardWording>(rows: Row[]): Row[][] {
     if (closest && closest.likeness >= SAME_HAZARD) return closest.group
     const group = { marks, rows: [] }
     groups.push(group)
-    for (const mark of marks.keys()) byMark.set(mark, [...(byMark.get(mark) ?? []), group].slice(-GROUPS_PER_MARK))
+    for (const mark of marks.keys())
+      byMark.set(mark, [...(byMark.get(mark) ?? []), group].slice(-GROUPS_PER_MARK))
     return group
   }
   for (const row of rows) {

@@ -9,19 +9,25 @@ const HINT_COUNT = 20
 
 const NOUNS: Record<Language, (token: Token) => string> = {
   ko: ({ tag, stems }) => (tag.startsWith('+') ? stems.join('') : ''),
-  en: ({ tag, text }) => (tag === 'word' ? text.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase()) : ''),
+  en: ({ tag, text }) =>
+    tag === 'word' ? text.replace(/^[A-Z](?=[a-z])/, (first) => first.toLowerCase()) : '',
 }
 const TERM_SHAPES = { ko: /^[가-힣]{2,8}$/, en: /^(?:[a-z][a-z-]{4,19}|[A-Z]{3,5})$/ }
 
 function nounsIn(text: string, language: Language): Set<string> {
-  const things = TOKENISERS[language](text).filter(({ content, category }) => content && !/^(?:time|state|body|person|accident)$/.test(category ?? ''))
+  const things = TOKENISERS[language](text).filter(
+    ({ content, category }) =>
+      content && !/^(?:time|state|body|person|accident)$/.test(category ?? '')
+  )
   return new Set(things.map(NOUNS[language]).filter((noun) => TERM_SHAPES[language].test(noun)))
 }
 
 const corpusMeetings = oncePerLanguage((language) =>
   dataPaths(`corpus/${language}/`)
     .flatMap(readCorpusFile)
-    .flatMap(({ type, clauses }) => (type === 'clauses' ? [] : clauses.map(({ text }) => text).join(' ')))
+    .flatMap(({ type, clauses }) =>
+      type === 'clauses' ? [] : clauses.map(({ text }) => text).join(' ')
+    )
 )
 
 /**
@@ -30,7 +36,8 @@ const corpusMeetings = oncePerLanguage((language) =>
  */
 export function siteTerms(texts: string[], language: Language): string[] {
   const uses = new Map<string, number>()
-  for (const noun of texts.flatMap((text) => [...nounsIn(text, language)])) uses.set(noun, (uses.get(noun) ?? 0) + 1)
+  for (const noun of texts.flatMap((text) => [...nounsIn(text, language)]))
+    uses.set(noun, (uses.get(noun) ?? 0) + 1)
   return [...uses]
     .sort((a, b) => b[1] - a[1])
     .slice(0, 10 * HINT_COUNT)

@@ -1,11 +1,21 @@
 import { LANGUAGES } from '@musarok/domain/language'
+import { sentencesOf } from '../sentences'
 import type { MinutesWriter } from '../writer'
 import { draftOf } from './draft'
 import { modelsOf } from './models'
 
+/** Filling one form reads every word list that a real one needs. */
+const REHEARSALS = {
+  ko: '오늘은 비계 해체합니다. 낭간 없는 데서 떨어질 수 있으니까 안전대 거세요.',
+  en: "Today we're stripping the scaffold. You could fall off the edge, so clip on.",
+}
+
 export const builtInWriter: MinutesWriter = {
   async prepare() {
-    for (const language of LANGUAGES) await this.write({ type: 'tbm', language, sentences: [] })
+    for (const language of LANGUAGES) {
+      const sentences = sentencesOf(REHEARSALS[language], language)
+      draftOf(await modelsOf(language), { type: 'tbm', language, sentences })
+    }
   },
 
   async write(request) {

@@ -1,5 +1,5 @@
 import type { Language } from '@musarok/domain/language'
-import { cuesIn } from '../cues'
+import { type Cue, cuesIn } from '../cues'
 import { GRAMMARS } from '../grammar'
 import { classify, type Features, hashed, type Labelled, type Linear } from '../learning/linear'
 import { contentStems, type Token } from '../token'
@@ -15,10 +15,30 @@ export interface Clause {
   closes: boolean
 }
 
-function clauseOf(tokens: Token[], closes: boolean, language: Language): Clause {
+/** A harm that befalls prices or plans is a figure of speech, and so are any others in its clause. */
+function literalCues(tokens: Token[], language: Language): Cue[] {
   const cues = cuesIn(tokens, language)
+  const isHarm = ({ name }: Cue): boolean => name.startsWith('accident')
+  const befalls = (subject: Cue, harm: Cue): boolean => {
+    const between = tokens.slice(subject.token, harm.token)
+    return harm.token >= subject.token && between.every(({ content, mark, text }, index) => !mark && (index === 0 || !content || /\d/.test(text)))
+  }
+  const figurative = cues.some((cue) => cue.name === 'figurative' && cues.some((harm) => isHarm(harm) && befalls(cue, harm)))
+  return figurative
+    ? cues.map((cue) => (isHarm(cue) ? { ...cue, name: 'figure of speech' } : cue))
+    : cues
+}
+
+function clauseOf(tokens: Token[], closes: boolean, language: Language): Clause {
+  const cues = literalCues(tokens, language)
   const harms = cues.flatMap(({ name, token }) => (name.startsWith('accident') ? [token] : []))
-  return { tokens, cues: new Set(cues.map(({ name }) => name)), harms, stems: contentStems(tokens), closes }
+  return {
+    tokens,
+    cues: new Set(cues.map(({ name }) => name)),
+    harms,
+    stems: contentStems(tokens),
+    closes,
+  }
 }
 
 /** What can follow a word: more of its clause, another clause, or another sentence. */
@@ -28,6 +48,8 @@ type Gap = (typeof GAPS)[number]
 
 /** With more words than these for each mark, a text has lost its punctuation. */
 const RUN_ON_WORDS = { ko: 16, en: 24 }
+/** The chance that a cut needs where one is likely, and elsewhere. Korean endings show more. */
+const CUT_FROM = { likely: 0.45, ko: 0.7, en: 0.97 }
 /** A clause is cut here at the latest, which keeps the work on any text linear. */
 const MOST_WORDS = 40
 
@@ -81,14 +103,20 @@ export function gapExamples(clauses: Clause[]): Labelled[] {
 }
 
 /** Cuts a sentence where its grammar says so, and where `gapAfter` does. */
-export function cutClauses(tokens: Token[], language: Language, gapAfter: (index: number, start: number) => Gap): Clause[] {
+export function cutClauses(
+  tokens: Token[],
+  language: Language,
+  gapAfter: (index: number, start: number) => Gap
+): Clause[] {
   const { endsClause, bindsToNext } = GRAMMARS[language]
   const clauses: Clause[] = []
   let start = 0
   tokens.forEach(({ mark }, index) => {
     const stops = /[.?]/.test(mark)
     const gap = stops ? 'sentence' : gapAfter(index, start)
-    const cut = (gap !== 'none' || (index > start && endsClause(tokens, index))) && !bindsToNext(tokens, index)
+    const cut =
+      (gap !== 'none' || (index > start && endsClause(tokens, index))) &&
+      !bindsToNext(tokens, index)
     if (!cut && !stops && index < tokens.length - 1 && index - start < MOST_WORDS) return
     clauses.push(clauseOf(tokens.slice(start, index + 1), gap === 'sentence', language))
     start = index + 1
@@ -98,12 +126,13 @@ export function cutClauses(tokens: Token[], language: Language, gapAfter: (index
 
 /** A sentence's clauses. The model is needed mostly where a recogniser left the punctuation out. */
 export function clausesOf(model: Linear, tokens: Token[], language: Language): Clause[] {
-  const runOn = tokens.length / Math.max(1, tokens.filter(({ mark }) => mark).length) > RUN_ON_WORDS[language]
+  const runOn =
+    tokens.length / Math.max(1, tokens.filter(({ mark }) => mark).length) > RUN_ON_WORDS[language]
   return cutClauses(tokens, language, (index, start) => {
     if (index === tokens.length - 1) return 'sentence'
     const [none = 0, clause = 0, sentence = 0] = classify(model, gapFeatures(tokens, index, start))
-    const likely = runOn || tokens[index]?.mark || tokens[index + 1]?.tag === 'and'
-    if (1 - none < (likely ? 0.45 : language === 'ko' ? 0.7 : 0.97)) return 'none'
+    const likely = runOn || tokens[index]?.mark || /^(?:and|so)$/.test(tokens[index + 1]?.tag ?? '')
+    if (1 - none < CUT_FROM[likely ? 'likely' : language]) return 'none'
     return sentence > clause && !tokens[index]?.mark ? 'sentence' : 'clause'
   })
 }

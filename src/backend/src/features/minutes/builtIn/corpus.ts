@@ -1,6 +1,5 @@
-import type { Language } from '@musarok/domain/language'
 import { type AccidentKind, accidentKindSchema } from '@musarok/domain/minutes/accidentKinds'
-import { dataPaths, readSections } from '../dataFiles'
+import { readSections } from '../dataFiles'
 
 const ROLE_LABELS = {
   X: 'chatter',

@@ -23,16 +23,23 @@ function slipStart(said: Token[], correction: Token[]): number | undefined {
   )
 }
 
+/** Speakers often say the right word to themselves, and then begin again with it. */
+function withoutRestart(tokens: Token[]): Token[] {
+  const again = tokens.slice(0, 3).findIndex(({ mark }) => mark) + 1
+  return tokens[again]?.stems[0] === tokens[0]?.stems[0] ? tokens.slice(again) : tokens
+}
+
 /** A sentence's words without those that the speaker took back: "bay 2, no, sorry, bay 5". */
 export function correctedTokens(text: string, language: Language): Token[] {
   const [first = '', ...corrections] = text.split(GRAMMARS[language].correction)
   const tokens = TOKENISERS[language](first)
   for (const part of corrections) {
-    const correction = TOKENISERS[language](part)
+    const correction = withoutRestart(TOKENISERS[language](part))
     const start =
       slipStart(tokens, correction) ?? tokens.length - Number(correction[0]?.content ?? false)
     // What only sounded like a correction must not cost a "don't".
-    if (!GRAMMARS[language].negation.test(textOf(tokens.slice(start)))) tokens.length = Math.max(0, start)
+    if (!GRAMMARS[language].negation.test(textOf(tokens.slice(start))))
+      tokens.length = Math.max(0, start)
     for (const token of correction) tokens.push(token)
   }
   return tokens

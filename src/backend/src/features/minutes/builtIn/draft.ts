@@ -3,13 +3,21 @@ import { GRAMMARS } from '../grammar'
 import { withoutRepeats } from '../repeats'
 import type { MinutesRequest } from '../writer'
 import type { Role } from './corpus'
-import { hazardRow, hazardThreads } from './hazards'
+import { hazardRow } from './hazardRow'
+import { hazardThreads } from './hazards'
 import { type ReadClause, readClauses } from './reading'
 import { chanceOf, runsOf, sizeOf, spoken, supportOf } from './runs'
 import type { Models } from './training'
 
+const namesTerm = (run: ReadClause[]): boolean =>
+  run.some(({ tokens }) =>
+    tokens.some(({ category }) => category && category !== 'time' && category !== 'state')
+  )
+
 function linesOf(runs: ReadClause[][], write: (text: string) => string): DraftLine[] {
-  return runs.map((run) => ({ text: write(spoken(run)), ...supportOf(run) })).filter(({ text }) => text)
+  return runs
+    .map((run) => ({ text: write(spoken(run)), ...supportOf(run) }))
+    .filter(({ text }) => text)
 }
 
 export function draftOf(models: Models, request: MinutesRequest): MinutesDraft {
@@ -17,28 +25,61 @@ export function draftOf(models: Models, request: MinutesRequest): MinutesDraft {
   const grammar = GRAMMARS[language]
   const clauses = readClauses(models, request)
   const threads = hazardThreads(clauses, models, language)
-  const answers = new Set(threads.flatMap(({ countermeasures }) => countermeasures.map(({ place }) => place)))
+  const answers = new Set(
+    threads.flatMap(({ countermeasures }) => countermeasures.map(({ place }) => place))
+  )
   const rest = clauses.filter(({ place, role }) => !answers.has(place) && role !== 'health')
-  const runs = (...roles: Role[]): ReadClause[][] => runsOf(rest.filter(({ role }) => roles.includes(role)))
+  const runs = (...roles: Role[]): ReadClause[][] =>
+    runsOf(rest.filter(({ role }) => roles.includes(role)))
 
   // A training has one topic and one instructor, so the likeliest clause wins even if it is unlikely.
-  const surest = (role: Role, write: (text: string) => string): DraftLine[] => {
-    const candidates = runsOf(rest.filter(({ chances }) => type === 'training' && chances[role] >= 0.04))
-    return linesOf(candidates.sort((a, b) => chanceOf(b, role) - chanceOf(a, role)), write).slice(0, 1)
+  const surest = (
+    merit: (clause: ReadClause) => number,
+    write: (text: string) => string
+  ): DraftLine[] => {
+    const candidates = runsOf(
+      type === 'training' ? rest.filter((clause) => merit(clause) >= 0.04) : []
+    )
+    const meritOf = (run: ReadClause[]): number => Math.max(...run.map(merit))
+    return linesOf(
+      candidates.sort((a, b) => meritOf(b) - meritOf(a)),
+      write
+    ).slice(0, 1)
+  }
+  // Whoever is said to teach comes before whoever merely gives their name.
+  const teaches = ({ chances, cues, place }: ReadClause): number => {
+    const asked = clauses
+      .slice(Math.max(0, place - 2), place)
+      .some((before) => before.cues.has('teacher') && before.tokens.at(-1)?.mark === '?')
+    if (cues.has('earlier')) return 0
+    return chances.instructor * (cues.has('teacher') ? 4 : 1) + (asked ? 0.5 : 0)
   }
   // Of a lesson's many remarks, the form takes its headings and the points that are beyond doubt.
   const isWork = (run: ReadClause[]): boolean =>
-    sizeOf(run) > 0 && (type === 'tbm' || run.some(({ cues }) => cues.has('lesson')) || chanceOf(run, 'work') >= 0.7)
-  // With no hazard to answer, a precaution is still something that the crew was told.
-  const told = threads.length > 0 ? runs('instruction') : runs('instruction', 'countermeasure')
-  const isInstruction = (run: ReadClause[]): boolean => sizeOf(run) > 1 && chanceOf(run, 'instruction') + chanceOf(run, 'countermeasure') >= 0.45
+    sizeOf(run) > 0 &&
+    chanceOf(run, 'work') >=
+      (run.some(({ cues }) => cues.has('lesson'))
+        ? 0
+        : !namesTerm(run)
+          ? 0.7
+          : type === 'tbm'
+            ? 0
+            : 0.75)
+  const isInstruction = (run: ReadClause[]): boolean => {
+    const noticeLike = namesTerm(run) || run.some(({ cues }) => cues.has('notice') || cues.has('later'))
+    // A precaution that answers no hazard is still something that the crew was told.
+    const precaution = type === 'tbm' && chanceOf(run, 'countermeasure') >= (threads.length > 0 ? 0.85 : 0.5)
+    return sizeOf(run) > 1 && (precaution || chanceOf(run, 'instruction') >= (noticeLike ? 0.3 : 0.65))
+  }
 
   const lines = {
     workSummary: linesOf(runs('work').filter(isWork), grammar.work),
-    instructions: linesOf(told.filter(isInstruction), grammar.instruction),
-    topic: surest('topic', grammar.topic),
-    instructor: surest('instructor', grammar.instructor),
+    instructions: linesOf(runs('instruction', 'countermeasure').filter(isInstruction), grammar.instruction),
+    topic: surest(({ chances }) => chances.topic ** 2, grammar.topic),
+    instructor: surest(teaches, grammar.instructor),
   }
-  const hazards = threads.map((thread) => hazardRow(thread, models, language)).filter(({ hazard }) => hazard)
+  const hazards = threads
+    .map((thread) => hazardRow(thread, models, language))
+    .filter(({ hazard }) => hazard)
   return withoutRepeats({ lines, hazards }, language)
 }

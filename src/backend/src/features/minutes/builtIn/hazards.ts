@@ -1,32 +1,74 @@
 import type { Language } from '@musarok/domain/language'
-import { ACCIDENT_KINDS, type AccidentKind } from '@musarok/domain/minutes/accidentKinds'
-import type { DraftHazard } from '@musarok/domain/minutes/draft'
 import { GRAMMARS } from '../grammar'
 import { best, classify, rank } from '../learning/linear'
-import { joinCountermeasures } from '../repeats'
-import { agreementOf, leadIn, type Mention, type Thread, threadsOf } from './pairing'
+import { agreementOf, leadIn, type Mention, type Thread } from './mentions'
+import { threadsOf } from './pairing'
 import type { ReadClause } from './reading'
 import { kindFeatures, kindsCued, sharedStems } from './roles'
-import { chanceOf, runsOf, sizeOf, spoken, supportOf } from './runs'
+import { chanceOf, namesHarm, runsOf, sizeOf, spoken, SURE_FROM } from './runs'
 import type { Models } from './training'
 
-type Said = ReadClause & Mention
+export type Said = ReadClause & Mention
 
-const namesHarm = (run: ReadClause[]): boolean => run.some((clause) => clause.harms.length > 0)
+/** The chance that a hazard needs, by what else shows it to be one. An answer lowers each. */
+const HAZARD_CHANCES = { harmNamed: 0.55, dangerCued: 0.93, nothing: 1.05, answered: -0.25 }
+/** The chance that a countermeasure needs, by how it fits. */
+const ANSWER_CHANCES = { suiting: 0.1, adjacent: 0.4, likely: 0.5, story: 0.8, unrelated: 0.85 }
 
-/** The less there is to show that something is a hazard, the surer the model must be of it. */
 function isCredible({ hazards, countermeasures }: Thread<Said>): boolean {
-  const cued = hazards.some((clause) => clause.cues.has('harm') || clause.cues.has('danger') || kindsCued(clause, 'source').length > 0)
-  const needed = 0.95 - (namesHarm(hazards) ? 0.3 : cued ? 0.1 : 0) - (countermeasures.length > 0 ? 0.25 : 0)
-  return chanceOf(hazards, 'hazard') >= needed
+  const has = (cue: string): boolean => hazards.some(({ cues }) => cues.has(cue))
+  const story = sizeOf(hazards) < 4 && hazards.every(({ tokens }) => tokens.at(-1)?.tag.startsWith('past-'))
+  if (story || (has('figure of speech') && !namesHarm(hazards))) return false
+  const cued = has('harm') || has('danger') || hazards.some((clause) => kindsCued(clause, 'source').length > 0)
+  const needed = HAZARD_CHANCES[namesHarm(hazards) ? 'harmNamed' : cued ? 'dangerCued' : 'nothing']
+  return chanceOf(hazards, 'hazard') >= needed + (countermeasures.length > 0 ? HAZARD_CHANCES.answered : 0)
+}
+
+function mayAnswer({ role, chances, cues, tokens }: ReadClause): boolean {
+  const last = tokens.at(-1)
+  const story = cues.has('earlier') || last?.mark === '?' || last?.tag === 'past-statement' || tokens.some(({ tag }) => tag === 'was')
+  const needed = ANSWER_CHANCES[story ? 'story' : 'suiting']
+  return role !== 'health' && role !== 'ruledOut' && chances.countermeasure >= needed
+}
+
+/** Cut off from its consequence, "if you take the guard off" would read as an order. */
+function dangles(run: Said[]): boolean {
+  const last = run.at(-1)!
+  return !last.closes && /-(?:if|during|because|but)$/.test(last.tokens.at(-1)?.tag ?? '') && run.length === 1
 }
 
 /** A countermeasure has something to do with a hazard, besides being said in the same meeting. */
-function suits(run: Said[], { hazards }: Thread<Said>, language: Language): boolean {
+function suits(run: Said[], thread: Thread<Said>, language: Language): boolean {
+  const hazards = thread.hazards.slice(0, 8)
   const related = (said: Said): boolean =>
     agreementOf(said, hazards) >= 0.12 ||
-    hazards.some(({ stems, place, closes }) => (place === said.place - 1 && !closes) || sharedStems(new Set([...said.stems, ...said.lead]), stems).length > 0)
+    hazards.some(
+      ({ stems, place, closes }) =>
+        (place === said.place - 1 && !closes) ||
+        sharedStems(new Set([...said.stems, ...said.lead]), stems).length > 0
+    )
   return run.some(related) || GRAMMARS[language].ordinal(spoken(run)) !== undefined
+}
+
+
+/** The countermeasures that suit a hazard or follow it closely, or else the best of the doubtful ones. */
+function answersOf(thread: Thread<Said>, doubtful: Said[], language: Language): Said[] {
+  const near = new Set(thread.hazards.map(({ place }) => place))
+  const kept: Said[] = []
+  for (const run of runsOf(thread.countermeasures)) {
+    const close = run.some(({ place }) => [-3, -2, -1, 1].some((offset) => near.has(place + offset)))
+    if (!close && !suits(run, thread, language)) continue
+    for (const { place } of run) near.add(place)
+    kept.push(...run)
+  }
+  if (kept.length > 0) return kept
+
+  const adjacent = (run: Said[]): boolean => run[0]?.place === thread.hazards.at(-1)!.place + 1 && chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.adjacent
+  const spare = runsOf(doubtful).filter((run) => !dangles(run) && (adjacent(run) || suits(run, thread, language)))
+  return (
+    spare[best(spare.map((run) => chanceOf(run, 'countermeasure')))] ??
+    thread.countermeasures.filter(({ chances }) => chances.countermeasure >= ANSWER_CHANCES.unrelated)
+  )
 }
 
 /** The meeting's hazards, each with its countermeasures. */
@@ -38,69 +80,28 @@ export function hazardThreads(clauses: ReadClause[], models: Models, language: L
     kinds: classify(models.kinds, kindFeatures([clause], role, language)),
   })
   const certainty = new Map<Said, number>()
-  const thread = (mentions: Said[]): Thread<Said>[] =>
-    threadsOf(mentions.toSorted((a, b) => a.place - b.place), language, (said, threads, features) => {
+  const pair = (hazards: Said[], answers: Said[]): Thread<Said>[] => {
+    const mentions = [...hazards, ...answers].sort((a, b) => a.place - b.place)
+    return threadsOf(mentions, language, (said, threads, features) => {
       const chances = rank(models.pairing, features)
       certainty.set(said, Math.max(...chances))
       return threads[best(chances)]
     })
+  }
 
   const stated = clauses.filter(({ role }) => role === 'hazard').map((clause) => mention(clause))
-  const possible = clauses
-    .filter(({ role, chances }) => role !== 'health' && role !== 'ruledOut' && chances.countermeasure >= 0.08)
-    .map((clause) => mention(clause, 'countermeasure'))
-  // A doubtful clause is trusted in a sentence that has a sure one.
-  const likely = runsOf(possible.filter(({ place }) => clauses[place]?.role === 'countermeasure')).filter((run) => chanceOf(run, 'countermeasure') >= 0.5).flat()
-  const hazards = thread([...stated, ...likely]).filter(isCredible).flatMap((each) => each.hazards)
+  const possible = clauses.filter(mayAnswer).map((clause) => mention(clause, 'countermeasure'))
+  const likely = runsOf(possible.filter(({ place }) => clauses[place]?.role === 'countermeasure'))
+    .filter((run) => !dangles(run) && chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.likely)
+    .flat()
+  const hazards = pair(stated, likely).filter(isCredible).flatMap((thread) => thread.hazards)
 
-  // Hazards are usually answered, so one that is not gets the best of the doubtful clauses.
-  const taken = new Set(hazards.map(({ place }) => place))
-  const generous = new Map(thread([...hazards, ...possible.filter(({ place }) => !taken.has(place))]).map((each) => [each.hazards[0], each.countermeasures]))
-  const used = new Set(likely)
-  return thread([...hazards, ...likely]).map((each) => {
-    const spare = runsOf(generous.get(each.hazards[0])?.filter((said) => !used.has(said)) ?? []).filter((run) => suits(run, each, language) || (chanceOf(run, 'countermeasure') >= 0.4 && run[0]?.place === each.hazards.at(-1)!.place + 1))
-    const near = new Set(each.hazards.map(({ place }) => place))
-    const kept = runsOf(each.countermeasures).filter((run) => {
-      const fits = suits(run, each, language) || run.some(({ place }) => [-3, -2, -1, 1].some((offset) => near.has(place + offset)))
-      if (fits) for (const { place } of run) near.add(place)
-      return fits
-    })
-    const answers = kept.length > 0 ? kept.flat() : (spare[best(spare.map((run) => chanceOf(run, 'countermeasure')))] ?? each.countermeasures.filter(({ chances }) => chances.countermeasure >= 0.85))
-    return { ...each, countermeasures: answers.map((said) => ({ ...said, unclear: said.unclear || certainty.get(said)! < 0.7 })) }
-  })
-}
-
-/** A hazard's line is kept to about this many words of content. */
-const STATEMENT_SIZE = 11
-
-/** Of all that was said of a hazard, the run that names the harm best, with its cause if there is room. */
-function statementOf(hazards: Said[]): Said[] {
-  const runs = runsOf(hazards)
-  const index = best(runs.map((run) => Number(namesHarm(run)) + 2 * chanceOf(run, 'hazard') + Math.min(6, sizeOf(run)) / 8))
-  const [before = [], run = [], after = []] = [runs[index - 1], runs[index], runs[index + 1]]
-  const joins = (first: Said[], second: Said[]): boolean =>
-    first.at(-1)?.place === (second[0]?.place ?? NaN) - 1 && sizeOf(first) + sizeOf(second) <= STATEMENT_SIZE
-  if (joins(before, run) && chanceOf(before, 'hazard') > 0.6) return [...before, ...run]
-  return joins(run, after) && sizeOf(run) < 4 ? [...run, ...after] : run
-}
-
-/** The hazard's own words decide its kind, and its countermeasure and the cue lists tip the balance. */
-function kindOf(hazards: Said[], countermeasures: Said[], { kinds }: Models, language: Language): AccidentKind {
-  const stated = classify(kinds, kindFeatures(hazards, 'hazard', language)).map((chance) => Math.log(chance + 0.003))
-  const answered = classify(kinds, kindFeatures(countermeasures, 'countermeasure', language)).map((chance) => Math.log(chance + 0.01))
-  const cued = (name: string): number => Number(hazards.some(({ cues }) => cues.has(name)))
-  const scores = ACCIDENT_KINDS.map((kind, index) => stated[index]! + 0.8 * answered[index]! + 2 * cued(`accident ${kind}`) + 0.7 * cued(`source ${kind}`))
-  return ACCIDENT_KINDS[best(scores)]!
-}
-
-export function hazardRow({ hazards, countermeasures }: Thread<Said>, models: Models, language: Language): DraftHazard {
-  const grammar = GRAMMARS[language]
-  const statement = statementOf(hazards)
-  const kind = kindOf(hazards, countermeasures, models, language)
-  return {
-    hazard: grammar.hazard(spoken(statement), kind),
-    countermeasure: joinCountermeasures(runsOf(countermeasures).map((run) => grammar.countermeasure(spoken(run))), language),
-    kind,
-    ...supportOf([...statement, ...countermeasures]),
-  }
+  // The doubtful clauses are paired in a round of their own, where they cannot mislead the rest.
+  const [taken, used] = [new Set(hazards.map(({ place }) => place)), new Set(likely)]
+  const generous = pair(hazards, possible.filter(({ place }) => !taken.has(place)))
+  const doubtful = new Map(generous.map((thread) => [thread.hazards[0], thread.countermeasures.filter((said) => !used.has(said))]))
+  return pair(hazards, likely).map((thread) => ({
+    hazards: thread.hazards,
+    countermeasures: answersOf(thread, doubtful.get(thread.hazards[0]) ?? [], language).map((said) => ({ ...said, unclear: said.unclear || certainty.get(said)! < SURE_FROM })),
+  }))
 }

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto'
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises'
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { deserialize, serialize } from 'node:v8'
 import type { Language } from '@musarok/domain/language'
@@ -26,13 +26,15 @@ async function keep(folder: string, file: string, models: Models): Promise<void>
   const partial = `${file}.${randomUUID()}`
   await writeFile(partial, serialize(models))
   await rename(partial, file)
+  const outdated = (await readdir(folder)).map((name) => join(folder, name)).filter((other) => other.endsWith('.bin') && other !== file)
+  await Promise.all(outdated.map((other) => rm(other, { force: true })))
 }
 
 /** A language's models: trained from the corpus once, and from then on read from the cache. */
 export const modelsOf = oncePerLanguage(async (language): Promise<Models> => {
   const paths = dataPaths(`corpus/${language}/`)
-  const folder = join(envPaths('musarok', { suffix: '' }).cache, 'minutes')
-  const file = join(folder, `${language}-${await fingerprint(language, paths)}.bin`)
+  const folder = join(envPaths('musarok', { suffix: '' }).cache, 'minutes', language)
+  const file = join(folder, `${await fingerprint(language, paths)}.bin`)
   try {
     return deserialize(await readFile(file)) as Models
   } catch {

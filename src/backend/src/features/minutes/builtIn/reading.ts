@@ -32,6 +32,22 @@ const LEANING: Partial<Record<Role, number>> = {
   ruledOut: 1.5,
 }
 
+const HARM_LEANING = 2
+
+/** The opening of a sentence that states a hazard or a notice is usually its setting, and no chatter. */
+function roleInSentence(
+  { role, closes, chances, cues }: ReadClause,
+  next: ReadClause | undefined
+): Role {
+  if (closes || !next || !/^(?:hazard|instruction|work)$/.test(next.role)) return role
+  return role === 'chatter' &&
+    chances[next.role] >= 0.12 &&
+    !cues.has('earlier') &&
+    !cues.has('ritual')
+    ? next.role
+    : role
+}
+
 export function readClauses(
   models: Models,
   { type, language, sentences, terms = [] }: MinutesRequest
@@ -51,13 +67,29 @@ export function readClauses(
       unclear,
     }))
   })
-  return roleChances(models, clauses, roleLinks(clauses, type, language), type).map((chances, place) => {
-    const clause = clauses[place]!
-    const likeliest = best(
-      ROLES.map((role, index) => chances[index]! * (LEANING[role] ?? 1))
-    )
-    const role = tellsOfHealth(clause.tokens, language) ? 'health' : ROLES[likeliest]!
-    const byRole = Object.fromEntries(ROLES.map((name, index) => [name, chances[index]]))
-    return { ...clause, place, role, chances: byRole as Record<Role, number> }
-  })
+  const read = roleChances(models, clauses, roleLinks(clauses, type, language), type).map(
+    (list, place) => {
+      const clause = clauses[place]!
+      const chances = Object.fromEntries(
+        ROLES.map((name, index) => [name, list[index]])
+      ) as ReadClause['chances']
+      const likeliest =
+        ROLES[
+          best(
+            ROLES.map(
+              (name) =>
+                chances[name] *
+                (name === 'hazard' && clause.harms.length > 0 ? HARM_LEANING : (LEANING[name] ?? 1))
+            )
+          )
+        ]!
+      const personal =
+        tellsOfHealth(clause.tokens, language) ||
+        chances.health >= (grammar.namesPerson(clause.tokens) ? 0.12 : 0.3)
+      return { ...clause, place, chances, role: personal ? 'health' : likeliest }
+    }
+  )
+  for (const clause of read.toReversed())
+    clause.role = roleInSentence(clause, read[clause.place + 1])
+  return read
 }

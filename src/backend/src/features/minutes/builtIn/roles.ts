@@ -22,7 +22,7 @@ export const sharedStems = (a: Set<string>, b: Set<string>): string[] =>
   [...a].filter((stem) => b.has(stem))
 
 /** A feature that is given several times learns faster, which suits those that generalise. */
-const stressed = (names: string[]): string[] =>
+export const stressed = (names: string[]): string[] =>
   names.flatMap((name) => [name, `${name}'`, `${name}"`])
 
 function wordFeatures({ tokens }: Clause, language: Language): string[] {
@@ -64,7 +64,10 @@ function grammarFeatures(clause: Clause, type: string): string[] {
     `last ${last?.text}`,
     `last ${last?.text.slice(-2)}`,
     `last ${last?.text.slice(-3)}`,
-    ...clause.harms.flatMap((place) => [`harm after ${tokens[place - 1]?.category} ${tokens[place - 1]?.tag}`, `harm before ${tokens[place + 1]?.text}`]),
+    ...clause.harms.flatMap((place) => [
+      `harm after ${tokens[place - 1]?.category} ${tokens[place - 1]?.tag}`,
+      `harm before ${tokens[place + 1]?.text}`,
+    ]),
     `last tags ${tags.slice(-2).join()}`,
     `opening ${opening.join()}`,
     ...sorts.flatMap((sort) => [
@@ -84,7 +87,9 @@ function grammarFeatures(clause: Clause, type: string): string[] {
       `last tag ${last?.tag}`,
       `opening tag ${opening[0]}`,
       `last is ${last?.category} ${last?.tag.replace(/-.*/, '')}`,
-      ...clause.harms.map((place) => `harm at ${Math.min(2, place)} ${Math.min(4, tokens.length - place)}`),
+      ...clause.harms.map(
+        (place) => `harm at ${Math.min(2, place)} ${Math.min(4, tokens.length - place)}`
+      ),
       ...clause.harms.map((place) => `harm as ${tokens[place]?.tag}`),
       `asks ${last?.mark === '?'}`,
       `size ${size}`,
@@ -167,7 +172,10 @@ export function roleLinks(clauses: Clause[], type: string, language: Language): 
 /** Whether a thing stands right before a word as its subject: 볼트가 떨어진다, "a bolt falls". */
 function subjectOf({ tokens }: Clause, place: number): boolean {
   const subject = tokens.slice(Math.max(0, place - 3), place).findLast(({ content }) => content)
-  return /^(?:material|equipment)$/.test(subject?.category ?? '') && /^(?:\+[이가도]?|word|actions(?:-s)?)$/.test(subject?.tag ?? '')
+  return (
+    /^(?:material|equipment)$/.test(subject?.category ?? '') &&
+    /^(?:\+[이가도]?|word|actions(?:-s)?)$/.test(subject?.tag ?? '')
+  )
 }
 
 /** What the kind model sees of a hazard or a countermeasure. */
@@ -187,7 +195,9 @@ export function kindFeatures(clauses: Clause[], role: string, language: Language
       ]),
       ...[...clause.stems].map((stem) => `${role} ${stem}`),
       ...stressed([...clause.cues].flatMap((cue) => [cue, `${role} ${cue}`])),
-      ...stressed(clause.harms.map((place) => `${clause.tokens[place]?.stems[0]} ${subjectOf(clause, place)}`)),
+      ...stressed(
+        clause.harms.map((place) => `${clause.tokens[place]?.stems[0]} ${subjectOf(clause, place)}`)
+      ),
       // The harm is named last: 미끄러져 떨어진다 is a fall.
       ...stressed(
         kindsCued(clause, 'accident')

@@ -4,7 +4,7 @@ import type { Role } from './corpus'
 import type { ReadClause } from './reading'
 
 /** Below this chance that a clause has its role, its line is marked for checking. */
-const SURE_FROM = 0.7
+export const SURE_FROM = 0.7
 const MOST_CLAUSES = 8
 
 /** Clauses that follow each other within one sentence are worded together, as a run. */
@@ -13,7 +13,8 @@ export function runsOf<Item extends ReadClause>(clauses: Item[]): Item[][] {
   for (const clause of clauses) {
     const run = runs.at(-1) ?? []
     const last = run.at(-1)
-    if (last?.place === clause.place - 1 && !last.closes && run.length < MOST_CLAUSES) run.push(clause)
+    if (last?.place === clause.place - 1 && !last.closes && run.length < MOST_CLAUSES)
+      run.push(clause)
     else runs.push([clause])
   }
   return runs
@@ -21,9 +22,13 @@ export function runsOf<Item extends ReadClause>(clauses: Item[]): Item[][] {
 
 export const spoken = (run: ReadClause[]): string => textOf(run.flatMap(({ tokens }) => tokens))
 
-export const sizeOf = (run: ReadClause[]): number => run.reduce((sum, { stems }) => sum + stems.size, 0)
+export const namesHarm = (run: ReadClause[]): boolean => run.some(({ harms }) => harms.length > 0)
 
-export const chanceOf = (run: ReadClause[], role: Role): number => run.reduce((most, { chances }) => Math.max(most, chances[role]), 0)
+export const sizeOf = (run: ReadClause[]): number =>
+  run.reduce((sum, { stems }) => sum + stems.size, 0)
+
+export const chanceOf = (run: ReadClause[], role: Role): number =>
+  run.reduce((most, { chances }) => Math.max(most, chances[role]), 0)
 
 export function supportOf(clauses: ReadClause[]): Omit<DraftLine, 'text'> {
   return {

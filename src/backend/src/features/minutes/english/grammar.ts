@@ -23,7 +23,11 @@ function fragments(tokens: Token[]): string[] {
 function endsClause(tokens: Token[], index: number): boolean {
   const [word, next, later] = tokens.slice(index, index + 3)
   if (!later) return false
-  if (next?.text === 'because' || (next?.tag === 'so' && later.tag === 'actions')) return true
+  if (
+    next?.text === 'because' ||
+    (next?.tag === 'so' && /^(?:actions|we|not|everyone)$/.test(later.tag))
+  )
+    return true
   return word?.mark === ',' && /^(?:so|and|but)$/.test(next?.tag ?? '')
 }
 
@@ -59,7 +63,7 @@ export const englishGrammar = {
   mishear: (text: string): string => text.toLowerCase(),
   standard: standardEnglish,
   correction:
-    /,(?: (?:no|na[wh]|oh|er|wait|hang on|hold on),?)* (?:(?:no|na[wh]),? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|(?:scratch|scrub|strike|cancel) that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|I mean|make that|it's))*,? /i,
+    /,(?: (?:no|na[wh]|oh|er|wait|hang on|hold on),?){0,3} (?:(?:no|na[wh]),? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|(?:scratch|scrub|strike|cancel) that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|sorry|I mean|make that|it's|listen to me|what am I saying))*,? /i,
   fragments,
   endsClause,
   bindsToNext,

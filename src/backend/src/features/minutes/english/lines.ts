@@ -50,8 +50,12 @@ const WRITTEN_OUT: Rewrite[] = [
   [/'s got\b/g, ' has'],
   [/'s been\b/g, ' has been'],
   [/\b(it|that|there|what|who|he|she|nobody|everybody|everything|nothing)'s\b/gi, '$1 is'],
-  [/'s (?=(?:an?|the|not|still|all|on|in|at|going|gonna|coming|being)\b)/g, ' is '],
+  [
+    /'s (?=(?:an?|the|not|still|all|on|in|at|going|gonna|here|due|off|down|out|up|shut|open)\b)/g,
+    ' is ',
+  ],
   [/'s (?=\w+ing\b)/g, ' is '],
+  [/(?<=^|, not )them (?=\w+(?: \w+)?s\b)/gi, ''],
   [/\bgonna\b/gi, 'going to'],
   [/\bgotta\b/gi, 'have to'],
   [/\btill\b/g, 'until'],
@@ -91,7 +95,14 @@ const orders = once((): Rewrite[] => [
   ],
   [new RegExp(`(?<=^|\\. )${CREW} (?=don't |do not )`, 'gi'), ''],
   [opening(`${CREW} (?=(?:never |always |only )?${actions()}\\b(?! not))`), ''],
-  [/\b(?:your|my) (?!own\b)/gi, ''],
+  [
+    /\b(?:your|my) (?=hands|fingers|feet|eyes|knees|gloves|boots|glasses|goggles|harness|respirator|mask)/gi,
+    '',
+  ],
+  [
+    /, (?:[\w']+ ){1,4}(?:was|were|had|went|'s been) (?:(?!\b(?:no|not|never|so)\b|n't)[^,.])*$/i,
+    '',
+  ],
   [/^(?:for|as for) (?:the )?[\w-]+(?: [\w-]+)?, /i, ''],
   // A reason or a quip after the order.
   [
@@ -152,7 +163,7 @@ const WHEN = '(?:today|tonight|this shift)'
 const WORK_FRAMES: Rewrite[] = [
   [
     opening(
-      `(?:the |our |${WHEN}'s )(?:main )?(?:plan|job|work|task)(?: for)?(?: ${WHEN})?(?: is|'s|,),?(?: to)? `
+      `(?:the |our |${WHEN}'s |^)(?:main )?(?:plan|job|work|task|activity)(?: for)?(?: ${WHEN})?(?: is|'s|,),?(?: to)? `
     ),
     '',
   ],
@@ -166,7 +177,7 @@ const WORK_FRAMES: Rewrite[] = [
   ],
   [opening("we (?!don't|do not|never|can't|won't|have)|it's (?!not)"), ''],
   [
-    /^(?:doing|do|(?:start|begin)(?:ing)? with|(?:talk|look|go)(?:ing)? (?:about|at|over|through)) /i,
+    /^(?:let's )?(?:doing|do|\d (?:parts|things|sections|topics),|(?:the )?(?:first|next|last) (?:section|part|topic) is|(?:start|begin)(?:ing)? with|(?:talk|look|go)(?:ing)? (?:about|at|over|through)) /i,
     '',
   ],
 ]

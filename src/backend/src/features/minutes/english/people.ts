@@ -35,7 +35,8 @@ export function namesPerson(tokens: Token[]): boolean {
     return (
       tag === 'he' ||
       (tag === 'name' && !/day$/.test(text)) ||
-      /^(?:I|I'm|I've|my)$/i.test(text) ||
+      /^(?:I|I'm|I've)$/i.test(text) ||
+      (/^my$/i.test(text) && index < 3) ||
       subject
     )
   })

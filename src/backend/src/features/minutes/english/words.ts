@@ -16,7 +16,7 @@ const FUNCTION_WORDS = {
   someone: "someone somebody someone's somebody's something",
   not: "not no never don't doesn't didn't isn't aren't wasn't won't can't cannot mustn't shouldn't haven't hasn't ain't nobody nobody's nothing none nor neither without",
   be: 'is are be am been being',
-  was: 'was were had did',
+  was: 'was were had did went came took',
   have: 'has have got does',
   may: 'can could might may would',
   will: 'will gonna',

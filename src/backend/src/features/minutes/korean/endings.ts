@@ -73,7 +73,7 @@ const ENDINGS: Record<Base, Partial<Record<Ending, string>>> = {
     doing: '는',
     but: '는데 는디',
     statement: '네 는구나 는겨',
-    question: '나 노 는지 는가 는교',
+    question: '느냐 나 노 는지 는가 는교',
   },
   infinitive: {
     bare: '-',
@@ -115,7 +115,7 @@ export function endingOf(base: Base, rest: string): Ending | undefined {
 
 const COPULA_ENDINGS: Partial<Record<Ending, string>> = {
   statement:
-    '입니다 입니더 입니데이 이에요 예요 에요 이다 다 이야 야 이여 여 이유 유 이요 요 이죠 죠 이지 이제 이쥬 이거든 거든 이거든요 거든요 이잖아 잖아 이잖아요 잖아요 이랍니다 랍니다 이래요 래요 이란다 란다 이네요 이라예 라예 예 이데이 이어라 여라',
+    '입니다 입니더 입니데이 이에요 예요 에요 이다 다 이야 야 이여 여 이유 유 이요 요 이죠 죠 이지 이제 이쥬 이거든 거든 이거든요 거든요 이잖아 잖아 이잖아요 잖아요 이랍니다 랍니다 이래요 래요 이란다 란다 이네요 네요 이네 이라예 라예 예 이데이 이어라 여라',
   and: '이며 이고 이고요 고요 고 이구요 구요',
   because: '이니까 니까 이니께 니께 이라 라 이라서 라서 이니까요 니까요 인께 잉께 이므로 이어서',
   but: '인데 인데요 인디 이지만',

@@ -25,8 +25,16 @@ function fragments(tokens: Token[]): string[] {
 
 function endsClause(tokens: Token[], index: number): boolean {
   const { text, tag, mark } = tokens[index]!
+  // Hazards are often listed as 떨어지는 거, 끼이는 거.
+  if (tokens[index - 1]?.tag === 'events-doing' && /^[거것](?:[요예에고]|하고|이?랑)?$/.test(text))
+    return tokens[index + 1]?.content ?? true
+  if (/^(?:있고|하고)$/.test(text) && /^[거것게]도?$/.test(tokens[index - 1]?.text ?? ''))
+    return true
   if (mark) return /-(?:because|but|order|statement|and|bare)$/.test(tag) || /^[거것]$/.test(text)
-  return /-(?:because|but)$/.test(tag) || (/-(?:order|statement|and)$/.test(tag) && /.(?:니[다더]|시다|요|이소|시고)$/.test(text))
+  return (
+    /-(?:because|but)$/.test(tag) ||
+    (/-(?:order|statement|and)$/.test(tag) && /.(?:니[다더]|시다|요|이소|시고)$/.test(text))
+  )
 }
 
 function bindsToNext(tokens: Token[], index: number): boolean {

@@ -35,10 +35,22 @@ function outcomeIndex(phrases: Phrase[], kind: AccidentKind): number | undefined
   return candidates.find((index) => {
     const { mark, ending } = phrases[index]!
     if (/^[안못]$/.test(phrases[index - 1]?.text ?? '') || ending === 'not') return false
-    if (index >= 2 && (mark || ending === 'statement')) return true
+    if (
+      index >= 2 &&
+      (mark || ending === 'noun' || (ending === 'if' && index === Math.max(...candidates)))
+    )
+      return true
+    if (index >= 1 && ending === 'statement') return true
     const tail = phrases.slice(index + 1)
-    if (ending === 'doing' && /^(?:거|것|게|일|사고|경우)$/.test(tail[0]?.noun ?? '') && index >= 2) return true
-    return tail.every((phrase) => !phrase.content || DANGER_FRAME.test(keyOf(phrase)) || BEFALLS.test(keyOf(phrase)) || phrase.category === 'person')
+    if (ending === 'doing' && /^(?:거|것|게|일|사고|경우)$/.test(tail[0]?.noun ?? '') && index >= 2)
+      return true
+    return tail.every(
+      (phrase) =>
+        !phrase.content ||
+        DANGER_FRAME.test(keyOf(phrase)) ||
+        BEFALLS.test(keyOf(phrase)) ||
+        phrase.category === 'person'
+    )
   })
 }
 

@@ -45,9 +45,7 @@ export function verbalNoun(word: Word, before: Word[], sections: string[]): Verb
   const [reading] = word.readings
   const plain = wordingsByVerb().get(`${word.noun}하다`)?.[0]?.noun ?? word.noun
   if (word.noun)
-    return /^(?:하|시키|드리)$/.test(reading?.verb.stem ?? '')
-      ? { noun: plain, before }
-      : undefined
+    return /^(?:하|시키|드리)$/.test(reading?.verb.stem ?? '') ? { noun: plain, before } : undefined
   const object = before.findLast(
     ({ content, noun, particle }) =>
       content && /^(?:[을를은는이가도만]|부터)?$/.test(particle) && !/^\d+[가-힣]+$/.test(noun)

@@ -25,7 +25,7 @@ const SINO_COUNTERS = `${MEASURES}|개월|공구|구역|구간|라인|공장|차
 const NATIVE_COUNTERS =
   '시간|군데|가지|세대|박스|바퀴|번째|시|명|개|대|장|줄|칸|통|병|컵|포|겹|단|층|조|팀|곳|건|본'
 
-const SINO_NUMBER = '(?:[일이삼사오육칠팔구십백천]*[만천백] )*[영공일이삼사오육칠팔구십백천만]+'
+const SINO_NUMBER = '(?:[일이삼사오육칠팔구십백천]*[만천백] ){0,3}[영공일이삼사오육칠팔구십백천만]+'
 const SINO = new RegExp(
   `(?<![가-힣\\d])(${SINO_NUMBER})(?: ?점 ?([${DIGITS}]+))?( ?)(${SINO_COUNTERS})([가-힣]*)`,
   'g'
@@ -71,7 +71,7 @@ function sinoToDigits(
   const ordinary =
     (!space && !measure && !(spoken.length > 1 && /[십백]/.test(spoken))) ||
     (spoken === '이' &&
-      !measure &&
+      (!measure || counter === '볼트') &&
       !/^(?:번|단|인|차|차로|차선|회|급|종|등급|주|개월)$/.test(counter)) ||
     (/^[공만]$/.test(spoken) && !measure)
   const value = ordinary && !decimals ? undefined : sinoValue(spoken)

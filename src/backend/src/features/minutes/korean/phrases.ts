@@ -27,7 +27,11 @@ const fillers = once(() => {
 
 function withoutFillers(text: string): string {
   const { anywhere, opening } = fillers()
-  const shorter = text.replace(/^.{0,20}?(?:빼먹었|깜빡했|말했|말씀드렸|말하|말씀드리)(?:는데|지만),? /, '').replace(opening, '').replace(ORDINAL, '')
+  const shorter = text
+    .replace(/^.{0,20}?(?:빼먹었|깜빡했|말했|말씀드렸|말하|말씀드리)(?:는데|지만),? /, '')
+    .replace(/^(?:작업|\d(?:개|가지)(?:요|예요|입니다)?), /, '')
+    .replace(opening, '')
+    .replace(ORDINAL, '')
   if (shorter !== text) return withoutFillers(shorter)
   const plain = text.replace(anywhere, '')
   return plain === text ? textOf(splitWords(text)) : withoutFillers(plain)
@@ -60,6 +64,7 @@ const CONSTRUCTIONS: Construction[] = [
   { after: ['noun'], words: /^바라다 /, orders: true },
   { after: ['quotedOrder'], words: /^(?:하|그러)다 /, orders: true },
   { after: ['quote'], words: /^(?:하|그러)다 / },
+  { after: ['future'], words: /^것\+ $/, orders: true },
   { after: ['future'], words: /^(?:거|것|예정)\+이다 / },
   { after: ['future'], words: /^(?:때|경우|적)\+(?:에?는?|엔) /, sense: 'when' },
   { after: ['noun'], words: /^전\+에? /, sense: 'before' },
@@ -74,10 +79,16 @@ const keyOf = (word: Word): string =>
 
 function absorbed(phrase: Phrase, next: Word[], denied: boolean): [Phrase, number] | undefined {
   const { ending } = phrase
-  if (!ending || phrase.readings.length === 0 || phrase.mark || phrase.sense || !next[0])
+  if (
+    !ending ||
+    phrase.readings.length === 0 ||
+    phrase.mark ||
+    (phrase.sense && !/^(?:quotedOrder|must|purpose|bare|future|noun)$/.test(ending)) ||
+    !next[0]
+  )
     return undefined
   const [compound] =
-    ending === 'bare' && verbStem(next[0])
+    ending === 'bare' && !phrase.sense && verbStem(next[0])
       ? koreanWords(phrase.text + next[0].text + next[0].mark)
       : []
   if (compound?.known && verbStem(compound).length > phrase.text.length) return [compound, 1]
@@ -95,14 +106,14 @@ function absorbed(phrase: Phrase, next: Word[], denied: boolean): [Phrase, numbe
       ...reading,
       past: !orders && (reading.past || (last.readings[0]?.past ?? false)),
     }))
-    const ordered = orders && /^(?:statement|bare)$/.test(last.ending ?? '')
+    const ordered = orders && /^(?:statement|bare|)$/.test(last.ending ?? '')
     const text = [phrase, ...taken].map((word) => word.text).join(' ')
     return [
       {
         ...phrase,
         text,
         readings,
-        sense,
+        sense: sense ?? phrase.sense,
         mark: last.mark,
         ending: ordered ? 'order' : (last.ending ?? ending),
       },
@@ -115,8 +126,14 @@ function absorbed(phrase: Phrase, next: Word[], denied: boolean): [Phrase, numbe
 /** A short remark before the first comma or after the last, such as 들었죠 or 하나 빼먹었다. */
 function isAside(words: Word[]): boolean {
   const last = words.at(-1)
-  const remark = last?.readings[0]?.past || last?.ending === 'question' || !words.some(({ content }) => content)
-  return remark && words.length <= 3 && !words.some(({ category, text }) => category || /^[안못]$|않|없|^[마말맙]|\d/.test(text))
+  const remark =
+    last?.readings[0]?.past || last?.ending === 'question' || !words.some(({ content }) => content)
+  if (words.length <= 2 && /님들?$/.test(last?.text ?? '')) return true
+  return (
+    remark &&
+    words.length <= 3 &&
+    !words.some(({ category, text }) => category || /^[안못]$|않|없|^[마말맙]|\d/.test(text))
+  )
 }
 
 function withoutAsides(words: Word[]): Word[] {
@@ -129,9 +146,9 @@ function withoutAsides(words: Word[]): Word[] {
 
 /** Speech as phrases, without its fillers and stammered words. */
 export function phrasesOf(text: string): Phrase[] {
-  const words = withoutAsides(koreanWords(withoutFillers(text))).filter(
-    (word, index, all) => word.text !== all[index + 1]?.text
-  )
+  const words = koreanWords(
+    withoutFillers(textOf(withoutAsides(koreanWords(withoutFillers(text)))))
+  ).filter((word, index, all) => word.text !== all[index + 1]?.text)
   const phrases: Phrase[] = []
   for (let index = 0; index < words.length; index++) {
     let phrase: Phrase = words[index]!

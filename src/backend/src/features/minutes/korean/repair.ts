@@ -5,9 +5,9 @@ import { indexBySound } from './soundIndex'
 import { corpusWords, surprise } from './usage'
 import { koreanWords, type Word } from './words'
 
-
 /** Sounds that could be a "don't" or a number are never touched: 맙시다 is close to 합시다. */
-const UNTOUCHABLE = /^[안못]$|않|없|금지|말[고아라것]|맙시|마[세라십]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
+const UNTOUCHABLE =
+  /^[안못]$|않|없|금지|말[고아라것]|맙시|마[세라십]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
 
 const MOST_GUESSES = 12
 
@@ -26,18 +26,34 @@ interface Guess {
 }
 
 /** The likeliest sentence, weighing how near each word sounds against how usual it is there. */
-function likeliest(heard: Word[], guessesFor: (span: Word[]) => Guess[], terms: string[], caution: number): string {
+function likeliest(
+  heard: Word[],
+  guessesFor: (span: Word[]) => Guess[],
+  terms: string[],
+  caution: number
+): string {
   const paths: Path[][] = [[{ cost: 0, stem: '', words: [] }]]
   heard.forEach((word, index) => {
     const reached: Path[] = []
     for (let start = Math.max(0, index - 1); start <= index; start++) {
       const kept = start === index ? [{ words: [word], cost: 0 }] : []
       for (const guess of [...kept, ...guessesFor(heard.slice(start, index + 1))]) {
-        const words = guess.words.map(({ text }, place) => ({ text, mark: place === guess.words.length - 1 ? word.mark : '' }))
+        const words = guess.words.map(({ text }, place) => ({
+          text,
+          mark: place === guess.words.length - 1 ? word.mark : '',
+        }))
         for (const before of paths[start]!) {
-          const path = { cost: before.cost + guess.cost + (guess === kept[0] ? 0 : caution), stem: before.stem, words, before }
+          const path = {
+            cost: before.cost + guess.cost + (guess === kept[0] ? 0 : caution),
+            stem: before.stem,
+            words,
+            before,
+          }
           for (const next of guess.words) {
-            path.cost += Math.min(surprise(next, path.stem), terms.includes(next.noun) ? 6 : Infinity)
+            path.cost += Math.min(
+              surprise(next, path.stem),
+              terms.includes(next.noun) ? 6 : Infinity
+            )
             if (next.content) path.stem = next.stems.at(-1)!
           }
           reached.push(path)
@@ -51,24 +67,39 @@ function likeliest(heard: Word[], guessesFor: (span: Word[]) => Guess[], terms: 
   return textOf(steps.reverse().flat())
 }
 
+function mayRepair(span: Word[]): boolean {
+  const [first, second] = span
+  const joinable = !second || (!first?.mark && !(first?.known && first.text.length > 2))
+  return joinable && !span.some(({ text }) => UNTOUCHABLE.test(text))
+}
+
+function guessOf({ text, cost }: SoundAlike, heardWords: number): Guess {
+  const words = koreanWords(text)
+  // One word is always likelier than two, which must not be reason enough to join them.
+  const respacing = words.length < heardWords ? 4 : words.length > heardWords ? -2 : 0
+  // In a short word, one sound more is one word of many.
+  return { words, cost: (8 + 8 / text.length) * cost + respacing }
+}
+
 function guesser(terms: string[]): (span: Word[]) => Guess[] {
   const siteTerms = indexBySound(terms)
   const remembered = new Map<string, Guess[]>()
-  const toGuess = ({ text, cost }: SoundAlike): Guess => ({ words: koreanWords(text), cost: (8 + 8 / text.length) * cost })
   const isWord = ({ text, noun, known }: Word): boolean => known || corpusWords().has(text) || terms.includes(noun)
+  const alikes = (span: Word[]): SoundAlike[] => {
+    const text = span.map((word) => word.text).join('')
+    const stray = span.length > 1 && span.some((word) => word.text.length === 1 && !word.known)
+    if (stray || !span.every(isWord)) return soundAlikes(text, siteTerms)
+    return span.length > 1 ? [] : verbsLike(text)
+  }
   return (span) => {
-    if (span.some(({ text, mark }, place) => UNTOUCHABLE.test(text) || (mark && place < span.length - 1))) return []
+    if (!mayRepair(span)) return []
     const key = span.map((word) => word.text).join(' ')
-    const text = key.replace(' ', '')
-    const odd = span.some((word) => !isWord(word) || (span.length > 1 && word.text.length === 1 && !word.known))
     const guesses =
       remembered.get(key) ??
-      (odd ? soundAlikes(text, siteTerms) : span.length > 1 ? [] : verbsLike(text))
+      alikes(span)
         .sort((a, b) => a.cost - b.cost)
         .slice(0, 3 * MOST_GUESSES)
-        .map(toGuess)
-        // One word is always likelier than two, which must not be reason enough to join them.
-        .map((guess) => ({ ...guess, cost: guess.cost + 4 * (span.length - guess.words.length) * (span.length > guess.words.length ? 1 : 0.5) }))
+        .map((alike) => guessOf(alike, span.length))
         .filter(({ words }) => words.every((word) => isWord(word) && !UNTOUCHABLE.test(word.text)))
         .slice(0, MOST_GUESSES)
     remembered.set(key, guesses)
@@ -77,7 +108,7 @@ function guesser(terms: string[]): (span: Word[]) => Guess[] {
 }
 
 /** How much likelier than the heard word another must be: to be a plain mishearing, and to replace it. */
-const CAUTION = { plain: 5, replace: 1.5 }
+const CAUTION = { plain: 4, replace: 1.5 }
 
 /**
  * Puts misheard words right by their sound: 낭간 is 난간. Where few sentences have a plain mishearing,
@@ -92,9 +123,19 @@ export function repairKorean(sentences: string[], terms: string[]): string[] {
       return text === textOf(words) ? sentences[index]! : text
     })
   const plain = repaired(CAUTION.plain)
-  const misheard = plain.filter((text, index) => matchKey(text) !== matchKey(sentences[index]!))
-  if (misheard.length >= Math.max(3, parsed.flat().length / 150)) return repaired(CAUTION.replace)
+  const misheard = plain.filter((text, index) => {
+    const heard = matchKey(sentences[index]!)
+    return (
+      text !== sentences[index] &&
+      koreanWords(text).some(
+        ({ noun, category }) => category && noun.length > 1 && !heard.includes(noun)
+      )
+    )
+  })
+  if (misheard.length >= Math.max(2, parsed.flat().length / 150)) return repaired(CAUTION.replace)
   return sentences.map((heard, index) =>
-    terms.some((term) => !heard.includes(term) && plain[index]!.includes(term)) ? plain[index]! : heard
+    terms.some((term) => !heard.includes(term) && plain[index]!.includes(term))
+      ? plain[index]!
+      : heard
   )
 }

@@ -33,24 +33,41 @@ export function mishear(text: string, random: () => number): string {
 }
 
 /** A final is heard as the next syllable's initial, so 하슬이 and 하스리 are the same sounds. */
-const AS_INITIAL = new Map([...finals('악앆안앋알암압앗았앚앛앜앝앞앟')].map((final, index) => [final, initials('가까나다라마바사싸자차카타파하').charAt(index)]))
+const AS_INITIAL = new Map(
+  [...finals('악앆안앋알암압앗았앚앛앜앝앞앟')].map((final, index) => [
+    final,
+    initials('가까나다라마바사싸자차카타파하').charAt(index),
+  ])
+)
 const SILENT = initials('아')
 const FAINT = initials('하') + vowels('으이')
-const NEAR = [...['나마라', '다자사'].map(initials), ...['아어와', '오우워', '어으여워', '어우', '의에애', '이에애외웨', '야아여예에'].map(vowels)]
+const NEAR = [
+  ...['나마라', '다자사'].map(initials),
+  ...['아어와', '오우워', '어으여워', '어우', '의에애', '이에애외웨', '야아여예에'].map(vowels),
+]
 const NASALS = initials('나마') + finals('앙')
 
 export function soundsOf(text: string): string {
-  return [...text.normalize('NFD')].map((jamo) => (jamo === SILENT ? '' : (AS_INITIAL.get(jamo) ?? jamo))).join('')
+  return [...text.normalize('NFD')]
+    .map((jamo) => (jamo === SILENT ? '' : (AS_INITIAL.get(jamo) ?? jamo)))
+    .join('')
 }
 
 const SWAP_COSTS = new Map<number, number>()
 const pairKey = (a: string, b: string): number => a.charCodeAt(0) * 256 + (b.charCodeAt(0) & 255)
-for (const [groups, cost] of [[[vowels('아애야어에여예오와왜외요우워웨위유으의이')], 0.9], [NEAR, 0.6], [[...ALIKE, NASALS], 0.3]] as const) {
-  for (const group of groups) for (const a of group) for (const b of group) SWAP_COSTS.set(pairKey(a, b), cost)
+for (const [groups, cost] of [
+  [[vowels('아애야어에여예오와왜외요우워웨위유으의이')], 0.9],
+  [NEAR, 0.6],
+  [[...ALIKE, NASALS], 0.3],
+] as const) {
+  for (const group of groups)
+    for (const a of group) for (const b of group) SWAP_COSTS.set(pairKey(a, b), cost)
 }
 
 /** How unlikely a recogniser is to hear one sound for the other. */
-export const swapCost = (a: string, b: string): number => (a === b ? 0 : (SWAP_COSTS.get(pairKey(a, b)) ?? 1.3))
+export const swapCost = (a: string, b: string): number =>
+  a === b ? 0 : (SWAP_COSTS.get(pairKey(a, b)) ?? 1.3)
 
 /** How unlikely it is to add or lose a sound that follows `before`. */
-export const gapCost = (sound: string, before: string): number => (swapCost(sound, before) < 0.5 ? 0.3 : FAINT.includes(sound) ? 0.5 : 0.9)
+export const gapCost = (sound: string, before: string): number =>
+  swapCost(sound, before) < 0.5 ? 0.3 : FAINT.includes(sound) ? 0.5 : 0.9

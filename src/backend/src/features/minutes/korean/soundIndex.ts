@@ -37,12 +37,14 @@ export function wordsHeard(index: SoundIndex, heard: string, mostCost: number): 
       const lost = gapCost(sound, before)
       const row = [costs[0]! + lost]
       for (let place = 0; place < heard.length; place++) {
-        const swapped = costs[place]! > mostCost ? Infinity : costs[place]! + swapCost(sound, heard.charAt(place))
+        const swapped =
+          costs[place]! > mostCost ? Infinity : costs[place]! + swapCost(sound, heard.charAt(place))
         row.push(Math.min(swapped, costs[place + 1]! + lost, row[place]! + extra[place]!))
       }
       if (!row.some((cost) => cost <= mostCost)) continue
       const { word } = child
-      if (word) row.forEach((cost, length) => cost <= mostCost && matches.push({ word, length, cost }))
+      if (word)
+        row.forEach((cost, length) => cost <= mostCost && matches.push({ word, length, cost }))
       walk(child, sound, row)
     }
   }

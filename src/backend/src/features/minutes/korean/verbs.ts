@@ -165,10 +165,14 @@ const UNMISTAKABLE =
   /^(.+?)(?:으?(?:세요|십시오|시고요?|니까|면서|이소)|습니다|겠습니다|다가|거든요|잖아요?|도록)$/
 
 /** 빨아들이다 is in no list, but 빨다 and 들이다 are. */
-function compoundReading(word: string): Reading | undefined {
+export function compoundReading(word: string): Reading | undefined {
   for (let length = 2; length < word.length - 1; length++) {
     const head = word.slice(0, length)
-    const [reading] = lexicon().get(head)?.some(([, base]) => base === 'infinitive') ? readingsOf(word.slice(length)) : []
+    const [reading] = lexicon()
+      .get(head)
+      ?.some(([, base]) => base === 'infinitive')
+      ? readingsOf(word.slice(length))
+      : []
     if (!reading) continue
     const { stem, sort, bases } = reading.verb
     return { ...reading, verb: conjugate(head + stem, sort, head + bases.infinitive[0]) }
@@ -178,8 +182,6 @@ function compoundReading(word: string): Reading | undefined {
 
 /** Reads a verb that is in no list, where its form leaves no doubt that it is one. */
 export function guessReading(word: string, beforeNegation: boolean): Reading | undefined {
-  const compound = compoundReading(word)
-  if (compound) return compound
   const formal = /^(.+)(?:니다|시다|니더)$/.exec(word)?.[1]
   const stem =
     UNMISTAKABLE.exec(word)?.[1] ??

@@ -2,7 +2,7 @@ import { hasBatchim } from 'es-hangul'
 import { glossaryOf } from '../glossary'
 import { splitWords, type Token, wordSet } from '../token'
 import { COPULAS, type Ending, PARTICLES } from './endings'
-import { guessReading, type Reading, readingsOf } from './verbs'
+import { compoundReading, guessReading, type Reading, readingsOf } from './verbs'
 
 /** A noun with its particle, a noun with 이다 or 하다, or a verb. */
 export interface Word extends Token {
@@ -33,7 +33,8 @@ export const ADVERBS =
   근데 그럼 그러면 이렇게 그렇게 어떻게 하나 둘 셋 넷 네 예 자 어 아 뭐 및`)
 /** After these, a syllable such as 줄, 선 or 열 is a verb and not a noun. */
 const AFTER_MODIFIER = /^(?:때|수[가도]?$|거[는야예고니다라]?|겁니|것|다음|후|뒤에|채|경우|테니)/
-const NEGATION = /^(?:마[세라십이소쇼요씨셔]|마시[고구라오죠기]|마$|말[고아라랍자것]|말$|맙시|않|못)/
+const NEGATION =
+  /^(?:마[세라십이소쇼요씨셔]|마시[고구라오죠기]|마$|말[고아라랍자것]|말$|맙시|않|못)/
 const SHORT_FORMS = new Map([
   ['겁니다', '거입니다'],
   ['겁니더', '거입니더'],
@@ -53,7 +54,7 @@ const SHORT_FORMS = new Map([
 ])
 
 const RESPELLINGS: [RegExp, string][] = [
-  [/응께$/, '으니께'],
+  [/[응음]께$/, '으니께'],
   [/슈$/, '어유'],
   [/슴다$/, '습니다'],
   [/(?<=.[은는도만])요$/, ''],
@@ -138,22 +139,25 @@ function partsOf(spoken: string, next: string, before: Parts | undefined): Parts
   }
   // 겁니다 is "will" only after a verb, and 마시고 is "don't" only after -지.
   const modified = /^(?:future|doing|done)$/.test(before?.ending ?? '')
-  const text = (modified && SHORT_FORMS.get(spoken)) || RESPELLINGS.reduce((word, [from, to]) => word.replace(from, to), spoken)
+  const text =
+    (modified && SHORT_FORMS.get(spoken)) ||
+    RESPELLINGS.reduce((word, [from, to]) => word.replace(from, to), spoken)
   const [thing] = modified ? cuts(text, COPULAS).filter(([noun]) => /^[거것]$/.test(noun)) : []
   if (thing) return asCopula(thing)
-  const [dont] = before?.ending === 'not' ? readingsOf(text).filter(({ verb }) => verb.stem === '말') : []
+  const [dont] =
+    before?.ending === 'not' ? readingsOf(text).filter(({ verb }) => verb.stem === '말') : []
   if (dont) return asVerb([dont])
 
   const nouns = cuts(text, PARTICLES).filter(
     ([noun, particle]) => !/^[하허]고$/.test(particle) || !isActivity(noun)
   )
   const knownNoun = nouns.find(([noun]) => isKnown(noun))
-  const readings = readingsOf(text)
   const beforeNegation = NEGATION.test(next)
+  const readings = readingsOf(text).filter(({ ending }) => !beforeNegation || ending !== 'question')
   const verbFirst =
     (text.length === 1 || text.endsWith('는')
       ? AFTER_MODIFIER.test(next)
-      : /^[보신]고$/.test(text) && next !== '') ||
+      : /^[보신]고$/.test(text) && (next !== '' || before?.ending === 'bare')) ||
     (beforeNegation && text.endsWith('지')) ||
     (knownNoun?.[0].length === 1 && /^(?:하고|나|이나)$/.test(knownNoun[1]))
   if (readings.length > 0 && (verbFirst || !knownNoun)) return asVerb(readings)
@@ -167,8 +171,9 @@ function partsOf(spoken: string, next: string, before: Parts | undefined): Parts
   const copula = copulas.findLast(
     ([, suffix]) => /^(?:[입인예]|이[^제]|에요)./.test(`${suffix} `) && suffix.length > 1
   )
-  if (copula) return asCopula(copula)
-  const guessed = guessReading(text, beforeNegation)
+  const compound = compoundReading(text)
+  if (copula && !compound) return asCopula(copula)
+  const guessed = compound ?? guessReading(text, beforeNegation)
   if (guessed) return asVerb([guessed], '', false)
   return asNoun(
     nouns.findLast(([noun, particle]) => noun.length > 1 || /^[에을를]/.test(particle)) ?? [
@@ -193,7 +198,11 @@ export function koreanWords(text: string): Word[] {
   const words = splitWords(text)
   let before: Parts | undefined
   return words.map((word, index) => {
-    const parts = partsOf(word.text, word.mark === '.' ? '' : (words[index + 1]?.text ?? ' '), before)
+    const parts = partsOf(
+      word.text,
+      word.mark === '.' ? '' : (words[index + 1]?.text ?? ' '),
+      before
+    )
     before = word.mark === '.' ? undefined : parts
     const stems = stemsOf(parts)
     const content = parts.noun

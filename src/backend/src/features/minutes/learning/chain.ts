@@ -1,4 +1,15 @@
-import { descend, errorsOf, type Features, hashed, type Labelled, type Linear, normalised, type Schedule, scoresOf, softmax } from './linear'
+import {
+  descend,
+  errorsOf,
+  type Features,
+  hashed,
+  type Labelled,
+  type Linear,
+  normalised,
+  type Schedule,
+  scoresOf,
+  softmax,
+} from './linear'
 
 /** One item of a sequence that is labelled as a whole: a conditional random field. */
 export interface Link {
@@ -21,13 +32,22 @@ interface Marginals {
 function marginals(model: Linear, links: Link[]): Marginals {
   const zeros = (): number[] => new Array<number>(model.outputs).fill(0)
   const joints = [...new Set(links.map(({ joint }) => joint))]
-  const matrices = new Map(joints.map((joint) => [joint, transitionsOf(joint, model.outputs).map((row) => scoresOf(model, row).map(Math.exp))]))
+  const matrices = new Map(
+    joints.map((joint) => [
+      joint,
+      transitionsOf(joint, model.outputs).map((row) => scoresOf(model, row).map(Math.exp)),
+    ])
+  )
 
   let forward = zeros().fill(1)
   const steps = links.map(({ features, joint }) => {
     const [before, reached] = [forward, zeros()]
-    matrices.get(joint)!.forEach((row, from) => row.forEach((weight, to) => (reached[to]! += before[from]! * weight)))
-    forward = normalised(softmax(scoresOf(model, features)).map((chance, to) => chance * reached[to]!))
+    matrices
+      .get(joint)!
+      .forEach((row, from) => row.forEach((weight, to) => (reached[to]! += before[from]! * weight)))
+    forward = normalised(
+      softmax(scoresOf(model, features)).map((chance, to) => chance * reached[to]!)
+    )
     return { joint, before, reached }
   })
 
@@ -53,10 +73,28 @@ export function labelChain(model: Linear, links: Link[]): number[][] {
   return marginals(model, links).labels
 }
 
-/** A chain's first item must have a joint that no other has, since nothing comes before it. */
-export function trainChain(chains: (Link & Labelled)[][], outputs: number, schedule: Schedule): Promise<Linear> {
-  return descend(chains, outputs, schedule, (chain, step) => {
-    const seen = chain.map(({ features, joint, answer }) => ({ features: step.thinned(features), joint, answer }))
+/** Whole meetings would make each step of learning too large and too rare. */
+const PIECE_LENGTH = 10
+
+function piecesOf<Item extends Link>(chain: Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(chain.length / PIECE_LENGTH) }, (_, piece) =>
+    chain
+      .slice(piece * PIECE_LENGTH, (piece + 1) * PIECE_LENGTH)
+      .map((item, index) => (index === 0 ? { ...item, joint: 'start' } : item))
+  )
+}
+
+export function trainChain(
+  chains: (Link & Labelled)[][],
+  outputs: number,
+  schedule: Schedule
+): Promise<Linear> {
+  return descend(chains.flatMap(piecesOf), outputs, schedule, (chain, step) => {
+    const seen = chain.map(({ features, joint, answer }) => ({
+      features: step.thinned(features),
+      joint,
+      answer,
+    }))
     const { labels, transitions } = marginals(step.model, seen)
     seen.forEach(({ features, joint, answer }, index) => {
       step.correct(features, errorsOf(labels[index]!, answer))
