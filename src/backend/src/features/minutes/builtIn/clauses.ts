@@ -21,9 +21,16 @@ function literalCues(tokens: Token[], language: Language): Cue[] {
   const isHarm = ({ name }: Cue): boolean => name.startsWith('accident')
   const befalls = (subject: Cue, harm: Cue): boolean => {
     const between = tokens.slice(subject.token, harm.token)
-    return harm.token >= subject.token && between.every(({ content, mark, text }, index) => !mark && (index === 0 || !content || /\d/.test(text)))
+    return (
+      harm.token >= subject.token &&
+      between.every(
+        ({ content, mark, text }, index) => !mark && (index === 0 || !content || /\d/.test(text))
+      )
+    )
   }
-  const figurative = cues.some((cue) => cue.name === 'figurative' && cues.some((harm) => isHarm(harm) && befalls(cue, harm)))
+  const figurative = cues.some(
+    (cue) => cue.name === 'figurative' && cues.some((harm) => isHarm(harm) && befalls(cue, harm))
+  )
   return figurative
     ? cues.map((cue) => (isHarm(cue) ? { ...cue, name: 'figure of speech' } : cue))
     : cues
@@ -48,8 +55,8 @@ type Gap = (typeof GAPS)[number]
 
 /** With more words than these for each mark, a text has lost its punctuation. */
 const RUN_ON_WORDS = { ko: 16, en: 24 }
-/** The chance that a cut needs where one is likely, and elsewhere. Korean endings show more. */
-const CUT_FROM = { likely: 0.45, ko: 0.7, en: 0.97 }
+/** The chance that a cut needs without punctuation, at a comma or "and", and elsewhere. Korean endings show more. */
+const CUT_FROM = { runOn: 0.3, likely: 0.45, ko: 0.7, en: 0.97 }
 /** A clause is cut here at the latest, which keeps the work on any text linear. */
 const MOST_WORDS = 40
 
@@ -131,8 +138,8 @@ export function clausesOf(model: Linear, tokens: Token[], language: Language): C
   return cutClauses(tokens, language, (index, start) => {
     if (index === tokens.length - 1) return 'sentence'
     const [none = 0, clause = 0, sentence = 0] = classify(model, gapFeatures(tokens, index, start))
-    const likely = runOn || tokens[index]?.mark || /^(?:and|so)$/.test(tokens[index + 1]?.tag ?? '')
-    if (1 - none < CUT_FROM[likely ? 'likely' : language]) return 'none'
+    const likely = tokens[index]?.mark || /^(?:and|so)$/.test(tokens[index + 1]?.tag ?? '')
+    if (1 - none < CUT_FROM[runOn ? 'runOn' : likely ? 'likely' : language]) return 'none'
     return sentence > clause && !tokens[index]?.mark ? 'sentence' : 'clause'
   })
 }

@@ -55,26 +55,28 @@ export function draftOf(models: Models, request: MinutesRequest): MinutesDraft {
     return chances.instructor * (cues.has('teacher') ? 4 : 1) + (asked ? 0.5 : 0)
   }
   // Of a lesson's many remarks, the form takes its headings and the points that are beyond doubt.
-  const isWork = (run: ReadClause[]): boolean =>
-    sizeOf(run) > 0 &&
-    chanceOf(run, 'work') >=
-      (run.some(({ cues }) => cues.has('lesson'))
-        ? 0
-        : !namesTerm(run)
-          ? 0.7
-          : type === 'tbm'
-            ? 0
-            : 0.75)
+  const isWork = (run: ReadClause[]): boolean => {
+    if (run.some(({ cues }) => cues.has('lesson'))) return true
+    const needed = type === 'training' ? 0.85 : namesTerm(run) ? 0 : 0.7
+    return sizeOf(run) > 0 && chanceOf(run, 'work') >= needed
+  }
   const isInstruction = (run: ReadClause[]): boolean => {
-    const noticeLike = namesTerm(run) || run.some(({ cues }) => cues.has('notice') || cues.has('later'))
+    const noticeLike =
+      namesTerm(run) || run.some(({ cues }) => cues.has('notice') || cues.has('later'))
     // A precaution that answers no hazard is still something that the crew was told.
-    const precaution = type === 'tbm' && chanceOf(run, 'countermeasure') >= (threads.length > 0 ? 0.85 : 0.5)
-    return sizeOf(run) > 1 && (precaution || chanceOf(run, 'instruction') >= (noticeLike ? 0.3 : 0.65))
+    const precaution =
+      type === 'tbm' && chanceOf(run, 'countermeasure') >= (threads.length > 0 ? 0.85 : 0.5)
+    return (
+      sizeOf(run) > 1 && (precaution || chanceOf(run, 'instruction') >= (noticeLike ? 0.3 : 0.65))
+    )
   }
 
   const lines = {
     workSummary: linesOf(runs('work').filter(isWork), grammar.work),
-    instructions: linesOf(runs('instruction', 'countermeasure').filter(isInstruction), grammar.instruction),
+    instructions: linesOf(
+      runs('instruction', 'countermeasure').filter(isInstruction),
+      grammar.instruction
+    ),
     topic: surest(({ chances }) => chances.topic ** 2, grammar.topic),
     instructor: surest(teaches, grammar.instructor),
   }

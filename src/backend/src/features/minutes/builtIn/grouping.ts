@@ -1,5 +1,13 @@
 import { type Features, hashed } from '../learning/linear'
-import { type Chooser, type Comparer, type Mention, opener, steps, type Thread, THREADS_BEFORE } from './mentions'
+import {
+  type Chooser,
+  type Comparer,
+  type Mention,
+  opener,
+  steps,
+  type Thread,
+  THREADS_BEFORE,
+} from './mentions'
 import { kindsCued, sharedStems } from './roles'
 
 const level = (value: number): number => Math.round(1.5 * Math.log2(1 + value))
@@ -53,21 +61,32 @@ function mayContinue(
   )
   const words = new Set(sentence.flatMap(({ stems }) => [...stems]))
   const shared = sharedStems(words, new Set(recent.flatMap(({ stems }) => [...stems]))).length
-  if (own.length === 0 || theirs.length === 0) return follows || shared > 0
+  if (own.length === 0) return follows || shared > 1
+  if (theirs.length === 0) return first.place - last.place === 1 || shared > 1
   return own.some((kind) => theirs.includes(kind))
     ? first.cues.has('back') || words.size <= 3 + 2 * shared
     : follows && words.size <= 2 && shared > 0
 }
 
-
 /** A cause, or a heading of a word or two, is no hazard of its own when its harm follows at once. */
 function awaits(hazards: Mention[], mention: Mention): boolean {
   const { place, closes, stems, tokens } = hazards.at(-1)!
   const listed = tokens.at(-2)?.tag.endsWith('-doing')
-  return place === mention.place - 1 && (!closes || stems.size <= 2) && !listed && named(mention) && !hazards.slice(-4).some(named)
+  return (
+    place === mention.place - 1 &&
+    (!closes || stems.size <= 2) &&
+    !listed &&
+    named(mention) &&
+    !hazards.slice(-4).some(named)
+  )
 }
 
-function sameFeatures(mention: Mention, hazards: Mention[], before: Mention | undefined, { alike }: Comparer): Features {
+function sameFeatures(
+  mention: Mention,
+  hazards: Mention[],
+  before: Mention | undefined,
+  { alike }: Comparer
+): Features {
   const [last, recent] = [hazards.at(-1)!, hazards.slice(-4)]
   const state = last === before ? 'open' : 'left'
   const fresh = [...mention.stems].filter((stem) => !recent.some(({ stems }) => stems.has(stem)))
@@ -80,7 +99,11 @@ function sameFeatures(mention: Mention, hazards: Mention[], before: Mention | un
 }
 
 /** Sorts the clauses that state hazards into one thread for each hazard. */
-export function hazardsOf<Item extends Mention>(mentions: Item[], comparer: Comparer, choose: Chooser<Item>): Thread<Item>[] {
+export function hazardsOf<Item extends Mention>(
+  mentions: Item[],
+  comparer: Comparer,
+  choose: Chooser<Item>
+): Thread<Item>[] {
   const threads: Thread<Item>[] = []
   for (const [index, mention] of mentions.entries()) {
     if (mention.role !== 'hazard') continue
@@ -89,10 +112,14 @@ export function hazardsOf<Item extends Mention>(mentions: Item[], comparer: Comp
     for (const next of mentions.slice(index + 1, index + 4)) {
       if (leadsOn(sentence.at(-1)!, next)) sentence.push(next)
     }
-    const recent = threads.slice(-THREADS_BEFORE).filter(({ hazards }) => mayContinue(hazards, sentence, comparer))
+    const recent = threads
+      .slice(-THREADS_BEFORE)
+      .filter(({ hazards }) => mayContinue(hazards, sentence, comparer))
     const features = recent.map(({ hazards }) => sameFeatures(mention, hazards, before, comparer))
     features.push(hashed(openingFeatures(mention, before, comparer)))
-    const thread = recent.find(({ hazards }) => awaits(hazards, mention)) ?? choose(mention, [...recent, undefined], features)
+    const thread =
+      recent.find(({ hazards }) => awaits(hazards, mention)) ??
+      choose(mention, [...recent, undefined], features)
     if (thread) thread.hazards.push(mention)
     else threads.push({ hazards: [mention], countermeasures: [] })
   }

@@ -11,7 +11,17 @@ import { chanceOf, namesHarm, runsOf, sizeOf, spoken, supportOf } from './runs'
 import type { Models } from './training'
 
 /** A hazard's line is kept to about this many words of content. */
-const STATEMENT_SIZE = 11
+const STATEMENT_SIZE = 14
+
+/** A neighbouring sentence belongs on the line when it names a thing or a harm that the line lacks. */
+function addsTo(statement: Said[], run: Said[]): boolean {
+  const isNew = (stem: string): boolean => !statement.some(({ stems }) => stems.has(stem))
+  const names = run.some(({ tokens, harms }) =>
+    tokens.some(({ category, stems }, index) => (harms.includes(index) || /^(?:equipment|material|place|activity)$/.test(category ?? '')) && stems.some(isNew))
+  )
+  const chance = chanceOf(run, 'hazard')
+  return names ? chance > 0.5 || sizeOf(run) <= 2 : chance > 0.7 && sizeOf(statement) < 5
+}
 
 /** Of all that was said of a hazard, the run that names the harm best, with its cause if there is room. */
 function statementOf(hazards: Said[]): Said[] {
@@ -21,12 +31,14 @@ function statementOf(hazards: Said[]): Said[] {
       (run) => Number(namesHarm(run)) + 2 * chanceOf(run, 'hazard') + Math.min(6, sizeOf(run)) / 8
     )
   )
-  const [before = [], run = [], after = []] = [runs[index - 1], runs[index], runs[index + 1]]
-  const joins = (first: Said[], second: Said[]): boolean =>
-    first.at(-1)?.place === (second[0]?.place ?? NaN) - 1 &&
-    sizeOf(first) + sizeOf(second) <= STATEMENT_SIZE
-  if (joins(before, run) && chanceOf(before, 'hazard') > 0.6) return [...before, ...run]
-  return joins(run, after) && sizeOf(run) < 4 ? [...run, ...after] : run
+  let statement = runs[index] ?? []
+  for (const run of [runs[index - 1], runs[index - 2], runs[index + 1]]) {
+    if (!run || !addsTo(statement, run)) continue
+    const longer = [...statement, ...run].sort((a, b) => a.place - b.place)
+    const unbroken = longer.at(-1)!.place - longer[0]!.place < longer.length
+    if (unbroken && sizeOf(longer) <= STATEMENT_SIZE) statement = longer
+  }
+  return statement
 }
 
 /** The hazard's own words decide its kind, and its countermeasure and the cue lists tip the balance. */

@@ -11,22 +11,31 @@ import type { Models } from './training'
 export type Said = ReadClause & Mention
 
 /** The chance that a hazard needs, by what else shows it to be one. An answer lowers each. */
-const HAZARD_CHANCES = { harmNamed: 0.55, dangerCued: 0.93, nothing: 1.05, answered: -0.25 }
+const HAZARD_CHANCES = { harmNamed: 0.5, dangerCued: 0.72, nothing: 0.93, answered: -0.2 }
 /** The chance that a countermeasure needs, by how it fits. */
 const ANSWER_CHANCES = { suiting: 0.1, adjacent: 0.4, likely: 0.5, story: 0.8, unrelated: 0.85 }
 
 function isCredible({ hazards, countermeasures }: Thread<Said>): boolean {
   const has = (cue: string): boolean => hazards.some(({ cues }) => cues.has(cue))
-  const story = sizeOf(hazards) < 4 && hazards.every(({ tokens }) => tokens.at(-1)?.tag.startsWith('past-'))
+  const story =
+    sizeOf(hazards) < 4 && hazards.every(({ tokens }) => tokens.at(-1)?.tag.startsWith('past-'))
   if (story || (has('figure of speech') && !namesHarm(hazards))) return false
-  const cued = has('harm') || has('danger') || hazards.some((clause) => kindsCued(clause, 'source').length > 0)
+  const cued =
+    has('harm') || has('danger') || hazards.some((clause) => kindsCued(clause, 'source').length > 0)
   const needed = HAZARD_CHANCES[namesHarm(hazards) ? 'harmNamed' : cued ? 'dangerCued' : 'nothing']
-  return chanceOf(hazards, 'hazard') >= needed + (countermeasures.length > 0 ? HAZARD_CHANCES.answered : 0)
+  return (
+    chanceOf(hazards, 'hazard') >=
+    needed + (countermeasures.length > 0 ? HAZARD_CHANCES.answered : 0)
+  )
 }
 
 function mayAnswer({ role, chances, cues, tokens }: ReadClause): boolean {
   const last = tokens.at(-1)
-  const story = cues.has('earlier') || last?.mark === '?' || last?.tag === 'past-statement' || tokens.some(({ tag }) => tag === 'was')
+  const story =
+    cues.has('earlier') ||
+    last?.mark === '?' ||
+    last?.tag === 'past-statement' ||
+    tokens.some(({ tag }) => tag === 'was')
   const needed = ANSWER_CHANCES[story ? 'story' : 'suiting']
   return role !== 'health' && role !== 'ruledOut' && chances.countermeasure >= needed
 }
@@ -34,7 +43,11 @@ function mayAnswer({ role, chances, cues, tokens }: ReadClause): boolean {
 /** Cut off from its consequence, "if you take the guard off" would read as an order. */
 function dangles(run: Said[]): boolean {
   const last = run.at(-1)!
-  return !last.closes && /-(?:if|during|because|but)$/.test(last.tokens.at(-1)?.tag ?? '') && run.length === 1
+  return (
+    !last.closes &&
+    /-(?:if|during|because|but)$/.test(last.tokens.at(-1)?.tag ?? '') &&
+    run.length === 1
+  )
 }
 
 /** A countermeasure has something to do with a hazard, besides being said in the same meeting. */
@@ -50,29 +63,40 @@ function suits(run: Said[], thread: Thread<Said>, language: Language): boolean {
   return run.some(related) || GRAMMARS[language].ordinal(spoken(run)) !== undefined
 }
 
-
 /** The countermeasures that suit a hazard or follow it closely, or else the best of the doubtful ones. */
 function answersOf(thread: Thread<Said>, doubtful: Said[], language: Language): Said[] {
   const near = new Set(thread.hazards.map(({ place }) => place))
   const kept: Said[] = []
   for (const run of runsOf(thread.countermeasures)) {
-    const close = run.some(({ place }) => [-3, -2, -1, 1].some((offset) => near.has(place + offset)))
+    const close = run.some(({ place }) =>
+      [-3, -2, -1, 1].some((offset) => near.has(place + offset))
+    )
     if (!close && !suits(run, thread, language)) continue
     for (const { place } of run) near.add(place)
     kept.push(...run)
   }
   if (kept.length > 0) return kept
 
-  const adjacent = (run: Said[]): boolean => run[0]?.place === thread.hazards.at(-1)!.place + 1 && chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.adjacent
-  const spare = runsOf(doubtful).filter((run) => !dangles(run) && (adjacent(run) || suits(run, thread, language)))
+  const adjacent = (run: Said[]): boolean =>
+    run[0]?.place === thread.hazards.at(-1)!.place + 1 &&
+    chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.adjacent
+  const spare = runsOf(doubtful).filter(
+    (run) => !dangles(run) && (adjacent(run) || suits(run, thread, language))
+  )
   return (
     spare[best(spare.map((run) => chanceOf(run, 'countermeasure')))] ??
-    thread.countermeasures.filter(({ chances }) => chances.countermeasure >= ANSWER_CHANCES.unrelated)
+    thread.countermeasures.filter(
+      ({ chances }) => chances.countermeasure >= ANSWER_CHANCES.unrelated
+    )
   )
 }
 
 /** The meeting's hazards, each with its countermeasures. */
-export function hazardThreads(clauses: ReadClause[], models: Models, language: Language): Thread<Said>[] {
+export function hazardThreads(
+  clauses: ReadClause[],
+  models: Models,
+  language: Language
+): Thread<Said>[] {
   const mention = (clause: ReadClause, role = clause.role): Said => ({
     ...clause,
     role,
@@ -94,14 +118,26 @@ export function hazardThreads(clauses: ReadClause[], models: Models, language: L
   const likely = runsOf(possible.filter(({ place }) => clauses[place]?.role === 'countermeasure'))
     .filter((run) => !dangles(run) && chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.likely)
     .flat()
-  const hazards = pair(stated, likely).filter(isCredible).flatMap((thread) => thread.hazards)
+  const hazards = pair(stated, likely)
+    .filter(isCredible)
+    .flatMap((thread) => thread.hazards)
 
   // The doubtful clauses are paired in a round of their own, where they cannot mislead the rest.
   const [taken, used] = [new Set(hazards.map(({ place }) => place)), new Set(likely)]
-  const generous = pair(hazards, possible.filter(({ place }) => !taken.has(place)))
-  const doubtful = new Map(generous.map((thread) => [thread.hazards[0], thread.countermeasures.filter((said) => !used.has(said))]))
+  const generous = pair(
+    hazards,
+    possible.filter(({ place }) => !taken.has(place))
+  )
+  const doubtful = new Map(
+    generous.map((thread) => [
+      thread.hazards[0],
+      thread.countermeasures.filter((said) => !used.has(said)),
+    ])
+  )
   return pair(hazards, likely).map((thread) => ({
     hazards: thread.hazards,
-    countermeasures: answersOf(thread, doubtful.get(thread.hazards[0]) ?? [], language).map((said) => ({ ...said, unclear: said.unclear || certainty.get(said)! < SURE_FROM })),
+    countermeasures: answersOf(thread, doubtful.get(thread.hazards[0]) ?? [], language).map(
+      (said) => ({ ...said, unclear: said.unclear || certainty.get(said)! < SURE_FROM })
+    ),
   }))
 }

@@ -94,7 +94,6 @@ function affinity(
   return names
 }
 
-
 /** What grouping and pairing ask about the mentions of one meeting. */
 export interface Comparer {
   /** Features that say how much a mention has in common with the latest of some others. */
@@ -104,7 +103,8 @@ export interface Comparer {
 
 export function comparerOf(mentions: Mention[], language: Language): Comparer {
   const uses = new Map<string, number>()
-  for (const stem of mentions.flatMap(({ stems }) => [...stems])) uses.set(stem, (uses.get(stem) ?? 0) + 1)
+  for (const stem of mentions.flatMap(({ stems }) => [...stems]))
+    uses.set(stem, (uses.get(stem) ?? 0) + 1)
   return {
     alike: (mention, others) => affinity(mention, others.slice(-4), uses, language),
     ordinal: ({ tokens }) => GRAMMARS[language].ordinal(textOf(tokens)),

@@ -26,7 +26,9 @@ async function keep(folder: string, file: string, models: Models): Promise<void>
   const partial = `${file}.${randomUUID()}`
   await writeFile(partial, serialize(models))
   await rename(partial, file)
-  const outdated = (await readdir(folder)).map((name) => join(folder, name)).filter((other) => other.endsWith('.bin') && other !== file)
+  const outdated = (await readdir(folder))
+    .map((name) => join(folder, name))
+    .filter((other) => other.endsWith('.bin') && other !== file)
   await Promise.all(outdated.map((other) => rm(other, { force: true })))
 }
 

@@ -1,7 +1,15 @@
 import type { Language } from '@musarok/domain/language'
 import { type Features, hashed } from '../learning/linear'
 import { hazardsOf } from './grouping'
-import { type Chooser, type Comparer, comparerOf, type Mention, opener, type Thread, THREADS_BEFORE } from './mentions'
+import {
+  type Chooser,
+  type Comparer,
+  comparerOf,
+  type Mention,
+  opener,
+  type Thread,
+  THREADS_BEFORE,
+} from './mentions'
 import { stressed } from './roles'
 
 /** A countermeasure may be said before its hazard. */
@@ -16,7 +24,6 @@ function recalls(mention: Mention, { hazards }: Thread<Mention>): boolean {
   )
 }
 
-
 /** Where a meeting stands when a countermeasure is said. */
 interface Moment {
   mention: Mention
@@ -30,10 +37,15 @@ interface Moment {
   current: number
 }
 
-function answerFeatures({ mention, before, later: [next, afterNext], near, first, raised, current }: Moment, { alike, ordinal }: Comparer): Features[] {
+function answerFeatures(
+  { mention, before, later: [next, afterNext], near, first, raised, current }: Moment,
+  { alike, ordinal }: Comparer
+): Features[] {
   const touching = before?.place === mention.place - 1
   const after = `${before?.role} ${touching ? before.closes : 'gap'}`
-  const waiting = near.slice(0, raised - first).filter(({ countermeasures }) => countermeasures.length === 0)
+  const waiting = near
+    .slice(0, raised - first)
+    .filter(({ countermeasures }) => countermeasures.length === 0)
   const queue = Math.min(3, waiting.length)
   // With other hazards waiting, what a clause says counts for more than where it stands.
   const listing = `listing ${waiting.some((thread) => thread !== near[current - first])} ${!touching || before.closes}`
@@ -42,7 +54,10 @@ function answerFeatures({ mention, before, later: [next, afterNext], near, first
 
   return near.map((thread, offset) => {
     const number = first + offset
-    const step = number >= raised ? `ahead ${number - raised}` : `step ${Math.max(-2, Math.min(2, number - current))}`
+    const step =
+      number >= raised
+        ? `ahead ${number - raised}`
+        : `step ${Math.max(-2, Math.min(2, number - current))}`
     const answered = thread.countermeasures.length > 0
     const names = [
       ...alike(mention, thread.hazards).flatMap((name) => [name, `${listing} ${name}`]),
@@ -55,7 +70,8 @@ function answerFeatures({ mention, before, later: [next, afterNext], near, first
       `${listing} ${step} ${answered}`,
       `longest waiting ${thread === waiting[0]} ${queue}`,
     ]
-    if (answered) names.push(...alike(mention, thread.countermeasures).map((name) => `answers ${name}`))
+    if (answered)
+      names.push(...alike(mention, thread.countermeasures).map((name) => `answers ${name}`))
     if (recalled.length === 1) {
       const here = recalled[0] === thread
       names.push(...stressed([`${listing} recalled ${here}`, `recalled ${here && !answered}`]))
@@ -65,7 +81,13 @@ function answerFeatures({ mention, before, later: [next, afterNext], near, first
       names.push(...stressed([`counted ${here}`, `${listing} counted ${here}`]))
     }
     if (next?.place === mention.place + 1 && thread.hazards[0] === next) {
-      const signs = [mention.closes, opener(next), after, `counted ${ordinal(next) !== undefined}`, `then ${afterNext?.role}`]
+      const signs = [
+        mention.closes,
+        opener(next),
+        after,
+        `counted ${ordinal(next) !== undefined}`,
+        `then ${afterNext?.role}`,
+      ]
       names.push(...signs.map((sign) => `follows ${sign}`))
     }
     return hashed(names)
@@ -73,10 +95,16 @@ function answerFeatures({ mention, before, later: [next, afterNext], near, first
 }
 
 /** Sorts a meeting's hazards into threads, and then gives each countermeasure to one of them. */
-export function threadsOf<Item extends Mention>(mentions: Item[], language: Language, choose: Chooser<Item>): Thread<Item>[] {
+export function threadsOf<Item extends Mention>(
+  mentions: Item[],
+  language: Language,
+  choose: Chooser<Item>
+): Thread<Item>[] {
   const comparer = comparerOf(mentions, language)
   const threads = hazardsOf(mentions, comparer, choose)
-  const numbers = new Map(threads.flatMap((thread, number) => thread.hazards.map((hazard) => [hazard, number] as const)))
+  const numbers = new Map(
+    threads.flatMap((thread, number) => thread.hazards.map((hazard) => [hazard, number] as const))
+  )
   let raised = 0
   let current = -1
   for (const [index, mention] of mentions.entries()) {

@@ -34,18 +34,14 @@ const LEANING: Partial<Record<Role, number>> = {
 
 const HARM_LEANING = 2
 
-/** The opening of a sentence that states a hazard or a notice is usually its setting, and no chatter. */
-function roleInSentence(
-  { role, closes, chances, cues }: ReadClause,
-  next: ReadClause | undefined
-): Role {
-  if (closes || !next || !/^(?:hazard|instruction|work)$/.test(next.role)) return role
-  return role === 'chatter' &&
-    chances[next.role] >= 0.12 &&
-    !cues.has('earlier') &&
-    !cues.has('ritual')
-    ? next.role
-    : role
+/** The opening of a sentence is usually the setting of what it goes on to say, and no chatter. */
+function roleInSentence(clause: ReadClause, next: ReadClause | undefined): Role {
+  const { role, closes, chances, cues, stems } = clause
+  if (!next || !/^(?:chatter|ruledOut)$/.test(role) || ['earlier', 'ritual', 'ruled out'].some((cue) => cues.has(cue))) return role
+  // "Now the chipper." names what the next sentence only calls "it".
+  const heading = next.role === 'hazard' && stems.size <= 2 && clause.tokens.some(({ category }) => /^(?:equipment|material)$/.test(category ?? '')) && clause.tokens.length <= 4
+  const setting = !closes && /^(?:hazard|instruction|work)$/.test(next.role) && chances[next.role] >= 0.12
+  return heading || setting ? next.role : role
 }
 
 export function readClauses(
@@ -83,12 +79,20 @@ export function readClauses(
             )
           )
         ]!
-      const personal =
-        tellsOfHealth(clause.tokens, language) ||
-        chances.health >= (grammar.namesPerson(clause.tokens) ? 0.12 : 0.3)
+      const named = clauses.slice(Math.max(0, place - 1), place + 1).some((other) => (other === clause || !other.closes) && grammar.namesPerson(other.tokens))
+      // An illness that work can cause is a hazard, as long as it is nobody's in particular.
+      const occupational = !named && chances.hazard >= 0.75
+      const personal = (tellsOfHealth(clause.tokens, language) && !occupational) || chances.health >= (named ? 0.12 : 0.3)
       return { ...clause, place, chances, role: personal ? 'health' : likeliest }
     }
   )
+  // What is said of a person's health runs on through its sentence.
+  const tainted = read.filter(({ place, closes, chances }) => {
+    const [before, next] = [read[place - 1], read[place + 1]]
+    const beside = (before?.role === 'health' && !before.closes) || (next?.role === 'health' && !closes)
+    return beside && chances.health >= 0.02
+  })
+  for (const clause of tainted) clause.role = 'health'
   for (const clause of read.toReversed())
     clause.role = roleInSentence(clause, read[clause.place + 1])
   return read

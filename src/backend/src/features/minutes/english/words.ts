@@ -66,6 +66,7 @@ function tagOf(text: string, stem: string, opening: boolean): string {
   if (/\d/.test(text)) return 'number'
   if (verb?.plain === lower) return verb.sort
   if (lower.endsWith("'s")) return 'its'
+  if (lower.endsWith("'ll")) return 'will'
   if (!opening && /^[A-Z][a-z]/.test(text)) return 'name'
   if (/..ing$/.test(lower)) return 'ing'
   if (/..ed$/.test(lower)) return 'ed'

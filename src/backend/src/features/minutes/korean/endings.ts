@@ -65,7 +65,7 @@ const ENDINGS: Record<Base, Partial<Record<Ending, string>>> = {
     order: '랍니다 래요 란다 랍니더 래 래이',
   },
   short: {
-    order: '세요 세유 셔유 십시오 십쇼 이소 소 쇼 시오 시죠 셔요 시게 씨요 시우 입시더 입시다',
+    order: '세요 세유 셔유 십시오 십쇼 이소 소 쇼 시오 시죠 셔요 씨요 시우 입시더 입시다',
     because: '니까 니께 니깐 니까네 니',
     if: '모',
   },

@@ -30,6 +30,8 @@ function endsClause(tokens: Token[], index: number): boolean {
     return tokens[index + 1]?.content ?? true
   if (/^(?:있고|하고)$/.test(text) && /^[거것게]도?$/.test(tokens[index - 1]?.text ?? ''))
     return true
+  if (/^(?:[둘셋넷]|다섯)째/.test(tokens[index + 1]?.text ?? '')) return true
+  if (mark && tokens[index]?.category === 'accident') return tokens[index + 1]?.category !== 'accident'
   if (mark) return /-(?:because|but|order|statement|and|bare)$/.test(tag) || /^[거것]$/.test(text)
   return (
     /-(?:because|but)$/.test(tag) ||
@@ -63,11 +65,11 @@ export const koreanGrammar = {
   bindsToNext,
   ordinal,
   negation:
-    /금지|엄금|금물|불가|자제|삼가|금연|금주|대신|외에|없|않|아니|(?<![가-힣])(?:[안못] |못[하해합]|안[되돼됩된됨]|미(?=착용|설치|체결|사용))|(?:지[는도]? ?|(?<![가-힣]))(?:말[고아라것자랍 ]|마[세라십시이소쇼요]|맙시)|지 ?마(?![가-힣])/,
+    /금지|엄금|금물|불가|자제|삼가|금연|금주|대신|외에|없|않|아니|(?<![가-힣])(?:[안못] |못[하해합]|안[되돼됩된됨]|미(?=착용|설치|체결|사용))|(?:지[는도]? ?|(?<![가-힣]))(?:말[고구아어라것자랍 ]|마[세라십시이소쇼요]|맙시)|지 ?마(?![가-힣])/,
   forbidden,
   namesPerson,
   everyone:
-    /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)|[면든] |경우|누구|전원|모두|다들|측정|검진|검사|접종|예방|교육/,
+    /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)|[면든] |경우|누구|전원|모두|다들|측정|검진|검사|접종|예방|교육|증상|는 법/,
   hazard: hazardLine,
   countermeasure: countermeasureLine,
   instruction: instructionLine,

@@ -40,7 +40,7 @@ export function instructorLine(text: string): string {
 }
 
 const PERSON = new RegExp(
-  `(?:^| )(?:저|제|나|내|저는|제가|나는|내가|저도|나도)[ ,]|(?<![날솜글불])씨(?:[는가도,. ]|한테|$)|형님|행님|누님|언니|이모|아재|여사|[가-힣] (?:형|님)[은이도,. ]|(?:^| )${SURNAME} ?${TITLE}|(?:^| )${SURNAME}[가-힣]{2} ${TITLE}|${TITLE}님[은도 ]`
+  `(?:^| )(?:저|나|저는|제가|나는|내가|저도|나도)[ ,]|(?<![날솜글불])씨(?:[는가도,. ]|한테|$)|형님|행님|누님|언니|이모|아재|여사|[가-힣] (?:형|님)[은이도,. ]|(?:^| )${SURNAME} ?${TITLE}|(?:^| )${SURNAME}[가-힣]{2} ${TITLE}|${TITLE}님[은도 ]`
 )
 
 /** 동수는 and 덕팔이가: a clause that opens with a short word that is no known noun, as its subject. */

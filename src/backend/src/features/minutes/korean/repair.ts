@@ -7,7 +7,7 @@ import { koreanWords, type Word } from './words'
 
 /** Sounds that could be a "don't" or a number are never touched: 맙시다 is close to 합시다. */
 const UNTOUCHABLE =
-  /^[안못]$|않|없|금지|말[고아라것]|맙시|마[세라십]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
+  /^[안못]$|않|없|금지|말[고구아어라랍자것]|맙시|마[세라십]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
 
 const MOST_GUESSES = 12
 
@@ -84,7 +84,8 @@ function guessOf({ text, cost }: SoundAlike, heardWords: number): Guess {
 function guesser(terms: string[]): (span: Word[]) => Guess[] {
   const siteTerms = indexBySound(terms)
   const remembered = new Map<string, Guess[]>()
-  const isWord = ({ text, noun, known }: Word): boolean => known || corpusWords().has(text) || terms.includes(noun)
+  const isWord = ({ text, noun, known }: Word): boolean =>
+    known || corpusWords().has(text) || terms.includes(noun)
   const alikes = (span: Word[]): SoundAlike[] => {
     const text = span.map((word) => word.text).join('')
     const stray = span.length > 1 && span.some((word) => word.text.length === 1 && !word.known)

@@ -25,7 +25,7 @@ function standardWord({ text, noun, particle, stems }: Word): string {
 const spaceNegations = (text: string): string =>
   text
     .replace(
-      /(?<=[가-힣]지)(?=마[세라십시이소쇼요]|말[고아라랍자것]|맙시|않|못[하해합]|마(?![가-힣]))/g,
+      /(?<=[가-힣]지)(?=마[세라십시이소쇼요]|말[고구아어라랍자것]|맙시|않|못[하해합]|마(?![가-힣]))/g,
       ' '
     )
     .replace(/(?<![가-힣])([가-힣]*(?:면|서는))?안(?=[돼되됩된됨])/g, '$1 안 ')

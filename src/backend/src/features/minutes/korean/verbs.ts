@@ -180,6 +180,15 @@ export function compoundReading(word: string): Reading | undefined {
   return undefined
 }
 
+/** A long verb of what happens is still that verb under an ending that no table has. */
+function dialectReading(word: string): Reading | undefined {
+  for (let length = word.length - 1; length >= 3; length--) {
+    const [verb, base] = lexicon().get(word.slice(0, length))?.[0] ?? []
+    if (verb?.sort === 'events') return { verb, ending: word.endsWith('가') ? 'so' : 'statement', past: base === 'past' }
+  }
+  return undefined
+}
+
 /** Reads a verb that is in no list, where its form leaves no doubt that it is one. */
 export function guessReading(word: string, beforeNegation: boolean): Reading | undefined {
   const formal = /^(.+)(?:니다|시다|니더)$/.exec(word)?.[1]
@@ -187,7 +196,7 @@ export function guessReading(word: string, beforeNegation: boolean): Reading | u
     UNMISTAKABLE.exec(word)?.[1] ??
     (beforeNegation ? /^(.+)지[는도]?$/.exec(word)?.[1] : undefined) ??
     (formal && finalOf(formal) === B ? withFinal(formal, '') : undefined)
-  if (!stem || !/[가-힣]$/.test(stem)) return undefined
+  if (!stem || !/[가-힣]$/.test(stem)) return dialectReading(word)
   const ordered = beforeNegation || /(세요|시오|시고요?|이소|시다)$/.test(word)
   return readingsIn(indexBases([conjugate(stem, ordered ? 'actions' : 'events')]), word)[0]
 }

@@ -34,7 +34,7 @@ export const ADVERBS =
 /** After these, a syllable such as 줄, 선 or 열 is a verb and not a noun. */
 const AFTER_MODIFIER = /^(?:때|수[가도]?$|거[는야예고니다라]?|겁니|것|다음|후|뒤에|채|경우|테니)/
 const NEGATION =
-  /^(?:마[세라십이소쇼요씨셔]|마시[고구라오죠기]|마$|말[고아라랍자것]|말$|맙시|않|못)/
+  /^(?:마[세라십이소쇼요씨셔]|마시[고구라오죠기]|마$|말[고구아어았라랍래자것]|말$|맙시|않|못)/
 const SHORT_FORMS = new Map([
   ['겁니다', '거입니다'],
   ['겁니더', '거입니더'],
