@@ -54,15 +54,22 @@ function outcomeIndex(phrases: Phrase[], kind: AccidentKind): number | undefined
   })
 }
 
-function writeOutcome(outcome: Phrase, before: Word[], kind: AccidentKind): string {
+function writeOutcome(
+  outcome: Phrase,
+  before: Word[],
+  kind: AccidentKind,
+  isHarm: boolean
+): string {
   const [reading] = outcome.readings
   const named =
     outcome.noun && (outcome.known || !reading)
       ? { noun: outcome.noun.replace(/^삐끗$/, '부상').replace(/위험$/, ''), before }
       : verbalNoun(outcome, before, [kind, 'accidents'])
+  // 덮치는 사고 위험 names an accident, where 물이 찰 위험 only says what may happen.
+  const verb = isHarm ? `${reading?.verb.bases.present[0]}는 사고` : reading?.verb.bases.future[0]
   const written = named
     ? `${writeNouns(named.before, true)} ${named.noun}`
-    : `${writeNouns(before, false)} ${outcome.noun}${reading?.verb.bases.future[0]}`
+    : `${writeNouns(before, false)} ${outcome.noun}${verb}`
   return `${written.trim()} 위험`
 }
 
@@ -85,7 +92,9 @@ export function hazardLine(text: string, kind: AccidentKind): string {
     outcome === undefined && /^(?:있|많|크|높)$/.test(verbStem(said[phrases.length]))
   if (state || described)
     return compose(described ? said.slice(0, phrases.length + 1) : phrases, 'cause')
-  return compose(phrases, 'cause', (phrase, before) => writeOutcome(phrase, before, kind))
+  return compose(phrases, 'cause', (phrase, before) =>
+    writeOutcome(phrase, before, kind, outcome !== undefined)
+  )
 }
 
 /** "As for getting cut, …" only says which hazard is being answered. */
