@@ -80,6 +80,8 @@ test("the recording's bar does not take away a signature that is being made", as
   await phone.button('Sign on this phone').click()
   const form = signPageOf(phone.page)
   await form.fill()
+  // A page that scrolled under the finger would have cut the strokes short.
+  expect((await form.pad.locator('path').getAttribute('d')).match(/,/g)).toHaveLength(9)
 
   await phone.button(/Back to the recording/).click()
   await phone.answer('Keep editing')

@@ -185,7 +185,7 @@ export function createFakePhone(serverUrl: string, { startAt = Date.now() } = {}
     },
     notifier: phone.notifier,
     sharing: {
-      file: async (...files) =>
+      files: async (files) =>
         files.forEach(({ name, title }) => phone.shared.push({ title, content: read(name) })),
       text: async (message) => void phone.shared.push(message),
     },

@@ -75,10 +75,10 @@ describe.each(SYSTEMS)('on %s', (os) => {
   test('files are shared in one sheet under their titles, and the copies last until the next launch', async () => {
     const { device, pickers, root } = await launch(os)
     await device.files.writeBase64('a.aac', btoa('sound'))
-    await device.sharing.file(
+    await device.sharing.files([
       { ...slice, title: 'A동/B동 #2 100%.aac' },
-      { ...slice, title: 'b.aac' }
-    )
+      { ...slice, title: 'b.aac' },
+    ])
     const [[copy, second]] = pickers.shared
     expect(path.basename(second)).toBe('b.aac')
     expect(path.basename(copy)).toBe('A동_B동 #2 100%.aac')

@@ -40,7 +40,7 @@ export function createFiles(disk: Disk): Files {
 /** A shared file is downloaded, and shared text is shown by the page around the phone. */
 export function createSharing(disk: Disk): Sharing {
   return {
-    async file(...files) {
+    async files(files) {
       for (const { name, title, mimeType } of files) {
         const href = URL.createObjectURL(new Blob([disk.read(name)], { type: mimeType }))
         Object.assign(document.createElement('a'), { href, download: title }).click()

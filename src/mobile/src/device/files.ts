@@ -71,6 +71,6 @@ export interface SharedFile {
 /** The system's share sheet. Cancelling is no error. */
 export interface Sharing {
   /** Several go in one sheet. Android answers once an app is chosen, and a second would cover it. */
-  file(...files: SharedFile[]): Promise<void>
+  files(files: SharedFile[]): Promise<void>
   text(message: string): Promise<void>
 }

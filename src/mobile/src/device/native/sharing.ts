@@ -15,7 +15,7 @@ export function createSharing(folders: Folders): Sharing {
   }
 
   return {
-    async file(...files) {
+    async files(files) {
       const urls = await Promise.all(files.map(copyUnderTitle))
       await Share.open({ urls, type: files[0]?.mimeType, failOnCancel: false })
     },

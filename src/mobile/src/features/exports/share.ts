@@ -24,7 +24,7 @@ export async function shareExport(
   const name = `${PREFIX}${device.randomId()}`
   try {
     await write(name)
-    await device.sharing.file({ ...file, name })
+    await device.sharing.files([{ ...file, name }])
   } finally {
     await device.files.remove(name)
   }

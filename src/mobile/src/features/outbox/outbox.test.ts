@@ -284,6 +284,7 @@ describe('edits', () => {
       hazards: [{ ...hazardRow('추락'), sentences: [0] }],
       sentences: [{ recordingId: id, start: 0, end: 2 }],
     })
+    const drafted = (await read(id)).hazards.at(-1)
 
     app.setOnline(true)
     await app.drained()
@@ -291,7 +292,7 @@ describe('edits', () => {
     expect(app.status(id).phase).toBe('sent')
     expect((await read(id)).hazards).toMatchObject([
       { id: blank.id, hazard: '협착' },
-      { hazard: '추락' },
+      { id: drafted.id, hazard: '추락' },
     ])
   })
 

@@ -17,5 +17,5 @@ export async function shareFiles({ files, sharing }: Device, items: Item[]): Pro
     shared.push({ name, mimeType, title })
   }
   if (shared.length === 0) throw new Refusal('file_missing')
-  await sharing.file(...shared)
+  await sharing.files(shared)
 }

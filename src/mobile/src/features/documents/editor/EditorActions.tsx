@@ -7,10 +7,10 @@ import { StyleSheet, View } from 'react-native'
 import { Button, ButtonRow } from '../../../components/Button'
 import { toastError } from '../../../components/feedback'
 import { Row } from '../../../components/layout'
+import { useIsNarrow } from '../../../components/useIsNarrow'
 import { useExportDocument } from '../../exports/form/useExport'
 import { useReadOnly } from '../../session/hooks'
 import { useFinalize, useReopen } from '../api/useFinalize'
-import { useIsNarrow } from '../useIsNarrow'
 import type { Editor } from './useEditor'
 
 /** Signing is the main action until someone has signed, and then Finalize. */

@@ -1,8 +1,8 @@
 import type { FieldName } from '@musarok/domain/documents/content'
 import type { ReactNode } from 'react'
 import { FormTextField } from '../../../components/FormTextField'
+import { ReadField } from '../../../components/ReadField'
 import type { TextFieldProps } from '../../../components/TextField'
-import { ReadField } from './ReadField'
 import type { Editor } from './useEditor'
 
 interface Props extends Omit<TextFieldProps, 'label' | 'value' | 'ref'> {

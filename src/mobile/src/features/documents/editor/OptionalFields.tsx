@@ -1,8 +1,8 @@
 import type { DocumentType, FieldName } from '@musarok/domain/documents/content'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Fold } from '../../../components/Fold'
 import { EditorText } from './EditorText'
-import { Fold } from './Fold'
 import { TickField } from './TickField'
 import type { Editor } from './useEditor'
 

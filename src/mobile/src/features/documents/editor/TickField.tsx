@@ -2,8 +2,8 @@ import type { Tick } from '@musarok/domain/documents/content'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Field } from '../../../components/Field'
+import { ReadField } from '../../../components/ReadField'
 import { Segmented } from '../../../components/Segmented'
-import { ReadField } from './ReadField'
 
 interface Props {
   label: string

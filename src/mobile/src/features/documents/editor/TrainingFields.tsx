@@ -1,12 +1,12 @@
 import { COURSE_NAMES, courseSchema, DEFAULT_COURSE } from '@musarok/domain/documents/content'
 import { countedMinutes } from '@musarok/domain/documents/document'
 import type { ReactNode } from 'react'
+import { ChoiceField } from '../../../components/ChoiceField'
+import { ReadField } from '../../../components/ReadField'
 import { useLanguage } from '../../../i18n/i18n'
 import { useFormat } from '../../session/hooks'
 import { DraftedText } from '../checking/DraftedText'
-import { ChoiceField } from './ChoiceField'
 import { MinutesField } from './MinutesField'
-import { ReadField } from './ReadField'
 import type { Editor } from './useEditor'
 
 export function TrainingFields({ editor }: { editor: Editor }): ReactNode {

@@ -15,7 +15,7 @@ import { useHazards } from './useHazards'
 import { WordingOffer } from './WordingOffer'
 
 export function HazardList({ editor }: { editor: Editor }): ReactNode {
-  const { t } = useTranslation('documents')
+  const { t } = useTranslation(['documents', 'common'])
   const device = useDevice()
   const { document, form, isEditable } = editor
   const { rows, save } = useHazards(editor)
@@ -25,7 +25,7 @@ export function HazardList({ editor }: { editor: Editor }): ReactNode {
   return (
     <Section title={editor.label('hazards')} gap="md">
       <ErrorNotice error={form.formState.errors.hazards && 'too_long'} />
-      {!isEditable && rows.length === 0 && <AppText variant="muted">{t('editor.empty')}</AppText>}
+      {!isEditable && rows.length === 0 && <AppText variant="muted">{t('common:none')}</AppText>}
       {rows.map((row, index) => (
         <HazardCard
           key={row.id}

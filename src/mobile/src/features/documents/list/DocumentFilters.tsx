@@ -3,9 +3,9 @@ import { documentTypeSchema } from '@musarok/domain/documents/content'
 import { useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FilterChip } from '../../../components/Chip'
+import { SideScroller } from '../../../components/SideScroller'
 import type { DocumentFilter } from '../../outbox/documents/summaries'
 import { useFormat } from '../../session/hooks'
-import { SideScroller } from '../SideScroller'
 import { SiteFilter } from '../SiteFilter'
 
 interface Props {

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share'
 import { useTranslation } from 'react-i18next'
 import { isApiError } from '../../../api/ApiError'
 import type { Action } from '../../../components/Button'
-import { confirm } from '../../../components/feedback'
+import { inform } from '../../../components/feedback'
 import { errorText } from '../../../i18n/errorText'
 import { i18n } from '../../../i18n/i18n'
 import { useOutbox } from '../../outbox/hooks'
@@ -16,11 +16,9 @@ import { shareForm } from './shareForm'
 type ExportAction = Action & Required<Pick<Action, 'icon'>>
 
 function explain(error: unknown): void {
-  void confirm({
+  inform({
     title: i18n.t('exporting:failed'),
     message: errorText(isApiError(error, 'unreachable') ? 'export_needs_network' : error),
-    confirmLabel: i18n.t('common:ok'),
-    cancelLabel: null,
   })
 }
 

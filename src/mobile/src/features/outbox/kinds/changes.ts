@@ -20,20 +20,20 @@ function rowsNotIn(others: HazardRow[], rows: HazardRow[]): HazardRow[] {
 }
 
 /** My hazard rows with the AI's after them, if adding those is all that happened on the server. */
-export function withDraftedRows(
-  { before, theirs, mine }: Record<'before' | 'theirs' | 'mine', Changes>,
-  newId: () => string
-): Changes | undefined {
+export function withDraftedRows({
+  before,
+  theirs,
+  mine,
+}: Record<'before' | 'theirs' | 'mine', Changes>): Changes | undefined {
   if (!before.hazards || !theirs.hazards || !mine.hazards) return undefined
   const seen = before.hazards.filter(hasText)
-  const added = theirs.hazards.filter((row) => !seen.some(({ id }) => id === row.id))
+  const added = theirs.hazards.filter(
+    (row) => hasText(row) && !seen.some(({ id }) => id === row.id)
+  )
   const isTyped = (row: HazardRow) => row.sources.length === 0
-  if (rowsNotIn(theirs.hazards, seen).length > 0 || added.filter(hasText).some(isTyped))
-    return undefined
-
-  // The AI may have taken the id of the blank row that is being typed in.
-  const drafted = added.filter(hasText).map((row) => ({ ...row, id: newId() }))
-  return { hazards: [...mine.hazards, ...drafted] }
+  if (rowsNotIn(theirs.hazards, seen).length > 0 || added.some(isTyped)) return undefined
+  // The rows keep their ids, by which the server knows them as the AI's.
+  return { hazards: [...mine.hazards, ...added] }
 }
 
 const SINGLE_VALUED: ContentKey[] = [

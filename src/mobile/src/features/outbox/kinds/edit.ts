@@ -53,7 +53,7 @@ export function overrule({ queue }: Context, edit: Edit, change: Changes): void 
 export const edit: Kind<Edit> = {
   gatherMs: TYPING_MS,
 
-  async send(item, { api, device, documents, queue }, transfer) {
+  async send(item, { api, documents, queue }, transfer) {
     const { id: editId, document, change, before } = item
     // If the server still holds what the user typed over, as after this phone's own last edit,
     // there is nothing to clash with.
@@ -71,7 +71,7 @@ export const edit: Kind<Edit> = {
       const { revision, theirs } = conflictSchema.parse(error.details)
       const merged = holds(theirs, before)
         ? change
-        : withDraftedRows({ before, theirs, mine: change }, device.randomId)
+        : withDraftedRows({ before, theirs, mine: change })
       if (!merged || revision <= baseRevision) throw error
       queue.update(item, { change: merged, before: theirs, baseRevision: revision })
       return { againInMs: 0 }

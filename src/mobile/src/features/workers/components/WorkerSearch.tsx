@@ -1,8 +1,7 @@
-import { LIMITS } from '@musarok/domain/limits'
 import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { SearchField } from '../../../components/SearchField'
-import { useSettled } from '../../documents/list/useSettled'
+import { useSettled } from '../../../components/useSettled'
 
 /** `onSearch` hears of the text once typing has paused. */
 export function WorkerSearch({ onSearch }: { onSearch(search: string): void }): ReactNode {
@@ -10,11 +9,5 @@ export function WorkerSearch({ onSearch }: { onSearch(search: string): void }): 
   const [typed, setTyped] = useState('')
   const search = useSettled(typed.trim())
   useEffect(() => onSearch(search), [onSearch, search])
-  return (
-    <SearchField
-      label={t('search')}
-      value={typed}
-      onChangeText={(text) => setTyped(text.slice(0, LIMITS.searchLength))}
-    />
-  )
+  return <SearchField label={t('search')} value={typed} onChangeText={setTyped} />
 }

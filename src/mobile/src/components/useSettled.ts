@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { useDevice } from '../../../device/context'
+import { useDevice } from '../device/context'
 
 const PAUSE_MS = 250
 

@@ -2,10 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Icon } from '../../../components/Icon'
-import { Column } from '../../../components/layout'
-import { ListRow } from '../../../components/ListRow'
-import { space } from '../../../components/theme'
+import { Icon } from './Icon'
+import { Column } from './layout'
+import { ListRow } from './ListRow'
+import { space } from './theme'
 
 interface Props {
   title: string

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
-import { OptionSheet, type Choice } from '../../../components/OptionSheet'
-import { PickerField } from '../../../components/PickerField'
+import { OptionSheet, type Choice } from './OptionSheet'
+import { PickerField } from './PickerField'
 import { ReadField } from './ReadField'
 
 export function ChoiceField<Value>({

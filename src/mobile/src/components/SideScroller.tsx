@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { space } from '../../components/theme'
+import { space } from './theme'
 
 /** One line that scrolls sideways, out to the edges of the screen. */
 export function SideScroller({ children }: { children: ReactNode }): ReactNode {
