@@ -51,6 +51,8 @@ export const findingSchema = z.discriminatedUnion('type', [
   base.extend({ type: z.literal('unanswered'), count: z.int(), hazard: z.string() }),
   base.extend({
     type: z.literal('training'),
+    /** Whose hours, and the first day of their half-year. */
+    hours: z.object({ siteId: idSchema, halfYear: calendarDateSchema }),
     percent: z.int(),
     elapsedPercent: z.int(),
     behind: z.int(),

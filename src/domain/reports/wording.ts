@@ -20,7 +20,7 @@ export function wordFinding(
   return { place: finding.siteName ?? texts.allSites, title, detail }
 }
 
-/** "18 meetings · 3 days missed · 9.5 attend on average" */
+/** "18 meetings · 3 days missed · avg. attendance 9.5" */
 export function wordCounts(counts: Counts, language: Language): string {
   const texts = REPORT_TEXTS[language]
   return factLine(

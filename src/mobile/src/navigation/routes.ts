@@ -34,7 +34,7 @@ export type Routes = {
   SignHere: { documentId: string }
 
   // Hours
-  Hours: { siteId?: string } | undefined
+  Hours: { siteId?: string; halfYear?: string } | undefined
   Worker: { workerId: string; halfYear?: string }
   Roster: { siteId?: string } | undefined
   RosterImport: { siteId: string }

@@ -29,7 +29,10 @@ export function FindingScreen({ route, navigation }: ScreenProps<'Finding'>): Re
       scroll={false}
       actions={
         finding.type === 'training' && (
-          <Button label={t('openHours')} onPress={() => navigation.navigate('Hours')} />
+          <Button
+            label={t('openHours')}
+            onPress={() => navigation.navigate('Hours', finding.hours)}
+          />
         )
       }
     >

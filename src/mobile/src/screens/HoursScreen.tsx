@@ -23,7 +23,8 @@ export function HoursScreen({ route, navigation }: ScreenProps<'Hours'>): ReactN
   const { t } = useTranslation(['hours', 'workers'])
   const isSupervisor = useMembership().role === 'supervisor'
   const [siteId, setSiteId] = useState(route.params?.siteId)
-  const [halfYear, setHalfYear] = useState(useCurrentHalfYear())
+  const currentHalfYear = useCurrentHalfYear()
+  const [halfYear, setHalfYear] = useState(route.params?.halfYear ?? currentHalfYear)
   const [search, setSearch] = useState('')
   const filter = { siteId, halfYear, search }
   const hours = useHours(filter)

@@ -32,7 +32,7 @@ export function analyse(records: Records): Analysis {
         ...findRising(own, ownEarlier, name),
         ...findRecurring(own, cadence, name),
         ...findUnanswered(own, name),
-        ...findSlowTraining(paceOf({ crews, elapsedPercent }, [id]), own, name),
+        ...findSlowTraining(paceOf({ crews, elapsedPercent }, [id]), own, site, records),
       ],
     }
   }

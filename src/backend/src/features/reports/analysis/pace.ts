@@ -7,7 +7,7 @@ import type { Pace } from '@musarok/domain/reports/report'
 import { groupBy, sumBy } from 'es-toolkit'
 import { isMeeting } from './counts'
 import { mentionsOfAll } from './mentions'
-import type { DocumentRecord, WorkerRecord } from './records'
+import type { DocumentRecord, SiteRecord, WorkerRecord } from './records'
 
 /** A month of the half-year, in percent. A site that trains once a month lags by this much. */
 const SLACK = 17
@@ -54,13 +54,25 @@ export function paceOf(
 export function findSlowTraining(
   pace: Pace | null,
   documents: DocumentRecord[],
-  siteName: string
+  { id: siteId, name: siteName }: SiteRecord,
+  { start }: Period
 ): Finding[] {
   if (!pace || pace.isOnPace) return []
   const { percent, elapsedPercent, behind, workers } = pace
   const weight = 35 + Math.min(elapsedPercent - percent, 75) * 0.6
+  const hours = { siteId, halfYear: halfYearOf(start).start }
   const trainings = mentionsOfAll(documents.filter((document) => !isMeeting(document)))
   return [
-    { type: 'training', weight, siteName, percent, elapsedPercent, behind, workers, ...trainings },
+    {
+      type: 'training',
+      weight,
+      siteName,
+      hours,
+      percent,
+      elapsedPercent,
+      behind,
+      workers,
+      ...trainings,
+    },
   ]
 }

@@ -60,7 +60,7 @@ export function Headlines({ report: { headlines, cadence } }: { report: ReportBo
             variant="neutral"
             compact
             label={t('openHours')}
-            onPress={() => navigation.navigate('Hours')}
+            onPress={() => navigation.navigate('Hours', finding.hours)}
           />
         )}
       </Card>
