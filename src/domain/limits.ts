@@ -103,7 +103,7 @@ export const TRIAL_DAYS = LIMITS.trialSeconds / DAY
 export const SESSION_IDLE_DAYS = LIMITS.sessionIdleSeconds / DAY
 export const CODE_MINUTES = LIMITS.codeSeconds / MINUTE
 
-export interface Rate {
+interface Rate {
   count: number
   perSeconds: number
 }

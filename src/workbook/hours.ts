@@ -9,11 +9,13 @@ import { addTable, type Column } from './layout/table'
 import { dateText, periodText, TEXTS } from './texts/texts'
 import { writeWorkbook, type WorkbookFile } from './workbook'
 
+const LENGTH_WIDTH = 53
+
 function workerColumns(halfYear: Period, language: Language): Column<StatedWorker>[] {
   const t = TEXTS[language]
   const length = (title: string, minutesOf: (worker: StatedWorker) => number) => ({
     title,
-    width: 53,
+    width: LENGTH_WIDTH,
     value: (worker: StatedWorker) => ({ minutes: minutesOf(worker) }),
   })
   return [
@@ -25,8 +27,10 @@ function workerColumns(halfYear: Period, language: Language): Column<StatedWorke
     length(t.required, (worker) => worker.requiredMinutes),
     length(t.counted, (worker) => worker.countedMinutes),
     {
-      ...length(t.shortfall, missingMinutes),
-      look: (worker) => (missingMinutes(worker) > 0 ? 'alert' : 'centred'),
+      title: t.shortfall,
+      width: LENGTH_WIDTH,
+      value: (worker) => (worker.hasLeft ? t.hasLeft : { minutes: missingMinutes(worker) }),
+      look: (worker) => (!worker.hasLeft && missingMinutes(worker) > 0 ? 'alert' : 'centred'),
     },
     length(t.meetingHours, (worker) => worker.meetingMinutes),
   ]

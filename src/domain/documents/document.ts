@@ -110,7 +110,7 @@ export function countedMinutes(form: Pick<Form, 'enteredMinutes' | 'recordedSeco
   return form.enteredMinutes ?? Math.round(form.recordedSeconds / 60)
 }
 
-export function hasContent({ fields, hazards, enteredMinutes }: Content): boolean {
+function hasContent({ fields, hazards, enteredMinutes }: Content): boolean {
   return (
     differingKeys({}, { fields }).length > 0 || hazards.some(hasText) || enteredMinutes !== null
   )

@@ -15,6 +15,8 @@ export interface StatedWorker {
   name: string
   employer: string
   jobType: JobType
+  /** Listed only for their credits. */
+  hasLeft: boolean
   requiredMinutes: number
   /** With the meetings, if the organisation counts them. */
   countedMinutes: number

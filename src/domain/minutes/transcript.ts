@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 /** One sentence as it was heard. Times are seconds from the start of its recording. */
-export const timedSentenceSchema = z.object({
+const timedSentenceSchema = z.object({
   text: z.string(),
   start: z.number(),
   end: z.number(),

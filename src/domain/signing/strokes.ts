@@ -18,7 +18,7 @@ export function padPoint(x: number, y: number, shownWidth: number): Point {
   return [scaled(x, PAD.width), scaled(y, PAD.height)]
 }
 
-export interface Bounds {
+interface Bounds {
   left: number
   top: number
   width: number
@@ -49,7 +49,7 @@ function isLine(stroke: Point[]): boolean {
   return Math.max(width, height) > DOT_SIZE
 }
 
-export type StrokesProblem = 'signature_blank' | 'signature_too_long'
+type StrokesProblem = 'signature_blank' | 'signature_too_long'
 
 /** Why these strokes are no signature, if they are none. */
 export function strokesProblem(strokes: Strokes): StrokesProblem | undefined {

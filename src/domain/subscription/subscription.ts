@@ -50,7 +50,7 @@ export function suggestedSeats(subscription: Subscription): number {
 }
 
 /** `keep` undoes a pending decrease or a cancellation. `tooFew` and `current` cannot be bought. */
-export type SeatChoice = 'subscribe' | 'increase' | 'decrease' | 'keep' | 'current' | 'tooFew'
+type SeatChoice = 'subscribe' | 'increase' | 'decrease' | 'keep' | 'current' | 'tooFew'
 
 export function seatChoice(subscription: Subscription, seats: number): SeatChoice {
   const { subStatus, seatsUsed, seatsPaid, seatsPending, nextBillingAt } = subscription

@@ -11,7 +11,7 @@ export type RosterRow = z.infer<typeof rosterRowSchema>
 
 /** A new worker, one from another site, one who is on this roster, or one who has left it. */
 const outcomeSchema = z.enum(['new', 'joins', 'known', 'left'])
-export type ImportOutcome = z.infer<typeof outcomeSchema>
+type ImportOutcome = z.infer<typeof outcomeSchema>
 
 export const addsToRoster = ({ outcome }: { outcome: ImportOutcome }): boolean =>
   outcome === 'new' || outcome === 'joins'
@@ -49,7 +49,7 @@ interface StoredPerson extends Person {
   hasLeft: boolean
 }
 
-export interface PlannedRow<Row, Stored> {
+interface PlannedRow<Row, Stored> {
   row: Row
   worker: Stored | undefined
   outcome: ImportOutcome

@@ -74,6 +74,7 @@ export const en: Texts = {
   required: 'Required',
   counted: 'Counted',
   shortfall: 'Shortfall',
+  hasLeft: 'Has left',
   meetingHours: 'Meetings',
   hoursUnit: 'In hours:minutes',
   credits: 'Credits',

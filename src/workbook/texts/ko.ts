@@ -78,6 +78,7 @@ export const ko = {
   required: '필요 시간',
   counted: '인정 시간',
   shortfall: '부족 시간',
+  hasLeft: '퇴사',
   meetingHours: 'TBM 시간',
   hoursUnit: '단위: 시간:분',
   credits: '교육 이수 내역',

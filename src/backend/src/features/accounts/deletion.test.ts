@@ -21,6 +21,7 @@ import {
 } from '../../../../../test/support/fixtures'
 import { newRecording } from '../../../../../test/support/recordings'
 import { startTestServer } from '../../../../../test/support/server'
+import { newInvite } from '../../../../../test/support/team'
 import { organizationFolder } from '../../platform/fileStore'
 
 const server = await startTestServer({ workers: true })
@@ -126,6 +127,15 @@ test('the role goes only to an active manager of the same organisation', async (
   for (const user of [replaced, await newManager(await newSupervisor(server))])
     await expect(handOver(supervisor, user)).rejects.toMatchObject({ code: 'not_found' })
   expect(await supervisor.call(listSuccessors)).toEqual([])
+})
+
+test('a hand-over ends the invites that the former supervisor knows', async () => {
+  const supervisor = await newSupervisor(server)
+  const invite = await newInvite(supervisor)
+  await handOver(supervisor, await newManager(supervisor))
+  await expect(invite.acceptAs(await newUser(server))).rejects.toMatchObject({
+    code: 'invite_expired',
+  })
 })
 
 test('whatever races with a hand-over, one supervisor remains', async () => {

@@ -1,31 +1,29 @@
 import { Refusal } from '@musarok/domain/api/errors'
-import { hasContent } from '@musarok/domain/documents/document'
+import { isEmptyDocument } from '@musarok/domain/documents/document'
+import { isUnderWay } from '@musarok/domain/recordings/recording'
 import { audit } from '../../platform/audit'
 import type { Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
 import { documentFolder } from '../../platform/fileStore'
-import { requireSite, type Member } from '../../platform/http/actor'
+import type { Member } from '../../platform/http/actor'
 import type { Job } from '../../platform/jobs'
 import type { Platform } from '../../platform/platform'
-import { lockDocumentRow, missingDocument } from './access'
-import { forgetUnsignedWorkers } from './unsignedWorkers'
+import { lockSigners, releaseWorkers } from '../signing/crew'
+import { lockOpenDocument } from './access'
+import { readDocument } from './read'
 import { updateDocument } from './update'
 
 export const purgeFolder: Job<{ folder: string }> = { name: 'purge-document' }
 
 /** A repeat changes nothing. */
 export async function deleteDraft(platform: Platform, member: Member, id: string): Promise<void> {
-  await platform.db.transaction().execute(async (trx) => {
-    const document = await lockDocumentRow(trx, id)
-    if (!document) {
-      const refusal = await missingDocument(trx, member, id)
-      if (refusal.code === 'document_deleted') return
-      throw refusal
-    }
-    requireSite(member, document.siteId)
-    if (document.status === 'final') throw new Refusal('document_final')
-    await erase(platform, trx, document, member.id)
-  })
+  try {
+    await platform.db.transaction().execute(async (trx) => {
+      await erase(platform, trx, await lockOpenDocument(trx, member, id), member.id)
+    })
+  } catch (error) {
+    if (!(error instanceof Refusal && error.code === 'document_deleted')) throw error
+  }
 }
 
 /**
@@ -39,26 +37,13 @@ export async function settleWithoutRecording(
   actorId: string | null,
   { keepEmpty = false } = {}
 ): Promise<'deleted' | 'kept'> {
-  const { id } = document
-  const recordings = trx.selectFrom('recordings').select('id').where('documentId', '=', id)
-  const photos = trx.selectFrom('photos').select('id').where('documentId', '=', id)
-  const signatures = trx.selectFrom('signatures').select('id').where('documentId', '=', id)
-  const { hasParts, awaitsAudio } = await trx
-    .selectNoFrom(({ exists, or }) => [
-      or([
-        exists(recordings),
-        exists(photos.where('removedAt', 'is', null)),
-        exists(signatures),
-      ]).as('hasParts'),
-      exists(recordings.where('state', 'in', ['receiving', 'sealed'])).as('awaitsAudio'),
-    ])
-    .executeTakeFirstOrThrow()
-
-  if (!keepEmpty && !hasParts && !hasContent(document)) {
+  const { id, siteId } = document
+  const whole = await readDocument(trx, { siteIds: [siteId] }, id)
+  if (!keepEmpty && isEmptyDocument(whole) && !whole.finalization) {
     await erase(platform, trx, document, actorId)
     return 'deleted'
   }
-  const isSettled = document.status === 'processing' && !awaitsAudio
+  const isSettled = document.status === 'processing' && !whole.recordings.some(isUnderWay)
   await updateDocument(trx, id, platform.now(), isSettled ? { status: 'draft' } : {})
   return 'kept'
 }
@@ -71,21 +56,15 @@ async function erase(
 ): Promise<void> {
   const { id: documentId, orgId, siteId, type, number } = document
   const at = platform.now()
-  const signatures = await trx
-    .deleteFrom('signatures')
-    .where('documentId', '=', documentId)
-    .returning('workerId')
-    .execute()
+  const signers = await lockSigners(trx, documentId)
   await trx.deleteFrom('documents').where('id', '=', documentId).execute()
-  await forgetUnsignedWorkers(
-    trx,
-    signatures.flatMap(({ workerId }) => workerId ?? [])
-  )
+  await releaseWorkers(trx, document, signers)
+
   await trx
     .insertInto('tombstones')
     .values({ documentId, orgId, siteId, type, deletedBy: actorId, deletedAt: at })
     .execute()
   await platform.jobs.send(trx, purgeFolder, { folder: documentFolder(document) })
-  const details = { type, number, signatures: signatures.length }
+  const details = { type, number, signatures: signers.length }
   await audit(trx, { action: 'document.deleted', at, orgId, actorId, documentId, details })
 }

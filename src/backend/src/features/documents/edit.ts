@@ -47,7 +47,7 @@ export async function applyEdit(
       },
       contentColumns(document, changes, { keys, byPerson: true })
     )
-    if (changes.siteId) await moveCrew(trx, document, changes.siteId)
+    if (changes.siteId && keys.includes('siteId')) await moveCrew(trx, document, changes.siteId)
   })
 }
 

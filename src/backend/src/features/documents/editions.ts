@@ -1,7 +1,11 @@
 import { isDeepStrictEqual } from 'node:util'
 import { Refusal } from '@musarok/domain/api/errors'
 import type { RouteOutput } from '@musarok/domain/api/route'
-import { formSchema, type SafetyDocument } from '@musarok/domain/documents/document'
+import {
+  formSchema,
+  type Finalization,
+  type SafetyDocument,
+} from '@musarok/domain/documents/document'
 import type { getEdition } from '@musarok/domain/documents/routes'
 import { sql } from 'kysely'
 import type { Database, Trx } from '../../platform/database/database'
@@ -16,6 +20,12 @@ import { finalizationJson } from './json'
 interface EditionKey {
   id: string
   edition: number
+}
+
+interface StoredEdition extends Snapshot {
+  /** The very text that was hashed. */
+  text: string
+  finalization: Finalization
 }
 
 type Digests = Record<string, string>
@@ -60,8 +70,8 @@ export async function readEdition(
   member: Member,
   key: EditionKey
 ): Promise<RouteOutput<typeof getEdition>> {
-  const { snapshot, finalization } = await findEdition(db, member, key)
-  return { form: snapshot.form, finalization }
+  const { form, finalization } = await findEdition(db, member, key)
+  return { form, finalization }
 }
 
 /** Whether the snapshot, the strokes and the photos' files still give the stored hashes. */
@@ -70,7 +80,7 @@ export async function isEditionIntact(
   member: Member,
   key: EditionKey
 ): Promise<boolean> {
-  const { text, snapshot, finalization } = await findEdition(db, member, key)
+  const { text, finalization, ...snapshot } = await findEdition(db, member, key)
   const photos: Digests = {}
   for (const { id, fileKey } of await photoRows(db, snapshot.form.photos)) {
     if (fileKey && (await files.exists(fileKey)))
@@ -83,15 +93,26 @@ export async function isEditionIntact(
   )
 }
 
-async function findEdition(db: Database, member: Member, { id, edition }: EditionKey) {
-  await findDocument(db, member, id)
-  const row = await db
+/** All of a document's editions, newest first, or `only` one. It checks no access. */
+export async function readEditions(
+  db: Database,
+  documentId: string,
+  only?: number
+): Promise<StoredEdition[]> {
+  const all = db
     .selectFrom('editions')
     .select([sql<string>`snapshot::text`.as('text'), finalizationJson.as('finalization')])
-    .where('documentId', '=', id)
-    .where('edition', '=', edition)
-    .executeTakeFirstOrThrow(() => new Refusal('not_found'))
-  return { ...row, snapshot: JSON.parse(row.text) as Snapshot }
+    .where('documentId', '=', documentId)
+    .orderBy('edition', 'desc')
+  const rows = await (only ? all.where('edition', '=', only) : all).execute()
+  return rows.map((row) => ({ ...(JSON.parse(row.text) as Snapshot), ...row }))
+}
+
+async function findEdition(db: Database, member: Member, key: EditionKey): Promise<StoredEdition> {
+  await findDocument(db, member, key.id)
+  const [edition] = await readEditions(db, key.id, key.edition)
+  if (!edition) throw new Refusal('not_found')
+  return edition
 }
 
 function photoRows(db: Database, photos: { id: string }[]) {

@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises'
 import type { Attempt } from '../../platform/jobs'
 import type { Platform } from '../../platform/platform'
 import { scratchPath } from '../../platform/scratch'
+import { claimFile } from '../documents/claimFile'
 import { fillPart, type FilledPart } from './fillPart'
 import { jobOf, type PartJob } from './jobs'
 import { archiveFolder, keptUntil } from './scope'
@@ -15,7 +16,7 @@ function storePart(
 ): Promise<boolean> {
   const { done } = part
   const now = platform.now()
-  return platform.db.transaction().execute(async (trx) => {
+  return claimFile(platform, part.fileKey, async (trx) => {
     const archive = await beingBuilt({ ...platform, db: trx }, part.archiveId)
       .forUpdate()
       .executeTakeFirst()
@@ -68,7 +69,7 @@ export async function buildPart(
       fillPart({ db, files, archive, zip, part: job.part }, signal)
     )
     await files.putFile(fileKey, path)
-    if (!(await storePart(platform, { ...job, ...filled, fileKey }))) await files.remove(fileKey)
+    await storePart(platform, { ...job, ...filled, fileKey })
   } catch (error) {
     if (isLast)
       await db

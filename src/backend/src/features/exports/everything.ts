@@ -2,6 +2,7 @@ import { Readable } from 'node:stream'
 import type { Finalization, Form } from '@musarok/domain/documents/document'
 import { fileName } from '@musarok/workbook/fileName'
 import { fileTypeStream } from 'file-type/node'
+import { readEditions } from '../documents/editions'
 import { readDocument } from '../documents/read'
 import { readRecordedHalfYears } from '../hours/statements'
 import { readSegment } from '../recordings/readSegment'
@@ -10,7 +11,7 @@ import { reportPage } from '../reports/mail'
 import { readWholeReport } from '../reports/read'
 import { GUIDE } from './guide'
 import { addHours } from './hours'
-import { readEditions, readImages, type Packing } from './packing'
+import { readImages, type Packing } from './packing'
 import { addRecords } from './records'
 
 /** As it was recorded: one file for each stretch between pauses. */
@@ -47,9 +48,9 @@ async function addDocument(packing: Packing, id: string, siteId: string): Promis
   }
 
   if (document.status !== 'final') await addForm(document, null)
-  for (const { form, finalization, snapshot } of await readEditions(packing, id)) {
+  for (const { form, finalization, text } of await readEditions(db, id)) {
     await addForm(form, finalization)
-    await zip.add(`${folder}revision-${finalization.edition}.json`, snapshot)
+    await zip.add(`${folder}revision-${finalization.edition}.json`, text)
   }
   if (document.transcript !== '') await zip.add(`${folder}transcript.txt`, document.transcript)
   await addAudio(packing, folder, document)

@@ -1,9 +1,6 @@
-import type { Language } from '@musarok/domain/language'
-import type { WorkbookFile } from '@musarok/workbook/workbook'
-import { createChild, processFile } from '../../speech/child'
 import { fillEverything } from './everything'
 import { fillPack } from './pack'
-import type { Packing, WorkbookOrder } from './packing'
+import { startWorkbookWriter, type Packing } from './packing'
 import { documentsIn } from './scope'
 
 /** Progress is saved after each batch. */
@@ -16,7 +13,7 @@ export interface FilledPart {
   isLast: boolean
 }
 
-/** Goes on where the part before ended. Workbooks are written in a child, off the event loop. */
+/** Goes on where the part before ended. */
 export async function fillPart(
   start: Omit<Packing, 'documents' | 'addWorkbook'>,
   signal: AbortSignal
@@ -55,9 +52,7 @@ export async function fillPart(
     }
   }
 
-  const writer = createChild<WorkbookOrder & { language: Language }, WorkbookFile>(
-    processFile('workbooks', import.meta.url)
-  )
+  const writer = startWorkbookWriter()
   const packing: Packing = {
     ...start,
     documents: dueDocuments(),

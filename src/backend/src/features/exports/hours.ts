@@ -2,9 +2,8 @@ import { Refusal } from '@musarok/domain/api/errors'
 import type { Language } from '@musarok/domain/language'
 import type { WorkbookFile } from '@musarok/workbook/workbook'
 import type { Database } from '../../platform/database/database'
-import { createChild, processFile } from '../../speech/child'
 import { readStatements, type StatementOrder } from '../hours/statements'
-import type { Packing, WorkbookOrder } from './packing'
+import { startWorkbookWriter, type Packing } from './packing'
 
 const WORKBOOK_SECONDS = 60
 
@@ -19,7 +18,7 @@ export async function addHours(
     await addWorkbook(folder, { hours })
 }
 
-/** The dashboard's export, which is one file or none. It is written off the event loop. */
+/** The dashboard's export, which is one file or none. */
 export async function writeHoursWorkbook(
   db: Database,
   order: StatementOrder,
@@ -28,9 +27,7 @@ export async function writeHoursWorkbook(
   const { value: hours } = await readStatements(db, order).next()
   if (!hours || hours.volume) throw new Refusal('hours_workbook_too_large')
 
-  const writer = createChild<WorkbookOrder & { language: Language }, WorkbookFile>(
-    processFile('workbooks', import.meta.url)
-  )
+  const writer = startWorkbookWriter()
   try {
     return await writer.call({ hours, language }, { limitSeconds: WORKBOOK_SECONDS })
   } finally {

@@ -1,15 +1,16 @@
 import { halfYearOf, type Period } from '@musarok/domain/calendar'
 import { DOCUMENT_TYPE_NAMES } from '@musarok/domain/documents/content'
 import { entryOf, type Entry } from '@musarok/workbook/contents'
+import { readEditions } from '../documents/editions'
 import { addHours } from './hours'
-import { readEditions, readImages, type Packing } from './packing'
+import { readImages, type Packing } from './packing'
 
 /** Each final form from its latest snapshot, a list of them, and the half-year's hours. */
 export async function fillPack(packing: Packing, siteId: string, period: Period): Promise<void> {
   const { db, archive, documents, addWorkbook } = packing
   const entries: Entry[] = []
   for await (const { id } of documents) {
-    const [latest] = await readEditions(packing, id)
+    const [latest] = await readEditions(db, id)
     // Reopened and deleted meanwhile.
     if (!latest) continue
     const { form, finalization } = latest

@@ -1,17 +1,22 @@
-import type { Finalization, Form } from '@musarok/domain/documents/document'
+import type { Form } from '@musarok/domain/documents/document'
 import type { HoursStatement } from '@musarok/domain/hours/statement'
+import type { Language } from '@musarok/domain/language'
 import type { Contents } from '@musarok/workbook/contents'
 import type { Printing } from '@musarok/workbook/forms/printing'
-import { sql } from 'kysely'
-import type { Snapshot } from '../../platform/database/tables/documents'
+import type { WorkbookFile } from '@musarok/workbook/workbook'
 import type { ArchiveRow } from '../../platform/database/tables/exports'
 import type { Platform } from '../../platform/platform'
-import { finalizationJson } from '../documents/json'
+import { createChild, processFile, type Child } from '../../speech/child'
 import { readSignatureImages } from '../signing/images'
 import type { Zip } from './zip'
 
 export type WorkbookOrder =
   Omit<Printing, 'language'> | { hours: HoursStatement } | { contents: Contents }
+
+/** A child process, which keeps the writing off the event loop. */
+export function startWorkbookWriter(): Child<WorkbookOrder & { language: Language }, WorkbookFile> {
+  return createChild(processFile('workbooks', import.meta.url))
+}
 
 /** One part of an archive, while it is being filled. */
 export interface Packing extends Pick<Platform, 'db' | 'files'> {
@@ -22,24 +27,6 @@ export interface Packing extends Pick<Platform, 'db' | 'files'> {
   documents: AsyncIterable<{ id: string; siteId: string }>
   /** `folder` is empty, or ends in a slash. */
   addWorkbook(folder: string, order: WorkbookOrder): Promise<void>
-}
-
-interface StoredEdition {
-  form: Form
-  finalization: Finalization
-  /** The very text that was hashed. */
-  snapshot: string
-}
-
-/** Newest first. */
-export async function readEditions({ db }: Packing, documentId: string): Promise<StoredEdition[]> {
-  const rows = await db
-    .selectFrom('editions')
-    .select([sql<string>`snapshot::text`.as('snapshot'), finalizationJson.as('finalization')])
-    .where('documentId', '=', documentId)
-    .orderBy('edition', 'desc')
-    .execute()
-  return rows.map((row) => ({ ...row, form: (JSON.parse(row.snapshot) as Snapshot).form }))
 }
 
 /** The form's own photos and signatures. */

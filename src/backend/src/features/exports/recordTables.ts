@@ -67,9 +67,9 @@ export const RECORDS: { [Name in keyof Tables]: Rule<Tables[Name]> } = {
 
   workers: {
     owner: 'orgId',
-    columns: ['id', 'name', 'jobType', 'employer', 'onRoster', 'leftOn', 'createdAt'],
+    columns: ['id', 'name', 'jobType', 'employer', 'leftOn', 'createdAt'],
   },
-  siteWorkers: { owner: 'siteId', columns: ['siteId', 'workerId'] },
+  siteWorkers: { owner: 'siteId', columns: ['siteId', 'workerId', 'onRoster'] },
   hourTotals: 'exported as files',
 
   signatures: {

@@ -8,6 +8,7 @@ import {
   type CrewProgress,
 } from '@musarok/domain/hours/progress'
 import type { getWorkerHours, HoursFilter, listHours } from '@musarok/domain/hours/routes'
+import { sumBy } from 'es-toolkit'
 import type { Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
 import { pageOf } from '../workers/page'
@@ -62,7 +63,7 @@ export async function readWorkerHours(
   ])
   const credits = creditsOf(id)
   const minutesOf = (type: DocumentType): number =>
-    credits.reduce((sum, credit) => sum + (credit.type === type ? credit.minutes : 0), 0)
+    sumBy(credits, (credit) => (credit.type === type ? credit.minutes : 0))
   const minutes = { trainingMinutes: minutesOf('training'), meetingMinutes: minutesOf('tbm') }
   const progress = progressOf({ ...worker, ...minutes }, countsMeetingTime)
   return { worker, countsMeetingTime, credits, ...minutes, ...progress }

@@ -8,6 +8,7 @@ import {
   setMeetingTime,
 } from '@musarok/domain/hours/routes'
 import { LIMITS } from '@musarok/domain/limits'
+import { editWorker } from '@musarok/domain/workers/routes'
 import { afterAll, afterEach, beforeAll, describe, expect, onTestFinished, test } from 'vitest'
 import { askForEverything, askForPack, unpack } from '../../../../../test/support/archives'
 import { edit, newFilledDraft, newFinalDocument } from '../../../../../test/support/documents'
@@ -16,6 +17,7 @@ import { openWorkbook } from '../../../../../test/support/forms'
 import { minutesByName, newFinalTraining } from '../../../../../test/support/hours'
 import { startTestServer, type TestServer } from '../../../../../test/support/server'
 import { sign } from '../../../../../test/support/signing'
+import { newWorker } from '../../../../../test/support/workers'
 import { buildPart } from '../exports/build'
 
 let server: TestServer
@@ -154,6 +156,19 @@ describe('the hours workbook', () => {
       expect(values).toEqual(expect.arrayContaining(['김민수', '추락 예방', '성수동 현장']))
       expect(text).not.toMatch(/밀폐공간|이영호/)
     }
+  })
+
+  test('keeps whoever left after earning credits, marked as left', async () => {
+    const member = await newSupervisor(server)
+    const workers = [await newWorker(member, '김민수'), await newWorker(member, '이영호')]
+    await newFinalTraining(member, 60, { fields: { topic: '추락 예방' } })
+    for (const params of workers) await member.call(editWorker, { params, body: { hasLeft: true } })
+
+    const { base64 } = await member.call(getHoursWorkbook, { query: {} })
+    const { values } = await openWorkbook(Buffer.from(base64, 'base64'))
+    expect(values).toEqual(expect.arrayContaining(['김민수', 'Has left', '추락 예방']))
+    expect(values).not.toContain('이영호')
+    expect((await member.call(listHours, { query: {} })).items).toEqual([])
   })
 
   test('past its limit is refused on the dashboard, and split in the export of everything', async () => {

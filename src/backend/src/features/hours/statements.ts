@@ -48,7 +48,9 @@ export async function* readStatements(
   { viewer, siteId, halfYear, at }: StatementOrder
 ): AsyncGenerator<HoursStatement, void> {
   const scope = siteId ? { ...viewer, siteIds: [siteId] } : viewer
-  const { workers, timeZone, ...settings } = await readHours(db, scope, halfYear)
+  const { workers, timeZone, ...settings } = await readHours(db, scope, halfYear, {
+    withLeavers: true,
+  })
   const siteName = await namesOfSites(db, scope.siteIds)
   const volumes = intoVolumes(workers)
 

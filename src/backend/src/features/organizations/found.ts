@@ -4,6 +4,7 @@ import { LIMITS } from '@musarok/domain/limits'
 import { addSeconds } from 'date-fns'
 import { audit } from '../../platform/audit'
 import type { Platform } from '../../platform/platform'
+import { lockUser } from '../team/members'
 import { wasDeleted } from './dissolve'
 
 /** Makes the user the supervisor of a new organisation on trial. A repeat changes nothing. */
@@ -16,12 +17,7 @@ export async function foundOrganization(
   const trialEndsAt = addSeconds(now, LIMITS.trialSeconds)
 
   await platform.db.transaction().execute(async (trx) => {
-    const user = await trx
-      .selectFrom('users')
-      .select('orgId')
-      .where('id', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow()
+    const user = await lockUser(trx, { id: userId })
     if (user.orgId === orgId) return
     if (user.orgId) throw new Refusal('already_in_organization')
     // A store goes on marking renewals with that id, and they must not reach a stranger.

@@ -5,6 +5,7 @@ import { sql } from 'kysely'
 import { audit } from '../../platform/audit'
 import type { Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
+import { endOpenInvites } from '../team/invites'
 import { lockAsSupervisor } from './lock'
 
 export function readSuccessors(
@@ -40,6 +41,8 @@ export async function handOver(
       .where(({ and }) => and({ id: userId, orgId, active: true }))
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('not_found'))
+    // Whoever made a link could let themselves back in with it, also after being deactivated.
+    await endOpenInvites(trx, { orgId })
     const event = { at: platform.now(), orgId, actorId, details: { userId } }
     await audit(trx, { action: 'organization.handed_over', ...event })
   })

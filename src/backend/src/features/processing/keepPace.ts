@@ -1,10 +1,11 @@
 import { isTooLong } from '@musarok/domain/processing/length'
+import { sum } from 'es-toolkit'
 import type { Attempt } from '../../platform/jobs'
 import type { Services } from '../../services'
 import { SpeechError } from '../../speech/errors'
 import { runningJob, type DocumentJob } from './jobs'
 import { listen } from './listen'
-import { heardSeconds, isHeard, isRunning, partsOf, sum } from './parts'
+import { heardSeconds, isHeard, isRunning, partsOf } from './parts'
 import { sendJob } from './tasks'
 import { turnsAt } from './turns'
 

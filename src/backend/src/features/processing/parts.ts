@@ -21,8 +21,6 @@ export interface Part extends RecordingRow {
   segments: Segment[]
 }
 
-export const sum = (values: number[]): number => values.reduce((total, each) => total + each, 0)
-
 /** In the order of recording. */
 export async function partsOf(db: Database, documentId: string): Promise<Part[]> {
   const recordings = await db

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { sum } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database, Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
@@ -6,7 +7,7 @@ import type { TaskRow } from '../../platform/database/tables/processing'
 import type { Job } from '../../platform/jobs'
 import type { Platform } from '../../platform/platform'
 import { backlogJob, stoppedJob, type DocumentJob } from './jobs'
-import { endedParts, heardSeconds, partsOf, sum, unheardSeconds, type Part } from './parts'
+import { endedParts, heardSeconds, partsOf, unheardSeconds, type Part } from './parts'
 
 /** Any ordinary meeting is under this load, also one that was recorded offline. */
 const MOST_URGENT_LOAD = 20 * 60

@@ -1,8 +1,7 @@
 import type { TranscriptSentence } from '@musarok/domain/minutes/transcript'
+import { round } from 'es-toolkit'
 import type { Database } from '../../platform/database/database'
 import { withOffsets, type Part } from './parts'
-
-const toHundredths = (seconds: number): number => Math.round(seconds * 100) / 100
 
 /** All that has been heard in these parts, in order, timed from the start of each recording. */
 export async function sentencesIn(db: Database, parts: Part[]): Promise<TranscriptSentence[]> {
@@ -26,8 +25,8 @@ export async function sentencesIn(db: Database, parts: Part[]): Promise<Transcri
       .map((sentence) => ({
         ...sentence,
         recordingId,
-        start: toHundredths(offset + sentence.start),
-        end: toHundredths(offset + sentence.end),
+        start: round(offset + sentence.start, 2),
+        end: round(offset + sentence.end, 2),
       }))
   )
 }

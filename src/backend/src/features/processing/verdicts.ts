@@ -1,12 +1,13 @@
 import { isTooLong, isTooShort } from '@musarok/domain/processing/length'
 import type { RecordingState } from '@musarok/domain/recordings/recording'
+import { sum } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Platform } from '../../platform/platform'
 import { lockDocumentRow } from '../documents/access'
 import { updateDocument } from '../documents/update'
 import { removeRecording } from '../recordings/discard'
 import { findRecording } from '../recordings/open'
-import { sum, type Part } from './parts'
+import { type Part } from './parts'
 
 function verdictOn(seconds: number): RecordingState | 'tooShort' {
   if (seconds === 0) return 'unreadable'

@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs'
 import { Refusal } from '@musarok/domain/api/errors'
 import { LIMITS } from '@musarok/domain/limits'
 import type { sendPiece } from '@musarok/domain/recordings/routes'
+import { sumBy } from 'es-toolkit'
 import type { z } from 'zod'
 import type { Database } from '../../platform/database/database'
 import type { SegmentRow } from '../../platform/database/tables/recordings'
@@ -62,7 +63,7 @@ async function findSegment(db: Database, form: PieceForm): Promise<SegmentRow | 
 }
 
 function requireWithinLimits(segments: SegmentRow[], position: number, newBytes: number): void {
-  const total = (key: 'bytes' | 'pieceCount') => segments.reduce((sum, each) => sum + each[key], 0)
+  const total = (key: 'bytes' | 'pieceCount') => sumBy(segments, (segment) => segment[key])
   if (total('bytes') + newBytes > LIMITS.recordingBytes) throw tooLarge(LIMITS.recordingBytes)
   if (position >= LIMITS.segmentsPerRecording || total('pieceCount') >= LIMITS.piecesPerRecording)
     throw new Refusal('recording_fragmented')

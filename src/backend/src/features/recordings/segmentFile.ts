@@ -9,7 +9,7 @@ const KEPT_MS = 60_000
 
 type Source = Pick<Platform, 'db' | 'files'>
 
-export interface SegmentFile {
+interface SegmentFile {
   path: string
   bytes: number
 }

@@ -13,9 +13,10 @@ import type { Platform } from '../../platform/platform'
 import { lockDocument } from '../documents/access'
 import { readDocument } from '../documents/read'
 import { recordChange } from '../documents/update'
+import { settleJobTypeFlags } from '../workers/edit'
 import { lockWorkers } from '../workers/lock'
 import { findSignature, isCandidate } from './candidates'
-import { addWorker, hasSigned, releaseWorker, welcomeWorker } from './crew'
+import { addWorker, hasSigned, releaseWorkers, welcomeWorker } from './crew'
 
 interface Correction {
   trx: Trx
@@ -76,30 +77,31 @@ export function moveToWorker(
     const review = jobTypeReview(worker, signature.jobType)
     await save({ workerId, review }, 'signature.moved', { from: signature.workerId, to: workerId })
     await welcomeWorker(trx, document, workerId)
-    await releaseWorker(trx, document, signature)
+    await releaseWorkers(trx, document, [signature])
   })
 }
 
 /** Settles the flag that it names, so a repeat cannot settle the next one unseen. */
-export function settleReview(
+export async function settleReview(
   platform: Platform,
   member: Member,
   id: string,
   answer: ParsedInput<typeof reviewSignature>['body']
 ): Promise<SafetyDocument> {
-  return correct(platform, member, id, async ({ trx, signature, save }) => {
+  let settleOthers: ((trx: Trx) => Promise<void>) | undefined
+
+  const document = await correct(platform, member, id, async ({ trx, signature, save }) => {
     const { workerId } = signature
     if (signature.review !== answer.reason || !workerId) return
     const details = { workerId, ...answer }
 
     if (answer.reason === 'jobType') {
-      await trx
-        .updateTable('workers')
-        .set({ jobType: answer.jobType })
-        .where('id', '=', workerId)
-        .execute()
+      const { jobType } = answer
+      await trx.updateTable('workers').set({ jobType }).where('id', '=', workerId).execute()
+      settleOthers = (next) => settleJobTypeFlags(next, workerId, jobType)
       return save({ review: null }, 'signature.reviewed', details)
     }
+
     const worker = await trx
       .selectFrom('workers')
       .select('jobType')
@@ -107,6 +109,10 @@ export function settleReview(
       .executeTakeFirstOrThrow()
     return save({ review: jobTypeReview(worker, signature.jobType) }, 'signature.reviewed', details)
   })
+
+  // Afterwards, since other documents cannot be locked while this one is.
+  if (settleOthers) await platform.db.transaction().execute(settleOthers)
+  return document
 }
 
 export function voidOnDraft(
@@ -117,6 +123,6 @@ export function voidOnDraft(
   return correct(platform, member, id, async ({ trx, document, signature, save }) => {
     if (document.status === 'final') throw new Refusal('document_final')
     await save({ voidedAt: platform.now() }, 'signature.voided', { workerId: signature.workerId })
-    await releaseWorker(trx, document, signature)
+    await releaseWorkers(trx, document, [signature])
   })
 }

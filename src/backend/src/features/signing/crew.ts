@@ -5,7 +5,12 @@ import type { Database, Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
 import type { SignatureRow } from '../../platform/database/tables/signing'
 import { requireSite, type Member } from '../../platform/http/actor'
-import { forgetUnsignedWorkers } from '../documents/unsignedWorkers'
+import { joinSites } from '../workers/enrol'
+import { lockWorkers } from '../workers/lock'
+
+type Signer = Pick<SignatureRow, 'workerId' | 'voidedAt'>
+
+const idsOf = (signers: Signer[]): string[] => signers.flatMap(({ workerId }) => workerId ?? [])
 
 /** About the worker `w` of the query. */
 export function hasSigned(documentId: string): RawBuilder<boolean> {
@@ -36,30 +41,29 @@ export async function readCrew(
     .execute()
 }
 
-async function addToCrew(trx: Trx, siteId: string, who: RawBuilder<boolean>): Promise<void> {
-  await sql`
-    insert into site_workers (site_id, worker_id)
-    select ${siteId}, w.id from workers w where ${who}
-    on conflict do nothing
-  `.execute(trx)
-}
-
-/** Whoever still has a signature at the site stays. */
-async function dropFromCrew(trx: Trx, siteId: string, who: RawBuilder<boolean>): Promise<void> {
-  await sql`
-    delete from site_workers using workers w
-    where site_id = ${siteId} and w.id = worker_id and ${who}
-      and not exists (
-        select from signatures s join documents d on d.id = s.document_id
-        where s.worker_id = w.id and s.voided_at is null and d.site_id = ${siteId}
-      )
-  `.execute(trx)
+/** Locks the workers who have a signature in a locked document, also a voided one. */
+export async function lockSigners(trx: Trx, documentId: string): Promise<Signer[]> {
+  const signers = await trx
+    .selectFrom('signatures')
+    .select(['workerId', 'voidedAt'])
+    .where('documentId', '=', documentId)
+    .execute()
+  await lockWorkers(trx, idsOf(signers))
+  return signers
 }
 
 /** Signers follow a document that has just moved to another site. `before` is its earlier row. */
 export async function moveCrew(trx: Trx, before: DocumentRow, siteId: string): Promise<void> {
-  await addToCrew(trx, siteId, hasSigned(before.id))
-  await dropFromCrew(trx, before.siteId, sql`${hasSigned(before.id)} and not w.on_roster`)
+  const signers = (await lockSigners(trx, before.id)).filter(({ voidedAt }) => !voidedAt)
+  // A meeting begun under the wrong site had its own crew flagged as strangers.
+  await sql`
+    update signatures s set review = case when s.job_type <> w.job_type then 'jobType' end
+    from workers w
+    where s.document_id = ${before.id} and s.review = 'otherSite'
+      and w.id = s.worker_id and ${worksAt([siteId])}
+  `.execute(trx)
+  await joinSites(trx, idsOf(signers), [siteId], { onRoster: false })
+  await releaseWorkers(trx, before, signers)
 }
 
 /** Makes a worker from their first signature. Does nothing when the id is taken. */
@@ -82,7 +86,7 @@ export async function addWorker(
 
 /** Whoever signs belongs to the site's crew, and is back if marked as left before that day. */
 export async function welcomeWorker(trx: Trx, document: DocumentRow, id: string): Promise<void> {
-  await addToCrew(trx, document.siteId, sql`w.id = ${id}`)
+  await joinSites(trx, [id], [document.siteId], { onRoster: false })
   await trx
     .updateTable('workers')
     .set({ leftOn: null })
@@ -91,15 +95,28 @@ export async function welcomeWorker(trx: Trx, document: DocumentRow, id: string)
     .execute()
 }
 
-/** Takes back what a signature made of its worker, once it is voided or is someone else's. */
-export async function releaseWorker(
+/**
+ * Takes back what signatures that no longer stand at a site made of their workers. With no other
+ * signature and no roster to hold them, they leave its crew, or go altogether.
+ */
+export async function releaseWorkers(
   trx: Trx,
   { siteId }: DocumentRow,
-  { workerId, review }: SignatureRow
+  signers: Signer[]
 ): Promise<void> {
-  if (!workerId) return
-  await forgetUnsignedWorkers(trx, [workerId])
-  // The flag shows that this signature, and not the roster, brought the worker to the site.
-  const cameBySigning = sql`(not w.on_roster or ${review === 'otherSite'})`
-  await dropFromCrew(trx, siteId, sql`w.id = ${workerId} and ${cameBySigning}`)
+  const ids = idsOf(signers)
+  // Locked first, so that the deletes see a signature that another document is just receiving.
+  await lockWorkers(trx, ids)
+  await sql`
+    delete from site_workers crew
+    where site_id = ${siteId} and worker_id = any(${ids}) and not on_roster and not exists (
+      select from signatures s join documents d on d.id = s.document_id
+      where s.worker_id = crew.worker_id and s.voided_at is null and d.site_id = ${siteId}
+    )
+  `.execute(trx)
+  await sql`
+    delete from workers w where id = any(${ids})
+      and not exists (select from site_workers where worker_id = w.id and on_roster)
+      and not exists (select from signatures where worker_id = w.id and voided_at is null)
+  `.execute(trx)
 }

@@ -11,6 +11,7 @@ import type { Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
 import type { SignatureRow } from '../../platform/database/tables/signing'
 import { recordChange } from '../documents/update'
+import { findSignature } from './candidates'
 import { addWorker, welcomeWorker } from './crew'
 import { lockKnownWorkers } from './knownWorkers'
 
@@ -104,11 +105,7 @@ async function addSuggestion(
   { id, suggestion: added }: Pick<SignatureRow, 'id' | 'suggestion'>,
   receipt: Receipt
 ): Promise<void> {
-  const first = await trx
-    .selectFrom('signatures')
-    .select('suggestion')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow()
+  const first = await findSignature(trx, id)
   const suggestion = joinSuggestions(first.suggestion, added)
   if (suggestion === first.suggestion) return
   if (suggestion.length > LIMITS.joinedSuggestionsLength) throw new Refusal('too_long')

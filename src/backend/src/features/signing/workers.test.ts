@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { finalizeDocument, getDocument } from '@musarok/domain/documents/routes'
+import { deleteDocument, finalizeDocument, getDocument } from '@musarok/domain/documents/routes'
 import {
   listCandidates,
   listCrew,
@@ -42,12 +42,11 @@ async function putOnRoster(name, { siteId = manager.siteId, ...rest } = {}) {
       name,
       nameKey: matchKey(name),
       jobType: 'nonOffice',
-      onRoster: true,
       createdAt: now(),
       ...rest,
     })
     .execute()
-  await db.insertInto('siteWorkers').values({ siteId, workerId: id }).execute()
+  await db.insertInto('siteWorkers').values({ siteId, workerId: id, onRoster: true }).execute()
   return id
 }
 
@@ -139,6 +138,7 @@ describe('a signature belongs to', () => {
 test('the first signature sets the job type, and one that disagrees is flagged', async () => {
   await attend({ jobType: 'office' })
   const later = await attend({ jobType: 'nonOffice' })
+  const { documentId: id } = await attend({ jobType: 'nonOffice' })
   expect(later.review).toBe('jobType')
   expect(await workers()).toMatchObject([{ jobType: 'office' }])
 
@@ -146,6 +146,9 @@ test('the first signature sets the job type, and one that disagrees is flagged',
     await change(reviewSignature, later, { reason: 'jobType', jobType: 'nonOffice' })
   ).toMatchObject({ review: null })
   expect(await workers()).toMatchObject([{ jobType: 'nonOffice' }])
+  expect(await manager.call(getDocument, { params: { id } })).toMatchObject({
+    signatures: [{ review: null }],
+  })
 })
 
 test('signers follow their document to another site', async () => {
@@ -154,6 +157,27 @@ test('signers follow their document to another site', async () => {
   await edit(manager, { id: documentId, revision: 0 }, { siteId })
   expect(await crewIds(siteId)).toEqual([workerId])
   expect(await crewIds()).toEqual([])
+})
+
+test("another site's workers leave this crew with the draft that brought them", async () => {
+  const other = await newManager(manager)
+  const theirs = [
+    await putOnRoster('김민수', { siteId: other.siteId }),
+    (await attend({ at: other, name: '이서준' })).workerId,
+  ]
+  async function visit() {
+    const draft = await newDraft(manager)
+    for (const name of ['김민수', '이서준']) await sign(manager, draft.id, { name })
+    expect(await crewIds()).toEqual(theirs)
+    return draft
+  }
+
+  await manager.call(deleteDocument, { params: await visit() })
+  expect(await crewIds()).toEqual([])
+
+  const moved = await edit(manager, await visit(), { siteId: other.siteId })
+  expect(moved.signatures).toMatchObject([{ review: null }, { review: null }])
+  expect([await crewIds(), await crewIds(other.siteId)]).toEqual([[], theirs])
 })
 
 describe('moving a signature', () => {

@@ -18,11 +18,14 @@ export function inviteOf({ settings }: Services, { id, token, expiresAt }: Invit
   return { id, url, expiresAt: expiresAt.toISOString() }
 }
 
-export async function endOpenInvite(trx: Trx, siteId: string): Promise<void> {
+export async function endOpenInvites(
+  trx: Trx,
+  of: { siteId: string } | { orgId: string }
+): Promise<void> {
   await trx
     .updateTable('invites')
     .set({ status: 'expired' })
-    .where(({ and }) => and({ siteId, status: 'open' }))
+    .where(({ and }) => and({ ...of, status: 'open' }))
     .execute()
 }
 
@@ -47,7 +50,7 @@ export function openInvite(
     if (repeated) return inviteOf(services, repeated)
     if (site.managerId !== replaceUserId) throw new Refusal('manager_changed')
 
-    await endOpenInvite(trx, siteId)
+    await endOpenInvites(trx, { siteId })
     const token = randomBytes(INVITE_TOKEN_BYTES).toString('hex')
     const expiresAt = addSeconds(services.now(), LIMITS.inviteSeconds)
     const invite = await trx
@@ -67,7 +70,7 @@ export function withdraw(services: Services, supervisor: Member, id: string): Pr
     if (!invite) throw new Refusal('not_found')
     if (invite.status === 'used') throw new Refusal('manager_changed')
     if (invite.status === 'expired') return
-    await endOpenInvite(trx, invite.siteId)
+    await endOpenInvites(trx, { siteId: invite.siteId })
     await record('invite.withdrawn', { inviteId: id, siteId: invite.siteId })
   })
 }

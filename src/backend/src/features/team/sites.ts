@@ -5,7 +5,7 @@ import type { Trx } from '../../platform/database/database'
 import type { Member } from '../../platform/http/actor'
 import type { Platform } from '../../platform/platform'
 import { changeTeam, findSite } from './change'
-import { endOpenInvite } from './invites'
+import { endOpenInvites } from './invites'
 import { lockUser } from './members'
 
 interface NamedSite {
@@ -64,7 +64,7 @@ export function assign(
       const { active } = await lockUser(trx, { id: managerId, orgId })
       if (!active) throw new Refusal('not_found')
       // Otherwise an older link would take the site from them.
-      await endOpenInvite(trx, siteId)
+      await endOpenInvites(trx, { siteId })
     }
     await trx.updateTable('sites').set({ managerId }).where('id', '=', siteId).execute()
     await record('site.assigned', { siteId, from: site.managerId, to: managerId })

@@ -14,7 +14,11 @@ import { findWorker } from './read'
 import { lockSignedDocuments, raiseRevisions } from './signedDocuments'
 
 /** A signature that was flagged for giving this job type no longer disagrees. */
-async function settleJobTypeFlags(trx: Trx, workerId: string, jobType: JobType): Promise<void> {
+export async function settleJobTypeFlags(
+  trx: Trx,
+  workerId: string,
+  jobType: JobType
+): Promise<void> {
   const flagged = sql`worker_id = ${workerId} and review = 'jobType' and job_type = ${jobType}`
   const documentIds = await lockSignedDocuments(trx, flagged)
   await sql`
@@ -30,7 +34,7 @@ async function chooseSites(trx: Trx, member: Member, id: string, siteIds: string
     .where('workerId', '=', id)
     .where('siteId', 'in', member.siteIds)
     .execute()
-  await joinSites(trx, [id], siteIds)
+  await joinSites(trx, [id], siteIds, { onRoster: true })
 }
 
 export async function changeWorker(
@@ -61,10 +65,7 @@ export async function changeWorker(
       .set({
         ...columns,
         ...(columns.name && { nameKey: matchKey(columns.name) }),
-        ...(siteIds && { onRoster: true }),
-        ...(hasLeft !== undefined && {
-          leftOn: hasLeft ? (leftOn ?? localDate(at, member.timeZone)) : null,
-        }),
+        leftOn: (hasLeft ?? leftOn) ? (leftOn ?? localDate(at, member.timeZone)) : null,
       })
       .where('id', '=', id)
       .execute()

@@ -9,11 +9,18 @@ import type { Platform } from '../../platform/platform'
 
 type Entry = Omit<WorkerDetails, 'siteIds'> & { id: string }
 
-export async function joinSites(trx: Trx, workerIds: string[], siteIds: string[]): Promise<void> {
+/** Whoever is on a site's roster stays on it. */
+export async function joinSites(
+  trx: Trx,
+  workerIds: string[],
+  siteIds: string[],
+  { onRoster }: { onRoster: boolean }
+): Promise<void> {
   await sql`
-    insert into site_workers (site_id, worker_id)
-    select * from unnest(${siteIds}::uuid[]) as site, unnest(${workerIds}::uuid[]) as worker
-    on conflict do nothing
+    insert into site_workers (site_id, worker_id, on_roster)
+    select distinct *, ${onRoster}::boolean
+    from unnest(${siteIds}::uuid[]) as site, unnest(${workerIds}::uuid[]) as worker
+    on conflict (site_id, worker_id) do update set on_roster = true where excluded.on_roster
   `.execute(trx)
 }
 
@@ -29,18 +36,18 @@ export async function putOnRoster(
   const column = (value: (entry: Entry) => string): string[] => entries.map(value)
   const ids = column(({ id }) => id)
   const { rows } = await sql`
-    insert into workers as w (id, name, name_key, job_type, employer, org_id, on_roster, created_at)
-    select *, ${orgId}, true, ${at} from unnest(
+    insert into workers as w (id, name, name_key, job_type, employer, org_id, created_at)
+    select *, ${orgId}, ${at} from unnest(
       ${ids}::uuid[], ${column(({ name }) => name)}::text[], ${column(({ name }) => matchKey(name))}::text[],
       ${column(({ jobType }) => jobType)}::text[], ${column(({ employer }) => employer)}::text[]
     )
     on conflict (id) do update
-      set on_roster = true, left_on = null, employer = coalesce(nullif(w.employer, ''), excluded.employer)
+      set left_on = null, employer = coalesce(nullif(w.employer, ''), excluded.employer)
       where w.org_id = excluded.org_id and w.name_key = excluded.name_key
     returning id
   `.execute(trx)
   if (rows.length < entries.length) throw new Refusal('not_found')
-  await joinSites(trx, ids, siteIds)
+  await joinSites(trx, ids, siteIds, { onRoster: true })
 }
 
 export async function enrol(

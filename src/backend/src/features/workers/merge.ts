@@ -28,11 +28,12 @@ async function wasMerged(db: Database, { orgId }: Member, pair: Pair): Promise<b
 
 /** The worker has left only if both had, and takes the duplicate's employer if they have none. */
 async function absorb(trx: Trx, { workerId, duplicateId }: Pair): Promise<void> {
+  const sites = trx.selectFrom('siteWorkers').selectAll().where('workerId', '=', duplicateId)
+  for (const site of await sites.execute()) await joinSites(trx, [workerId], [site.siteId], site)
   await sql`
     with duplicate as (delete from workers where id = ${duplicateId} returning *)
     update workers w set
       employer = coalesce(nullif(w.employer, ''), duplicate.employer),
-      on_roster = w.on_roster or duplicate.on_roster,
       created_at = least(w.created_at, duplicate.created_at),
       left_on = case when num_nulls(w.left_on, duplicate.left_on) = 0
         then greatest(w.left_on, duplicate.left_on) end
@@ -47,7 +48,7 @@ async function tryMerge(trx: Trx, member: Member, pair: Pair, at: Date): Promise
   await lockWorkers(trx, [workerId, duplicateId])
   await findWorker(trx, member, workerId)
   if (await wasMerged(trx, member, pair)) return true
-  const { sites } = await findWorker(trx, member, duplicateId)
+  await findWorker(trx, member, duplicateId)
 
   const unlocked = await sql`
     select from signatures where worker_id = ${duplicateId} and document_id <> all(${documentIds})
@@ -60,8 +61,6 @@ async function tryMerge(trx: Trx, member: Member, pair: Pair, at: Date): Promise
     .where('workerId', '=', duplicateId)
     .executeTakeFirst()
   await raiseRevisions(trx, documentIds)
-  const siteIds = sites.map(({ id }) => id)
-  await joinSites(trx, [workerId], siteIds)
   await absorb(trx, pair)
   const details = { ...pair, signatures: Number(numUpdatedRows) }
   await audit(trx, { action: MERGED, at, orgId: member.orgId, actorId: member.id, details })

@@ -6,7 +6,6 @@ export const workers = /* sql */ `
     name_key text not null,
     job_type text not null check (job_type in ('office', 'nonOffice')),
     employer text not null default '',
-    on_roster boolean not null default false,
     left_on date,
     created_at timestamptz not null
   );
@@ -16,6 +15,7 @@ export const workers = /* sql */ `
   create table site_workers (
     site_id uuid not null references sites on delete cascade,
     worker_id uuid not null references workers on delete cascade,
+    on_roster boolean not null default false,
     primary key (site_id, worker_id)
   );
   create index on site_workers (worker_id);

@@ -10,10 +10,13 @@ export interface WorkerTables {
     nameKey: string
     jobType: JobType
     employer: Generated<string>
-    /** Someone added or imported this worker, who therefore stays with no signature. */
-    onRoster: Generated<boolean>
     leftOn: string | null
     createdAt: Date
   }
-  siteWorkers: { siteId: string; workerId: string }
+  siteWorkers: {
+    siteId: string
+    workerId: string
+    /** Someone added or imported the worker here, who therefore stays with no signature. */
+    onRoster: Generated<boolean>
+  }
 }
