@@ -29,6 +29,15 @@ test('an import over an hour is refused, and the file stays', async ({ phone, se
   expect(await phone.files()).toHaveLength(1)
 })
 
+test('audio can be shared while its upload hangs', async ({ phone, server }) => {
+  await phone.open(await newSupervisor(server))
+  await phone.page.route('**/recordings', () => {})
+  await importAudio(phone, scriptedAudio(20))
+  await phone.button('Open the form now').click()
+  const shared = await phone.sharedFile(() => phone.button('Share recording').click())
+  expect(shared.bytes.length).toBe(scriptedAudio(20).length)
+})
+
 test('Processing names the download of the model, and its failure offers Retry', async ({
   phone,
   server,

@@ -82,6 +82,7 @@ test("the recording's bar does not take away a signature that is being made", as
   await form.fill()
   // A page that scrolled under the finger would have cut the strokes short.
   expect((await form.pad.locator('path').getAttribute('d')).match(/,/g)).toHaveLength(9)
+  expect((await phone.state()).isScreenKeptOn).toBe(true)
 
   await phone.button(/Back to the recording/).click()
   await phone.answer('Keep editing')

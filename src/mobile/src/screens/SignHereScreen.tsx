@@ -6,6 +6,7 @@ import { QueryState } from '../components/QueryState'
 import { Screen } from '../components/Screen'
 import { useDocument } from '../features/outbox/useDocument'
 import { SignerTurn } from '../features/signing/components/SignerTurn'
+import { useScreenKeptOn } from '../features/signing/useScreenKeptOn'
 import { useSigningRefusal } from '../features/signing/useSigningRefusal'
 import { errorText } from '../i18n/errorText'
 import type { ScreenProps } from '../navigation/routes'
@@ -15,6 +16,7 @@ export function SignHereScreen({ route }: ScreenProps<'SignHere'>): ReactNode {
   const query = useDocument(route.params.documentId)
   const refusal = useSigningRefusal(query.data)
   const [turn, setTurn] = useState(0)
+  useScreenKeptOn()
 
   // A new key leaves nothing of one worker for the next.
   if (query.data && !refusal)

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Button } from '../../../components/Button'
 import { toastError } from '../../../components/feedback'
 import { Notice } from '../../../components/Notice'
 import { useDevice } from '../../../device/context'
@@ -29,7 +30,14 @@ export function UploadState({ documentId }: { documentId: string }): ReactNode {
     hasAudio && !isRecording ? { label: t('shareAudio'), onPress: shareAudio } : undefined
 
   if (phase === 'sent') return null
-  if (phase === 'sending') return <UploadProgress status={status} />
+  if (phase === 'sending') {
+    return (
+      <>
+        <UploadProgress status={status} />
+        {share && <Button {...share} variant="plain" compact />}
+      </>
+    )
+  }
 
   if (phase === 'conflict' || phase === 'refused') {
     return (
@@ -41,6 +49,7 @@ export function UploadState({ documentId }: { documentId: string }): ReactNode {
           label: t(`${phase}.action`),
           onPress: () => navigation.navigate('Conflict', { documentId }),
         }}
+        secondAction={share}
       />
     )
   }

@@ -1,8 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native'
 import Clock from 'lucide-react-native/icons/clock'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Lock from 'lucide-react-native/icons/lock'
-import { useCallback, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
@@ -10,12 +9,12 @@ import { AppText } from '../../../components/AppText'
 import { Column } from '../../../components/layout'
 import { ErrorNotice, Notice } from '../../../components/Notice'
 import { colors, radius, space } from '../../../components/theme'
-import { useDevice } from '../../../device/context'
 import { useOnline } from '../../../device/useOnline'
 import { UploadState } from '../../outbox/components/UploadState'
 import { useIsOnServer } from '../../outbox/hooks'
 import { useFormat } from '../../session/hooks'
 import type { SignSession } from '../api/signSession'
+import { useScreenKeptOn } from '../useScreenKeptOn'
 
 /** The rest is for the first names of the list. */
 const SHARE_OF_HEIGHT = 0.38
@@ -92,15 +91,7 @@ export function QrPanel({ documentId, session }: Props): ReactNode {
 
 function Code({ url, size }: { url: string; size: number }): ReactNode {
   const { t } = useTranslation('signing')
-  const { display } = useDevice()
-
-  // Nobody touches the phone while the crew scans it.
-  useFocusEffect(
-    useCallback(() => {
-      display.setKeptOn(true)
-      return () => display.setKeptOn(false)
-    }, [display])
-  )
+  useScreenKeptOn()
 
   return (
     <View accessible role="img" aria-label={t('qr.code')} style={styles.quietZone}>
