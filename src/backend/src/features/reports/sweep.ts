@@ -44,10 +44,7 @@ async function owedReports(
   return rows
 }
 
-export async function sweepOrganization(
-  platform: Platform,
-  organization: OrganizationRow
-): Promise<void> {
+async function sweepOrganization(platform: Platform, organization: OrganizationRow): Promise<void> {
   if (statusAt(organization, platform.now()) === 'expired') return
   for (const key of await owedReports(platform, organization)) await makeReport(platform, key)
 }
