@@ -4,7 +4,7 @@ import { build, type Plugin } from 'esbuild'
 
 const ROOT = join(import.meta.dirname, '../..')
 const SOURCE = join(import.meta.dirname, 'src')
-const OUTPUT = join(ROOT, 'dist/server')
+const OUTPUT = join(ROOT, process.argv[2] ?? 'dist/server')
 
 const COMMANDS = ['main.ts', 'worker.ts', join('commands', 'subscription.ts')]
 const isEntry = (path: string): boolean => COMMANDS.includes(path) || path.endsWith('.process.ts')
@@ -52,4 +52,4 @@ if (strays.length > 0) {
 }
 
 await cp(join(SOURCE, 'features/minutes/data'), join(OUTPUT, 'data'), { recursive: true })
-console.log(`Built ${entries.length} entries into dist/server.`)
+console.log(`Built ${entries.length} entries into ${relative(ROOT, OUTPUT)}.`)

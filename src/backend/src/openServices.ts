@@ -1,4 +1,5 @@
 import { FEATURES } from './features'
+import { startWorkbookWriter } from './features/exports/packing'
 import { createMinutesWriter } from './features/minutes/createWriter'
 import { createAppleVerifier } from './features/subscription/apple/verifier'
 import { openDatabase } from './platform/database/database'
@@ -19,6 +20,7 @@ export async function openServices(settings: Settings): Promise<Services> {
   const kinds = FEATURES.flatMap(({ workers = [] }) => workers.map(({ job }) => job))
   const jobs = await openJobs(settings, log, kinds)
   const speech = createSpeech(settings)
+  const workbookWriter = startWorkbookWriter()
 
   return {
     settings,
@@ -26,6 +28,7 @@ export async function openServices(settings: Settings): Promise<Services> {
     db,
     jobs,
     speech,
+    workbookWriter,
     files: await openFileStore(settings),
     mailer: openMailer(settings),
     minutesWriter: createMinutesWriter(settings),
@@ -33,7 +36,7 @@ export async function openServices(settings: Settings): Promise<Services> {
     now: () => new Date(),
     async close() {
       await jobs.close()
-      await speech.close()
+      await Promise.all([speech.close(), workbookWriter.close()])
       await db.destroy()
     },
   }

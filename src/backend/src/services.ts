@@ -1,3 +1,4 @@
+import type { WorkbookWriter } from './features/exports/packing'
 import type { MinutesWriter } from './features/minutes/writer'
 import type { StoreVerifier } from './features/subscription/verifier'
 import type { Platform } from './platform/platform'
@@ -9,6 +10,7 @@ export interface Services extends Platform {
   settings: Settings
   speech: Speech
   minutesWriter: MinutesWriter
+  workbookWriter: WorkbookWriter
   storeVerifiers: StoreVerifier[]
   close(): Promise<void>
 }

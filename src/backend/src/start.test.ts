@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { request } from 'node:http'
@@ -13,10 +14,14 @@ const [database, mailbox, folder] = await Promise.all([
   startMailbox(),
   mkdtemp(join(tmpdir(), 'musarok-files-')),
 ])
+const build = `dist/test-${process.pid}`
+execFileSync(process.execPath, ['--import', 'tsx', 'src/backend/build.ts', build])
+
+afterAll(() => rm(build, { recursive: true }))
 afterAll(() => Promise.all([database.drop(), mailbox.close(), rm(folder, { recursive: true })]))
 
 function run(entry: string, settings = {}) {
-  const running = startProcess(join(import.meta.dirname, entry), {
+  const running = startProcess(join(build, entry), {
     DATABASE_URL: database.url,
     PUBLIC_URL: 'http://127.0.0.1',
     PORT: 0,
@@ -34,15 +39,15 @@ function run(entry: string, settings = {}) {
 }
 
 test('a database that cannot be opened is named, with no stack trace', async () => {
-  const { code, stderr } = await run('main.ts', { DATABASE_URL: `${database.url}_missing` }).ended
+  const { code, stderr } = await run('main.js', { DATABASE_URL: `${database.url}_missing` }).ended
   expect(code).toBe(1)
   expect(stderr).toContain('DATABASE_URL: ')
   expect(stderr).not.toMatch(/^\s+at /m)
 })
 
 test('an API and a worker migrate together, share the work, report, and stop gracefully', async () => {
-  const api = run('main.ts', { RUN_WORKER: 'false' })
-  const worker = run('worker.ts')
+  const api = run('main.js', { RUN_WORKER: 'false' })
+  const worker = run('worker.js')
   const [{ url, metricsUrl, takesJobs }, ofWorker] = await Promise.all([
     api.logs('started'),
     worker.logs('started'),

@@ -1,9 +1,10 @@
 import { z } from 'zod'
 import { defineRoute } from '../api/route'
-import { idParams, idSchema } from '../api/schemas'
+import { idParams, idSchema, ordinalParam } from '../api/schemas'
 import { monthSchema } from '../calendar'
 import { getEdition } from '../documents/routes'
 import { languageSchema } from '../language'
+import { LIMITS } from '../limits'
 import { getSignatureImages } from '../signing/routes'
 import { ARCHIVE_TYPE, archiveKindSchema, archiveSchema, spanSchema } from './archive'
 
@@ -58,7 +59,7 @@ export const getArchivePart = defineRoute({
   path: '/archives/:id/parts/:part',
   summary: 'One zip of an archive',
   access: 'member',
-  params: idParams.extend({ part: z.coerce.number<number>().int().min(1).max(100_000) }),
+  params: idParams.extend({ part: ordinalParam }),
   produces: ARCHIVE_TYPE,
 })
 
@@ -68,5 +69,5 @@ export const saveArchivePart = defineRoute({
   method: 'POST',
   summary: "The same for a web page's form, which sends the session token as a field",
   access: 'public',
-  body: z.object({ token: z.string().max(200) }),
+  body: z.object({ token: z.string().max(LIMITS.tokenLength) }),
 })

@@ -1,6 +1,7 @@
-import { fromKysely, PgBoss, type Queue, type SendOptions, type WorkOptions } from 'pg-boss'
+import { CompiledQuery } from 'kysely'
+import { PgBoss, type Queue, type SendOptions, type WorkOptions } from 'pg-boss'
 import type { Logger } from 'pino'
-import type { Database } from './database/database'
+import { prepare, type Database } from './database/database'
 import { factsOf } from './log'
 import type { PlatformSettings } from './settings'
 
@@ -78,7 +79,10 @@ export async function openJobs(
 
   return {
     async send(db, job, data, options) {
-      await boss.send(job.name, data, { ...options, db: fromKysely(db.withoutPlugins()) })
+      // Every piece of audio sends a job, and this statement takes longer to plan than to run.
+      const executeSql = (text: string, values?: unknown[]): Promise<{ rows: unknown[] }> =>
+        db.withoutPlugins().executeQuery(prepare(CompiledQuery.raw(text, values)))
+      await boss.send(job.name, data, { ...options, db: { executeSql } })
     },
     async work<Data extends object>(
       job: Job<Data>,

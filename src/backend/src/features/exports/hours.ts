@@ -1,9 +1,9 @@
 import { Refusal } from '@musarok/domain/api/errors'
 import type { Language } from '@musarok/domain/language'
 import type { WorkbookFile } from '@musarok/workbook/workbook'
-import type { Database } from '../../platform/database/database'
+import type { Services } from '../../services'
 import { readStatements, type StatementOrder } from '../hours/statements'
-import { startWorkbookWriter, type Packing } from './packing'
+import type { Packing } from './packing'
 
 const WORKBOOK_SECONDS = 60
 
@@ -20,17 +20,11 @@ export async function addHours(
 
 /** The dashboard's export, which is one file or none. */
 export async function writeHoursWorkbook(
-  db: Database,
+  { db, workbookWriter }: Services,
   order: StatementOrder,
   language: Language
 ): Promise<WorkbookFile> {
   const { value: hours } = await readStatements(db, order).next()
   if (!hours || hours.volume) throw new Refusal('hours_workbook_too_large')
-
-  const writer = startWorkbookWriter()
-  try {
-    return await writer.call({ hours, language }, { limitSeconds: WORKBOOK_SECONDS })
-  } finally {
-    await writer.close()
-  }
+  return workbookWriter.call({ hours, language }, { limitSeconds: WORKBOOK_SECONDS })
 }

@@ -13,8 +13,10 @@ import type { Zip } from './zip'
 export type WorkbookOrder =
   Omit<Printing, 'language'> | { hours: HoursStatement } | { contents: Contents }
 
+export type WorkbookWriter = Child<WorkbookOrder & { language: Language }, WorkbookFile>
+
 /** A child process, which keeps the writing off the event loop. */
-export function startWorkbookWriter(): Child<WorkbookOrder & { language: Language }, WorkbookFile> {
+export function startWorkbookWriter(): WorkbookWriter {
   return createChild(processFile('workbooks', import.meta.url))
 }
 

@@ -33,9 +33,9 @@ export const hours: Feature = {
         halfYear: chosenHalfYear(services, actor, query),
         at: services.now(),
       }
-      // Each takes a process of its own, so an organisation gets one at a time.
+      // All share one writer, so an organisation gets one place in its line.
       const { name, bytes } = await inTurn(actor.orgId, () =>
-        writeHoursWorkbook(services.db, order, languageOf(request))
+        writeHoursWorkbook(services, order, languageOf(request))
       )
       return { name, base64: Buffer.from(bytes).toString('base64') }
     })

@@ -6,6 +6,7 @@ import { publicTopic } from '@musarok/domain/signing/topic'
 import { statusAt } from '@musarok/domain/subscription/status'
 import { sql } from 'kysely'
 import type { Database, Trx } from '../../platform/database/database'
+import { lookUp } from '../../platform/database/lookUp'
 import type { Platform } from '../../platform/platform'
 import { throttle } from '../../platform/throttle'
 import { sha256 } from '../../platform/tokens'
@@ -32,19 +33,22 @@ const isOpen = sql<boolean>`s.open and (
   or exists (select from users where id = s.opened_by and org_id = d.org_id and role = 'supervisor')
 )`
 
-async function findSession(
-  db: Database,
-  token: string,
-  now: Date
-): Promise<LinkedSession | undefined> {
-  const session = await db
+const findByToken = lookUp('text', (db, token) =>
+  db
     .selectFrom('signSessions as s')
     .innerJoin('documents as d', 'd.id', 's.documentId')
     .innerJoin('organizations as o', 'o.id', 'd.orgId')
     .select(['s.id', 's.documentId', 's.expiresAt', 'o.subStatus', 'o.accessEndsAt'])
     .select(isOpen.as('open'))
     .where('s.token', '=', token)
-    .executeTakeFirst()
+)
+
+async function findSession(
+  db: Database,
+  token: string,
+  now: Date
+): Promise<LinkedSession | undefined> {
+  const session = await findByToken(db, token)
   return session && { ...session, state: stateAt(session, statusAt(session, now), now) }
 }
 

@@ -1,6 +1,6 @@
 import type { KnownWorker } from '@musarok/domain/signing/matching'
 import { sql } from 'kysely'
-import type { Trx } from '../../platform/database/database'
+import { prepare, type Trx } from '../../platform/database/database'
 import type { DocumentRow } from '../../platform/database/tables/documents'
 import { hasSigned, worksAt } from './crew'
 
@@ -18,7 +18,7 @@ export async function lockKnownWorkers(
 
   // Only the last document that the browser signed counts, so a manager's correction carries on.
   // It names two workers when two namesakes share a phone.
-  const { rows } = await sql<KnownWorker>`
+  const query = sql<KnownWorker>`
     with from_browser as not materialized (
       select document_id, worker_id, signed_at from signatures
       where browser_key = ${browserKey} and voided_at is null and worker_id is not null
@@ -36,6 +36,6 @@ export async function lockKnownWorkers(
     )
     order by w.id
     for key share of w
-  `.execute(trx)
-  return rows
+  `
+  return (await trx.executeQuery(prepare(query.compile(trx)))).rows
 }

@@ -10,7 +10,6 @@ import {
 import pg from 'pg'
 import type { Logger } from 'pino'
 import type { PlatformSettings } from '../settings'
-import { sha256 } from '../tokens'
 import type { Tables } from './tables'
 
 /** The pool, or a transaction on it. */
@@ -21,7 +20,7 @@ const statementNames = new Map<string, string>()
 
 /** From now on, each connection parses and plans this statement only once. */
 export function prepare<Row>(query: CompiledQuery<Row>): CompiledQuery<Row> {
-  statementNames.set(query.sql, sha256(query.sql).slice(0, 32))
+  if (!statementNames.has(query.sql)) statementNames.set(query.sql, `s${statementNames.size}`)
   return query
 }
 
