@@ -186,9 +186,9 @@ test('a supervisor hands the role on, and then deletes only their account', asyn
   await expect(phone.text("That is not the organisation's name.")).toBeVisible()
   await phone.screenshot('delete-supervisor', { height: 1300 })
 
-  await phone.button(/Hand on the supervisor role/).click()
+  await phone.button(/Transfer the supervisor role/).click()
   await phone.answer(new RegExp(manager.name))
-  await phone.answer('Hand on')
+  await phone.answer('Transfer')
   await expect(phone.text('Your documents stay')).toBeVisible()
   await phone.field('Password').fill(PASSWORD)
   await phone.button('Delete my account').click()

@@ -37,7 +37,7 @@ test('check 5: Finalize is blocked until someone has signed', async ({ phone, se
   await sign(member, id)
   await phone.field('Instructions').fill('Typed a moment before')
   await phone.button('Finalize').click()
-  await expect(phone.text('This record is final')).toBeVisible()
+  await expect(phone.text('This document is final')).toBeVisible()
   await expect(phone.page.getByRole('textbox')).toHaveCount(0)
   expect(await saved(member)).toMatchObject({
     status: 'final',
@@ -67,7 +67,7 @@ test('a typed meeting is saved as it is typed, and an answer from the server lea
   await phone.pickDate('2027-01-02')
   await phone.button('Add a hazard').click()
   await phone.field('Hazard').fill('Fall through the lift shaft')
-  await phone.button(/^Accident kind:/).click()
+  await phone.button(/^Accident type:/).click()
   await phone.page.getByRole('radio', { name: 'Fall from height' }).click()
   await phone.page.getByRole('switch', { name: 'Key hazard' }).click()
   await phone.answer('Done')
@@ -260,7 +260,7 @@ test.describe('in Korean', () => {
     await expect(phone.field('전달사항')).toHaveValue(MEETING.ko[2])
     await phone.button('확정').click()
 
-    await expect(phone.text('확정된 기록입니다')).toBeVisible()
+    await expect(phone.text('확정된 문서입니다')).toBeVisible()
     expect(await saved(member)).toMatchObject({
       fields: { workSummary: '3층 외부 비계 해체\n자재 반출', instructions: MEETING.ko[2] },
       hazards: [

@@ -95,7 +95,7 @@ test('check 12: after the trial, recording asks for a subscription and records s
   expect((await phone.state()).indicator).toBeNull()
 
   await phone.button(/Scaffold dismantling/).click()
-  await expect(phone.text('This record is final')).toBeVisible()
+  await expect(phone.text('This document is final')).toBeVisible()
 })
 
 test('a denied microphone is explained, with a link to the settings', async ({ phone, server }) => {

@@ -110,7 +110,7 @@ test.describe('in Korean', () => {
     expect(await phone.scanQr()).toBeUndefined()
     await phone.screenshot('signing-qr-offline')
 
-    await phone.button('이 폰으로 서명').click()
+    await phone.button('이 휴대폰으로 서명').click()
     const form = signPageOf(phone.page, 'ko')
     await form.submit()
     await expect(phone.page.getByRole('alert')).toHaveCount(3)

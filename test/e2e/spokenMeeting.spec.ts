@@ -40,7 +40,7 @@ test('a spoken meeting becomes signed minutes in Excel', async ({ phone, server,
   for (const line of lines) await expect(phone.text(line).first()).toBeVisible()
 
   await phone.button('확정').click()
-  await expect(phone.text('확정된 기록입니다')).toBeVisible()
+  await expect(phone.text('확정된 문서입니다')).toBeVisible()
   const { name, bytes } = await phone.sharedFile(() => phone.button('내보내기').click())
   const workbook = await openWorkbook(bytes)
   expect(name).toMatch(/\.xlsx$/)

@@ -49,7 +49,7 @@ test('check 11: with every seat used, B takes over by Kakao and A loses access',
   await phoneOfB.screenshot('invited')
   await signInByKakao(phoneOfB)
   await phoneOfB.button(/^Scaffold dismantling/).click()
-  await expect(phoneOfB.text('This record is final')).toBeVisible()
+  await expect(phoneOfB.text('This document is final')).toBeVisible()
 
   await phoneOfA.kill()
   await expect(phoneOfA.text('This account no longer has access')).toBeVisible()

@@ -92,7 +92,7 @@ test('on the website one supervisor hands on and leaves, and the next deletes th
   await signInToDelete(page, supervisor.email)
   await page.getByRole('radio', { name: manager.name }).check()
   await inspectPage(page, 'web-delete')
-  await press(page, 'Hand on the supervisor role')
+  await press(page, 'Transfer the supervisor role')
   await press(page, 'Delete my account')
   await expect(heading(page)).toHaveText('Your account has been deleted')
   expect((await manager.call(getAccount)).membership.role).toBe('supervisor')

@@ -55,12 +55,12 @@ export const accountErrors = {
   },
   kakao_replayed: {
     status: 400,
-    ko: '이미 사용했거나 시간이 지난 카카오 로그인입니다. 처음부터 다시 해 주세요.',
+    ko: '이미 사용했거나 시간이 지난 카카오 로그인입니다. 처음부터 다시 시도해 주세요.',
     en: 'This Kakao sign-in was already used or has expired. Please start again.',
   },
   kakao_failed: {
     status: 502,
-    ko: '카카오에서 확인을 받지 못했습니다. 잠시 뒤에 다시 해 주세요.',
+    ko: '카카오에서 확인을 받지 못했습니다. 잠시 뒤에 다시 시도해 주세요.',
     en: 'Kakao could not confirm who you are. Try again in a moment.',
   },
   kakao_no_account: {

@@ -59,12 +59,12 @@ export const commonErrors = {
   },
   too_many_tries: {
     status: 429,
-    ko: '너무 여러 번 시도했습니다. {minutes}분 뒤에 다시 해 주세요.',
+    ko: '너무 여러 번 시도했습니다. {minutes}분 뒤에 다시 시도해 주세요.',
     en: 'Too many tries. Try again in {minutes} min.',
   },
   server_error: {
     status: 500,
-    ko: '서버에 문제가 생겼습니다. 잠시 뒤에 다시 해 주세요.',
+    ko: '서버에 문제가 생겼습니다. 잠시 뒤에 다시 시도해 주세요.',
     en: 'Something went wrong on the server. Try again in a moment.',
   },
   unreachable: {

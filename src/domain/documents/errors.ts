@@ -15,12 +15,12 @@ export const documentErrors = {
   document_deleted: { status: 410, ko: '삭제된 문서입니다.', en: 'This document was deleted.' },
   document_processing: {
     status: 409,
-    ko: '아직 녹음을 정리하고 있습니다. 끝난 뒤에 다시 해 주세요.',
+    ko: '아직 녹음을 정리하고 있습니다. 끝난 뒤에 다시 시도해 주세요.',
     en: 'The recording is still being processed. Try again when it is done.',
   },
   signature_required: {
     status: 409,
-    ko: '확정하려면 서명이 1명 이상 있어야 합니다.',
+    ko: '확정하려면 1명 이상의 서명이 필요합니다.',
     en: 'At least 1 signature is needed to finalize.',
   },
   too_many_photos: {

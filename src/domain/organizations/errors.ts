@@ -14,7 +14,7 @@ export const organizationErrors = {
   supervisor_must_hand_over: {
     status: 409,
     ko: '본사 관리자 권한을 먼저 넘기거나, 회사를 함께 삭제해 주세요.',
-    en: 'Hand the supervisor role on first, or delete the organisation too.',
+    en: 'Transfer the supervisor role first, or delete the organisation too.',
   },
   organization_name_differs: {
     status: 400,

@@ -3,7 +3,7 @@ import type { ErrorTable } from '../api/errorTable'
 export const subscriptionErrors = {
   seats_full: {
     status: 409,
-    ko: '남은 계정이 없습니다. 본사 관리자가 계정 수를 늘리거나 다른 사람을 사용 중지한 뒤에 다시 해 주세요.',
+    ko: '남은 계정이 없습니다. 본사 관리자가 계정 수를 늘리거나 다른 사람을 사용 중지한 뒤에 다시 시도해 주세요.',
     en: 'Every seat is in use. Try again once the supervisor has added or freed one.',
   },
   purchase_unverified: {

@@ -14,7 +14,7 @@ export const teamErrors = {
   },
   invite_on_hold: {
     status: 409,
-    ko: '초대한 회사의 이용 기간이 끝났습니다. 본사 관리자가 구독한 뒤에 다시 해 주세요.',
+    ko: '초대한 회사의 이용 기간이 끝났습니다. 본사 관리자가 구독한 뒤에 다시 시도해 주세요.',
     en: "This organisation's subscription has ended. Try again once the supervisor has subscribed.",
   },
   invite_for_another: {

@@ -20,7 +20,7 @@ export const workerErrors = {
   roster_damaged: {
     status: 422,
     ko: '손상되었거나 엑셀 파일이 아닙니다. 엑셀에서 열어 ‘Excel 통합 문서(.xlsx)’로 다시 저장해 주세요.',
-    en: 'This file is damaged, or is no Excel workbook. Open it in Excel and save it as “Excel Workbook (.xlsx)”.',
+    en: 'This file is damaged, or is not an Excel workbook. Open it in Excel and save it as “Excel Workbook (.xlsx)”.',
   },
   roster_too_heavy: {
     status: 413,
@@ -50,7 +50,7 @@ export const workerErrors = {
   roster_line_broken: {
     status: 422,
     ko: '{line}행: 따옴표나 칸 수가 맞지 않습니다. 그 줄을 고치거나 ‘Excel 통합 문서(.xlsx)’로 저장해 주세요.',
-    en: 'Line {line}: a quotation mark is out of place, or there are too many cells. Mend that line, or save the file as .xlsx.',
+    en: 'Line {line}: a quotation mark is out of place, or there are too many cells. Fix that line, or save the file as .xlsx.',
   },
   roster_cell_garbled: {
     status: 422,

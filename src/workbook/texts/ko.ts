@@ -62,7 +62,7 @@ export const ko = {
   endOfList: '이하 여백',
   methods: { qr: 'QR', managerPhone: '대면' },
   methodsNote:
-    '※ 전자서명 방법  QR: QR 코드로 접속해 본인이 서명 / 대면: 관리자의 휴대전화에 본인이 서명',
+    '※ 전자서명 방법  QR: QR 코드로 접속해 본인이 서명 / 대면: 관리자의 휴대폰에 본인이 서명',
 
   photos: '사진대지',
   photo: '사진',

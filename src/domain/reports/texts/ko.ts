@@ -56,7 +56,7 @@ export const ko: typeof en = {
   findings: {
     silent: ({ lastMeeting, days: missed }) => [
       lastMeeting ? `${day(lastMeeting)} 이후 TBM 기록이 없습니다` : '아직 TBM 기록이 없습니다',
-      `이번 기간에만 작업일 ${missed}일이 비었습니다. 작업 중인지, 확정하지 않은 초안이 있는지 확인해 주세요.`,
+      `이번 기간에만 작업일 ${missed}일이 비었습니다. 작업 중인지, 확정하지 않은 문서가 있는지 확인해 주세요.`,
     ],
     missed: ({ dates }) => [
       `TBM 기록이 ${dates.length}일 빠졌습니다`,
@@ -64,7 +64,7 @@ export const ko: typeof en = {
     ],
     idle: (finding) => [
       `평일 ${finding.weekdays}일 중 ${finding.days}일은 TBM 기록이 없습니다`,
-      '이 날들은 휴무일로 보았습니다. 작업을 했다면 확정하지 않은 초안이 있는지 확인해 주세요.',
+      '이 날들은 휴무일로 보았습니다. 작업을 했다면 확정하지 않은 문서가 있는지 확인해 주세요.',
     ],
     rising: (finding, cadence) => [
       `${ACCIDENT_KIND_NAMES[finding.kind].ko} 위험요인이 늘고 있습니다`,

@@ -67,7 +67,7 @@ export const termsInEnglish: LegalText = ({ operator }) => [
   {
     title: 'Ending your use',
     paragraphs: [
-      'You can delete your account at any time, in the app or on this website. A supervisor first hands the role on, or deletes the organisation with all of its records.',
+      'You can delete your account at any time, in the app or on this website. A supervisor first transfers the role, or deletes the organisation with all of its records.',
       'We may restrict an account that seriously breaks these terms. We will give the reason and a chance to object, beforehand unless the matter is urgent.',
     ],
   },
