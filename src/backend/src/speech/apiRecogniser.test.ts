@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers'
-import { expect, test } from 'vitest'
+import { expect, onTestFinished, test, vi } from 'vitest'
 import { serveDuringTest } from '../../../../test/support/httpServer'
 import { babble } from '../../../../test/support/sounds'
 import { createApiRecogniser, type Endpoint } from './apiRecogniser'
@@ -97,4 +97,16 @@ test.each<[string, Reply, string, number?]>([
     code: 'recognition_failed',
     message: expect.stringContaining(reason),
   })
+})
+
+test('an endpoint that hangs twice is not waited for again, until it has had a rest', async () => {
+  const url = await serveDuringTest(() => {})
+  const { recognise } = createApiRecogniser({ url, limitSeconds: 0.1 })
+  const hearOne = () => recognise({ samples: babble(1), language: 'ko', terms: [] })
+  for (const reason of ['within 0.1 s', 'within 0.025 s', 'stopped answering'])
+    await expect(hearOne()).rejects.toThrow(reason)
+
+  vi.setSystemTime(Date.now() + 60_000)
+  onTestFinished(() => vi.useRealTimers())
+  await expect(hearOne()).rejects.toThrow('within 0.1 s')
 })

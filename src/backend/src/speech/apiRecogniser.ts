@@ -6,6 +6,7 @@ import { hintOf } from './hint'
 import type { Recogniser, Utterance, Word } from './recogniser'
 
 const TIME_LIMIT_SECONDS = 120
+const REST_SECONDS = 60
 /** Whisper's text for noise lies below this mean log-probability, and its text for speech above. */
 const LEAST_LOG_PROBABILITY = -1
 
@@ -61,6 +62,10 @@ export function createApiRecogniser({
   limitSeconds = TIME_LIMIT_SECONDS,
 }: Endpoint): Recogniser {
   let format: 'verbose_json' | 'json' = 'verbose_json'
+  // Stopped meetings wait in one line, and must not each sit out a whole time-out. So after one,
+  // the next call gets less time, and if that hangs too, calls fail at once for a while.
+  let hasJustHung = false
+  let restsUntil = 0
 
   async function ask(utterance: Utterance, hint: string, signal: AbortSignal): Promise<Segment[]> {
     const body = new FormData()
@@ -112,16 +117,21 @@ export function createApiRecogniser({
     state: () => ({ status: 'ready' }),
     close: () => Promise.resolve(),
     async recognise(utterance, signal) {
-      const limit = AbortSignal.timeout(limitSeconds * 1000)
+      const seconds = hasJustHung ? limitSeconds / 4 : limitSeconds
+      const limit = AbortSignal.timeout(seconds * 1000)
       try {
+        if (Date.now() < restsUntil) throw new Error('it has stopped answering')
         const segments = await askWithoutEcho(
           utterance,
           signal ? AbortSignal.any([signal, limit]) : limit
         )
+        hasJustHung = false
         return segments.flatMap((segment) => wordsOf(segment, secondsOf(utterance.samples)))
       } catch (error) {
         signal?.throwIfAborted()
-        const reason = limit.aborted ? `no answer within ${limitSeconds} s` : reasonOf(error)
+        if (limit.aborted && hasJustHung) restsUntil = Date.now() + REST_SECONDS * 1000
+        hasJustHung = limit.aborted && !hasJustHung
+        const reason = limit.aborted ? `no answer within ${seconds} s` : reasonOf(error)
         throw new SpeechError('recognition_failed', `The transcription endpoint failed: ${reason}`)
       }
     },

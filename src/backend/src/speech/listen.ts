@@ -22,7 +22,7 @@ function unexplained(samples: Float32Array, words: Word[]): Span[] {
 
 /**
  * The words of one window. A recogniser may end early, skip a sentence or fall into a loop, which
- * all leave sound with no words. Such a gap is tried once more, alone and without the hint.
+ * all leave sound with no words. Such a gap is tried once more, alone and without the terms.
  */
 export async function listen(
   recogniser: Pick<Recogniser, 'recognise'>,

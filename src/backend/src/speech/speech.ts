@@ -33,7 +33,7 @@ export interface Speech {
    * and resume at its `to`. It prepares the model if that has not happened yet.
    */
   transcribe(request: TranscribeRequest): AsyncIterable<Stretch>
-  /** Ends the child processes and any download, for good. */
+  /** Ends the child processes and any download, for good. A pending `prepare` then just resolves. */
   close(): Promise<void>
 }
 

@@ -80,12 +80,12 @@ test('takes the default model only with its pinned checksums, whatever the hub s
   await expect(recogniser.prepare()).rejects.toThrow('does not match its checksum')
 })
 
-test('closing ends a download', async () => {
+test('closing ends a download, which is no failure', async () => {
   const recogniser = open({ SPEECH_MODEL: 'someone/tiny', SPEECH_HUB_URL: (await startHub()).url })
-  const prepared = recogniser.prepare().catch((error: unknown) => error)
+  const prepared = recogniser.prepare()
   await expect.poll(() => recogniser.state().status).toBe('downloading')
   await recogniser.close()
-  expect(await prepared).toMatchObject({ code: 'model_unavailable' })
+  await expect(prepared).resolves.toBeUndefined()
 })
 
 test('runs a 16-bit checkpoint from a folder, but never one that is cut off', async () => {

@@ -42,7 +42,9 @@ export function createLocalRecogniser(settings: SpeechSettings): Recogniser {
 
   return {
     async prepare() {
-      await loaded()
+      await loaded().catch((error: unknown) => {
+        if (!closing.signal.aborted) throw error
+      })
     },
     state: () => state,
     recognise: async (utterance, signal) =>
