@@ -13,7 +13,9 @@ export function tellsOfHealth(tokens: Token[], language: Language): boolean {
   // 허리를 다친다 is a hazard, where 허리를 다쳤다 is someone's injury.
   const foreseen =
     cues.some((name) => name.startsWith('accident')) &&
-    !tokens.some(({ tag }) => /^(?:past-.*|events-done|was|he|its|i|have)$/.test(tag))
+    !tokens.some(({ tag }) =>
+      /^(?:past-.*|qualities-(?:because|so|but)|events-done|was|he|its|i|have)$/.test(tag)
+    )
   if (namesPerson(tokens))
     return cues.includes('condition') || (cues.includes('symptom') && !foreseen)
   return cues.includes('condition') && !everyone.test(textOf(tokens))

@@ -6,7 +6,7 @@ import type { Role } from './corpus'
 import { hazardRow } from './hazardRow'
 import { hazardThreads } from './hazards'
 import { type ReadClause, readClauses } from './reading'
-import { chanceOf, runsOf, sizeOf, spoken, supportOf } from './runs'
+import { chanceOf, isPast, runsOf, sizeOf, spoken, supportOf } from './runs'
 import type { Models } from './training'
 
 const namesTerm = (run: ReadClause[]): boolean =>
@@ -56,7 +56,10 @@ export function draftOf(models: Models, request: MinutesRequest): MinutesDraft {
   }
   // Of a lesson's many remarks, the form takes its headings and the points that are beyond doubt.
   const isWork = (run: ReadClause[]): boolean => {
-    if (run.some(({ cues }) => cues.has('lesson'))) return true
+    const has = (cue: string): boolean => run.some(({ cues }) => cues.has(cue))
+    if (!has('today') && (isPast(run) || (type === 'tbm' && has('ruled out') && has('earlier'))))
+      return false
+    if (has('lesson')) return true
     const needed = type === 'training' ? 0.85 : namesTerm(run) ? 0 : 0.7
     return sizeOf(run) > 0 && chanceOf(run, 'work') >= needed
   }
@@ -67,7 +70,7 @@ export function draftOf(models: Models, request: MinutesRequest): MinutesDraft {
     const precaution =
       type === 'tbm' && chanceOf(run, 'countermeasure') >= (threads.length > 0 ? 0.85 : 0.5)
     return (
-      sizeOf(run) > 1 && (precaution || chanceOf(run, 'instruction') >= (noticeLike ? 0.3 : 0.65))
+      sizeOf(run) > 1 && (precaution || chanceOf(run, 'instruction') >= (noticeLike ? 0.3 : 0.5))
     )
   }
 

@@ -17,7 +17,11 @@ const STATEMENT_SIZE = 14
 function addsTo(statement: Said[], run: Said[]): boolean {
   const isNew = (stem: string): boolean => !statement.some(({ stems }) => stems.has(stem))
   const names = run.some(({ tokens, harms }) =>
-    tokens.some(({ category, stems }, index) => (harms.includes(index) || /^(?:equipment|material|place|activity)$/.test(category ?? '')) && stems.some(isNew))
+    tokens.some(
+      ({ category, stems }, index) =>
+        (harms.includes(index) || /^(?:equipment|material|place|activity)$/.test(category ?? '')) &&
+        stems.some(isNew)
+    )
   )
   const chance = chanceOf(run, 'hazard')
   return names ? chance > 0.5 || sizeOf(run) <= 2 : chance > 0.7 && sizeOf(statement) < 5

@@ -5,7 +5,7 @@ import { agreementOf, leadIn, type Mention, type Thread } from './mentions'
 import { threadsOf } from './pairing'
 import type { ReadClause } from './reading'
 import { kindFeatures, kindsCued, sharedStems } from './roles'
-import { chanceOf, namesHarm, runsOf, sizeOf, spoken, SURE_FROM } from './runs'
+import { chanceOf, isPast, namesHarm, runsOf, sizeOf, spoken, SURE_FROM } from './runs'
 import type { Models } from './training'
 
 export type Said = ReadClause & Mention
@@ -15,11 +15,20 @@ const HAZARD_CHANCES = { harmNamed: 0.5, dangerCued: 0.72, nothing: 0.93, answer
 /** The chance that a countermeasure needs, by how it fits. */
 const ANSWER_CHANCES = { suiting: 0.1, adjacent: 0.4, likely: 0.5, story: 0.8, unrelated: 0.85 }
 
-function isCredible({ hazards, countermeasures }: Thread<Said>): boolean {
+function isCredible({ hazards, countermeasures }: Thread<Said>, clauses: ReadClause[]): boolean {
   const has = (cue: string): boolean => hazards.some(({ cues }) => cues.has(cue))
-  const story =
-    sizeOf(hazards) < 4 && hazards.every(({ tokens }) => tokens.at(-1)?.tag.startsWith('past-'))
-  if (story || (has('figure of speech') && !namesHarm(hazards))) return false
+  const last = hazards.at(-1)!
+  const reply = clauses.slice(last.place + 1, last.place + 4).find(({ role }) => role !== 'chatter')
+  const waved =
+    reply?.role === 'ruledOut' &&
+    (last.tokens.at(-1)?.mark === '?' ||
+      !last.closes ||
+      sharedStems(last.stems, reply.stems).length > 0)
+  const story = runsOf(hazards).every(isPast)
+  // What happened once, or was waved away, is today's hazard only if something is to be done about it.
+  if ((story || waved) && (countermeasures.length === 0 || (story && sizeOf(hazards) < 4)))
+    return false
+  if (has('figure of speech') && !namesHarm(hazards)) return false
   const cued =
     has('harm') || has('danger') || hazards.some((clause) => kindsCued(clause, 'source').length > 0)
   const needed = HAZARD_CHANCES[namesHarm(hazards) ? 'harmNamed' : cued ? 'dangerCued' : 'nothing']
@@ -29,13 +38,9 @@ function isCredible({ hazards, countermeasures }: Thread<Said>): boolean {
   )
 }
 
-function mayAnswer({ role, chances, cues, tokens }: ReadClause): boolean {
-  const last = tokens.at(-1)
-  const story =
-    cues.has('earlier') ||
-    last?.mark === '?' ||
-    last?.tag === 'past-statement' ||
-    tokens.some(({ tag }) => tag === 'was')
+function mayAnswer(clause: ReadClause): boolean {
+  const { role, chances, cues, tokens } = clause
+  const story = cues.has('earlier') || tokens.at(-1)?.mark === '?' || isPast([clause])
   const needed = ANSWER_CHANCES[story ? 'story' : 'suiting']
   return role !== 'health' && role !== 'ruledOut' && chances.countermeasure >= needed
 }
@@ -119,7 +124,7 @@ export function hazardThreads(
     .filter((run) => !dangles(run) && chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.likely)
     .flat()
   const hazards = pair(stated, likely)
-    .filter(isCredible)
+    .filter((thread) => isCredible(thread, clauses))
     .flatMap((thread) => thread.hazards)
 
   // The doubtful clauses are paired in a round of their own, where they cannot mislead the rest.

@@ -1,3 +1,4 @@
+import type { Language } from '@musarok/domain/language'
 import { GRAMMARS } from '../grammar'
 import { tellsOfHealth } from '../health'
 import { best } from '../learning/linear'
@@ -34,13 +35,58 @@ const LEANING: Partial<Record<Role, number>> = {
 
 const HARM_LEANING = 2
 
+function roleOf(
+  clause: Clause,
+  before: Clause | undefined,
+  chances: ReadClause['chances'],
+  language: Language
+): Role {
+  const sentence = before && !before.closes ? [before, clause] : [clause]
+  const named = sentence.some(({ tokens }) => GRAMMARS[language].namesPerson(tokens))
+  // An illness that work can cause is a hazard, as long as it is nobody's in particular.
+  const occupational = !named && chances.hazard >= 0.75
+  if (tellsOfHealth(clause.tokens, language) && !occupational) return 'health'
+  if (chances.health >= (named ? 0.12 : 0.3)) return 'health'
+  const leaning = clause.harms.length > 0 ? { ...LEANING, hazard: HARM_LEANING } : LEANING
+  return ROLES[best(ROLES.map((role) => chances[role] * (leaning[role] ?? 1)))]!
+}
+
+/** Talk of a person's health runs on through its sentence, and often through the next few. */
+function goesOnAboutHealth(clause: ReadClause, read: ReadClause[], language: Language): boolean {
+  const { place, chances, cues, tokens } = clause
+  const nearby = read
+    .slice(Math.max(0, place - 4), place + 3)
+    .filter(({ role }) => role === 'health')
+  const inSentence = nearby.filter((other) =>
+    read
+      .slice(Math.min(place, other.place), Math.max(place, other.place))
+      .every(({ closes }) => !closes)
+  )
+  const ailing = cues.has('symptom') || cues.has('condition')
+  if (inSentence.some((other) => tellsOfHealth(other.tokens, language) && other.place < place))
+    return chances.health >= 0.002
+  if (ailing) return chances.health >= (nearby.length > 0 ? 0.002 : 0.02)
+  if (inSentence.length > 0) return chances.health >= 0.02
+  return nearby.length > 0 && GRAMMARS[language].namesPerson(tokens) && chances.health >= 0.08
+}
+
 /** The opening of a sentence is usually the setting of what it goes on to say, and no chatter. */
 function roleInSentence(clause: ReadClause, next: ReadClause | undefined): Role {
   const { role, closes, chances, cues, stems } = clause
-  if (!next || !/^(?:chatter|ruledOut)$/.test(role) || ['earlier', 'ritual', 'ruled out'].some((cue) => cues.has(cue))) return role
+  if (
+    !next ||
+    !/^(?:chatter|ruledOut)$/.test(role) ||
+    ['earlier', 'ritual', 'ruled out'].some((cue) => cues.has(cue))
+  )
+    return role
   // "Now the chipper." names what the next sentence only calls "it".
-  const heading = next.role === 'hazard' && stems.size <= 2 && clause.tokens.some(({ category }) => /^(?:equipment|material)$/.test(category ?? '')) && clause.tokens.length <= 4
-  const setting = !closes && /^(?:hazard|instruction|work)$/.test(next.role) && chances[next.role] >= 0.12
+  const heading =
+    next.role === 'hazard' &&
+    stems.size <= 2 &&
+    clause.tokens.some(({ category }) => /^(?:equipment|material)$/.test(category ?? '')) &&
+    clause.tokens.length <= 4
+  const setting =
+    !closes && /^(?:hazard|instruction|work)$/.test(next.role) && chances[next.role] >= 0.12
   return heading || setting ? next.role : role
 }
 
@@ -69,30 +115,16 @@ export function readClauses(
       const chances = Object.fromEntries(
         ROLES.map((name, index) => [name, list[index]])
       ) as ReadClause['chances']
-      const likeliest =
-        ROLES[
-          best(
-            ROLES.map(
-              (name) =>
-                chances[name] *
-                (name === 'hazard' && clause.harms.length > 0 ? HARM_LEANING : (LEANING[name] ?? 1))
-            )
-          )
-        ]!
-      const named = clauses.slice(Math.max(0, place - 1), place + 1).some((other) => (other === clause || !other.closes) && grammar.namesPerson(other.tokens))
-      // An illness that work can cause is a hazard, as long as it is nobody's in particular.
-      const occupational = !named && chances.hazard >= 0.75
-      const personal = (tellsOfHealth(clause.tokens, language) && !occupational) || chances.health >= (named ? 0.12 : 0.3)
-      return { ...clause, place, chances, role: personal ? 'health' : likeliest }
+      return {
+        ...clause,
+        place,
+        chances,
+        role: roleOf(clause, clauses[place - 1], chances, language),
+      }
     }
   )
-  // What is said of a person's health runs on through its sentence.
-  const tainted = read.filter(({ place, closes, chances }) => {
-    const [before, next] = [read[place - 1], read[place + 1]]
-    const beside = (before?.role === 'health' && !before.closes) || (next?.role === 'health' && !closes)
-    return beside && chances.health >= 0.02
-  })
-  for (const clause of tainted) clause.role = 'health'
+  for (const clause of read.filter((each) => goesOnAboutHealth(each, read, language)))
+    clause.role = 'health'
   for (const clause of read.toReversed())
     clause.role = roleInSentence(clause, read[clause.place + 1])
   return read

@@ -87,7 +87,10 @@ function grammarFeatures(clause: Clause, type: string): string[] {
       `last tag ${last?.tag}`,
       `opening tag ${opening[0]}`,
       `commands ${tokens.some(({ tag }, index) => tag.endsWith('-order') || (tag === 'actions' && (index === 0 || tokens[index - 1]?.mark || tags[index - 1] === 'so')))} ${tags.some((tag) => /^(?:may|will)$/.test(tag))}`,
-      ...clause.harms.map((place) => `harm denied ${tokens.slice(Math.max(0, place - 5), place + 4).some(({ tag, stems }) => tag === 'not' || /^[없않말]다$/.test(stems[0] ?? ''))}`),
+      ...clause.harms.map(
+        (place) =>
+          `harm denied ${tokens.slice(Math.max(0, place - 5), place + 4).some(({ tag, stems }) => tag === 'not' || /^[없않말]다$/.test(stems[0] ?? ''))}`
+      ),
       `last is ${last?.category} ${last?.tag.replace(/-.*/, '')}`,
       ...clause.harms.map(
         (place) => `harm at ${Math.min(2, place)} ${Math.min(4, tokens.length - place)}`

@@ -24,6 +24,15 @@ export const spoken = (run: ReadClause[]): string => textOf(run.flatMap(({ token
 
 export const namesHarm = (run: ReadClause[]): boolean => run.some(({ harms }) => harms.length > 0)
 
+/** It tells what happened, and not what may. */
+export function isPast(run: ReadClause[]): boolean {
+  const tags = run.flatMap(({ tokens }) => tokens.map(({ tag }) => tag))
+  return (
+    tags.at(-1) === 'past-statement' ||
+    (tags.includes('was') && !tags.some((tag) => /^(?:may|will|if|be|pointer|we)$/.test(tag)))
+  )
+}
+
 export const sizeOf = (run: ReadClause[]): number =>
   run.reduce((sum, { stems }) => sum + stems.size, 0)
 

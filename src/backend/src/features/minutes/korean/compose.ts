@@ -36,7 +36,12 @@ export function writeNouns(words: Word[], terse: boolean): string {
     const bare = terse && spare && !/^[거것]$/.test(noun) ? noun : text
     return WRITTEN_NOUNS.reduce((result, [spoken, formal]) => result.replace(spoken, formal), bare)
   })
-  return joined(...written.map((text, index) => text + (words[index]?.mark && !/^[은는]$/.test(words[index].particle) && text ? ',' : '')))
+  return joined(
+    ...written.map(
+      (text, index) =>
+        text + (words[index]?.mark && !/^[은는]$/.test(words[index].particle) && text ? ',' : '')
+    )
+  )
 }
 
 /** 하다 adds nothing after 청소, and nor does 들어가다 after 생산. */
@@ -243,7 +248,9 @@ export function compose(
       parts.push(writeNouns(before, true), last || phrase.mark ? '금지,' : instead)
     } else if (endsClause(phrases, index, before, style)) {
       // A plain statement after an order gives its reason, and is no second order.
-      const reason = phrase.ending === 'statement' && phrases.slice(0, index).some(({ ending }) => ending === 'order')
+      const reason =
+        phrase.ending === 'statement' &&
+        phrases.slice(0, index).some(({ ending }) => ending === 'order')
       parts.push(`${finish(phrase, before, reason ? 'cause' : style)},`)
     } else parts.push(link(phrase, before, phrases[index + 1], style))
     before = []

@@ -31,7 +31,8 @@ function endsClause(tokens: Token[], index: number): boolean {
   if (/^(?:있고|하고)$/.test(text) && /^[거것게]도?$/.test(tokens[index - 1]?.text ?? ''))
     return true
   if (/^(?:[둘셋넷]|다섯)째/.test(tokens[index + 1]?.text ?? '')) return true
-  if (mark && tokens[index]?.category === 'accident') return tokens[index + 1]?.category !== 'accident'
+  if (mark && tokens[index]?.category === 'accident')
+    return tokens[index + 1]?.category !== 'accident'
   if (mark) return /-(?:because|but|order|statement|and|bare)$/.test(tag) || /^[거것]$/.test(text)
   return (
     /-(?:because|but)$/.test(tag) ||

@@ -184,7 +184,8 @@ export function compoundReading(word: string): Reading | undefined {
 function dialectReading(word: string): Reading | undefined {
   for (let length = word.length - 1; length >= 3; length--) {
     const [verb, base] = lexicon().get(word.slice(0, length))?.[0] ?? []
-    if (verb?.sort === 'events') return { verb, ending: word.endsWith('가') ? 'so' : 'statement', past: base === 'past' }
+    if (verb?.sort === 'events')
+      return { verb, ending: word.endsWith('가') ? 'so' : 'statement', past: base === 'past' }
   }
   return undefined
 }
