@@ -123,6 +123,7 @@ export const RATES = {
 
   clipsPerUser: { count: 300, perSeconds: 10 * MINUTE },
 
+  reportPreviewsPerUser: { count: 60, perSeconds: 10 * MINUTE },
   confirmationsPerRecipient: { count: 3, perSeconds: HOUR },
   dailyConfirmationsPerEmail: { count: 10, perSeconds: DAY },
   dailyConfirmationsPerOrganization: { count: 150, perSeconds: DAY },

@@ -48,6 +48,8 @@ test.each([
   expect(read).not.toThrow('hunter2')
 })
 
-test('the example file names every setting', () => {
+test('the manual and the example file name every setting', () => {
+  const manual = readFileSync('docs/settings.md', 'utf8')
+  expect(SETTING_NAMES.filter((name) => !manual.includes(`\`${name}\``))).toEqual([])
   expect(SETTING_NAMES.filter((name) => !EXAMPLE.includes(`${name}=`))).toEqual([])
 })

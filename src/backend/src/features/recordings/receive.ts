@@ -85,11 +85,12 @@ function append(
     const segmentId = onto?.id ?? randomUUID()
     const grown = { bytes: endByte, pieceCount: (onto?.pieceCount ?? 0) + 1, hashState }
     await trx
-      .insertInto('recordingSegments')
-      .values({ id: segmentId, recordingId: form.id, position: form.segment, ...grown })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(grown))
-      .execute()
-    await trx
+      .with('segment', (db) =>
+        db
+          .insertInto('recordingSegments')
+          .values({ id: segmentId, recordingId: form.id, position: form.segment, ...grown })
+          .onConflict((conflict) => conflict.column('id').doUpdateSet(grown))
+      )
       .insertInto('recordingPieces')
       .values({ segmentId, startByte: onto?.bytes ?? 0, endByte, fileKey })
       .execute()

@@ -81,7 +81,7 @@ async function readRecords(db: Database, key: ReportKey, now: Date): Promise<Rec
   const postings = await db
     .selectFrom('siteWorkers')
     .selectAll()
-    .where('workerId', '=', sql<string>`any(${hours.workers.map(({ id }) => id)})`)
+    .where('siteId', 'in', db.selectFrom('sites').select('id').where('orgId', '=', orgId))
     .execute()
   const postingsOf = groupBy(postings, ({ workerId }) => workerId)
   const mask = createMask(await readNames(db, key))
