@@ -43,31 +43,34 @@ function roleOf(
 ): Role {
   const sentence = before && !before.closes ? [before, clause] : [clause]
   const named = sentence.some(({ tokens }) => GRAMMARS[language].namesPerson(tokens))
-  // An illness that work can cause is a hazard, as long as it is nobody's in particular.
-  const occupational = !named && chances.hazard >= 0.75
-  if (tellsOfHealth(clause.tokens, language) && !occupational) return 'health'
+  if (tellsOfHealth(clause.tokens, language)) return 'health'
   if (chances.health >= (named ? 0.12 : 0.3)) return 'health'
   const leaning = clause.harms.length > 0 ? { ...LEANING, hazard: HARM_LEANING } : LEANING
   return ROLES[best(ROLES.map((role) => chances[role] * (leaning[role] ?? 1)))]!
 }
 
+const LONGEST_SENTENCE = 35
+
 /** Talk of a person's health runs on through its sentence, and often through the next few. */
 function goesOnAboutHealth(clause: ReadClause, read: ReadClause[], language: Language): boolean {
-  const { place, chances, cues, tokens } = clause
-  const nearby = read
-    .slice(Math.max(0, place - 4), place + 3)
-    .filter(({ role }) => role === 'health')
-  const inSentence = nearby.filter((other) =>
-    read
-      .slice(Math.min(place, other.place), Math.max(place, other.place))
-      .every(({ closes }) => !closes)
+  const { place, chances, tokens } = clause
+  const around = read.slice(Math.max(0, place - 4), place + 5)
+  const heard = around.filter((other) => other.sentence === clause.sentence)
+  const words = heard.flatMap((other) => other.tokens)
+  // Where the transcript has no full stop, only the model's guess says where the sentence ends.
+  const punctuated = words.length <= LONGEST_SENTENCE && /[.?]/.test(words.at(-1)?.mark ?? '')
+  if (punctuated && tellsOfHealth(words, language)) return true
+  const sentence = heard.filter(
+    (other) =>
+      punctuated ||
+      (Math.abs(other.place - place) <= 1 &&
+        (other === clause || !read[Math.min(place, other.place)]?.closes))
   )
-  const ailing = cues.has('symptom') || cues.has('condition')
-  if (inSentence.some((other) => tellsOfHealth(other.tokens, language) && other.place < place))
-    return chances.health >= 0.002
-  if (ailing) return chances.health >= (nearby.length > 0 ? 0.002 : 0.02)
-  if (inSentence.length > 0) return chances.health >= 0.02
-  return nearby.length > 0 && GRAMMARS[language].namesPerson(tokens) && chances.health >= 0.08
+  const isHealth = ({ role }: ReadClause): boolean => role === 'health'
+  const ailing = sentence.some(({ cues }) => cues.has('symptom') || cues.has('condition'))
+  if (ailing && around.some(isHealth)) return sentence.some(isHealth) || chances.health >= 0.002
+  if (ailing || sentence.some(isHealth)) return chances.health >= 0.02
+  return around.some(isHealth) && GRAMMARS[language].namesPerson(tokens) && chances.health >= 0.08
 }
 
 /** The opening of a sentence is usually the setting of what it goes on to say, and no chatter. */

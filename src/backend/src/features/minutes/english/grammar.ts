@@ -73,7 +73,7 @@ export const englishGrammar = {
   forbidden,
   namesPerson,
   everyone:
-    /\b(?:if|any\w*|every\w*|whoever|all|you|your|tests?|checks?|shots?|jabs?|screening)\b/i,
+    /\b(?:(?:any|every)(?:one|body)|whoever|if you|checks|shots|jabs|screening|awareness)\b/i,
   hazard: hazardLine,
   countermeasure: orderLine,
   instruction: orderLine,

@@ -70,7 +70,7 @@ export const koreanGrammar = {
   forbidden,
   namesPerson,
   everyone:
-    /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)|[면든] |경우|누구|전원|모두|다들|측정|검진|검사|접종|예방|교육|증상|는 법/,
+    /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)들?[은는] |누구[나든]|혈압 측정|접종|예방|교육|증상|는 법/,
   hazard: hazardLine,
   countermeasure: countermeasureLine,
   instruction: instructionLine,
