@@ -89,6 +89,11 @@ describe('a Korean prohibition stays one', () => {
   })
 })
 
+test('a verb that may be unfinished is not turned into an order', () => {
+  expect(ko.countermeasure('난간에 기대')).toBe('난간에 기댐')
+  expect(ko.countermeasure('벽에 기대.')).toBe('벽에 기댈 것')
+})
+
 test('an English prohibition stays one, whatever is said around it', () => {
   const said = fc.tuple(
     fc.constantFrom(

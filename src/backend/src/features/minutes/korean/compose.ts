@@ -93,10 +93,14 @@ function finish(phrase: Phrase, before: Word[], style: Style): string {
   const doable = verb.sort === 'actions' && !isDenial(before.at(-1))
   if (doable && style === 'task')
     return joined(writeNouns(before, true), `${phrase.noun}${verb.stem}기`)
+  // With no full stop after it, 올라 may only lead on to the next verb.
+  const unfinished = phrase.ending === 'bare' && !phrase.mark
   const ordered =
     phrase.ending === 'order' ||
     /시[고구]요?$/.test(phrase.text) ||
-    (doable && (style === 'order' || (style === 'notice' && !/[다더]$/.test(phrase.text))))
+    (doable &&
+      !unfinished &&
+      (style === 'order' || (style === 'notice' && !/[다더]$/.test(phrase.text))))
   return whole(ordered && style !== 'cause' ? `${verb.bases.future[0]} 것` : verb.bases.noun[0])
 }
 
