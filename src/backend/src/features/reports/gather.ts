@@ -2,7 +2,7 @@ import { localDate, halfYearOf, type Period } from '@musarok/domain/calendar'
 import type { Analysis } from '@musarok/domain/reports/analysis'
 import { periodBefore, type Cadence } from '@musarok/domain/reports/periods'
 import { matchKey } from '@musarok/domain/text'
-import { groupBy, partition } from 'es-toolkit'
+import { partition } from 'es-toolkit'
 import { sql } from 'kysely'
 import type { Database } from '../../platform/database/database'
 import type { Platform } from '../../platform/platform'
@@ -80,10 +80,11 @@ async function readRecords(db: Database, key: ReportKey, now: Date): Promise<Rec
   const hours = await readHours(db, { orgId, siteIds: null }, halfYearOf(start))
   const postings = await db
     .selectFrom('siteWorkers')
-    .selectAll()
+    .select(['workerId', sql<string[]>`json_agg(site_id)`.as('siteIds')])
+    .groupBy('workerId')
     .where('siteId', 'in', db.selectFrom('sites').select('id').where('orgId', '=', orgId))
     .execute()
-  const postingsOf = groupBy(postings, ({ workerId }) => workerId)
+  const sitesOf = new Map(postings.map(({ workerId, siteIds }) => [workerId, siteIds]))
   const mask = createMask(await readNames(db, key))
   const [documents, earlier] = partition(await readDocuments(db, key), ({ date }) => date >= start)
 
@@ -102,7 +103,7 @@ async function readRecords(db: Database, key: ReportKey, now: Date): Promise<Rec
     workers: hours.workers.map(({ id, countedMinutes, requiredMinutes }) => ({
       countedMinutes,
       requiredMinutes,
-      siteIds: (postingsOf[id] ?? []).map(({ siteId }) => siteId),
+      siteIds: sitesOf.get(id) ?? [],
     })),
   }
 }

@@ -6,6 +6,8 @@ const MASK = '○○○'
 /** Whether letters that spell a name are one, judged by what stands before and after them. */
 type Rule = (before: string, found: string, after: string) => boolean
 
+const NO_RULES: Rule[] = []
+
 const TITLE =
   /^ ?(?:씨|님|형님|반장|팀장|조장|소장|기사|과장|차장|부장|대리|주임|[형군](?:[이은도]|(?![가-힣])))/
 const PERSON_PARTICLE = /^(?:이?(?:한테|에게)|께서|이?[가는도를랑](?![가-힣])|[이은을](?![가-힣]))/
@@ -45,12 +47,13 @@ export function createMask(names: string[]): (text: string) => string {
   const foldLetter = memoize(fold)
   const keyOf = (text: string): string => [...text].map((letter) => foldLetter(letter)).join('')
   // Every beginning of a name is a key, so that a search ends at the first letter that fits none.
-  const rules = new Map<string, Set<Rule>>()
+  const rules = new Map<string, Rule[]>()
 
   function add(key: string, rule: Rule): void {
     for (let length = 1; length <= key.length; length++)
-      if (!rules.has(key.slice(0, length))) rules.set(key.slice(0, length), new Set())
-    rules.get(key)?.add(rule)
+      if (!rules.has(key.slice(0, length))) rules.set(key.slice(0, length), NO_RULES)
+    const known = rules.get(key)
+    if (known && !known.includes(rule)) rules.set(key, [...known, rule])
   }
 
   for (const name of names) {
@@ -75,11 +78,10 @@ export function createMask(names: string[]): (text: string) => string {
       key += next
       const candidates = rules.get(key)
       if (!candidates) break
-      if (next === '' || candidates.size === 0) continue
+      if (next === '' || candidates.length === 0) continue
       const found = letters.slice(start, end).join('')
       const after = letters.slice(end, end + 4).join('')
-      if ([...candidates].some((rule) => rule(letters[start - 1] ?? '', found, after)))
-        longest = end
+      if (candidates.some((rule) => rule(letters[start - 1] ?? '', found, after))) longest = end
     }
     return longest
   }
