@@ -100,6 +100,7 @@ export const LIMITS = {
 } as const
 
 export const TRIAL_DAYS = LIMITS.trialSeconds / DAY
+export const ARCHIVE_DAYS = LIMITS.archiveSeconds / DAY
 export const SESSION_IDLE_DAYS = LIMITS.sessionIdleSeconds / DAY
 export const CODE_MINUTES = LIMITS.codeSeconds / MINUTE
 

@@ -1,4 +1,4 @@
-import { SESSION_IDLE_DAYS } from '@musarok/domain/limits'
+import { ARCHIVE_DAYS, SESSION_IDLE_DAYS } from '@musarok/domain/limits'
 import type { LegalText } from './legalText'
 
 export const privacyInEnglish: LegalText = ({ operator, hasKakao, usesOutsideAi }) => [
@@ -20,7 +20,7 @@ export const privacyInEnglish: LegalText = ({ operator, hasKakao, usesOutsideAi 
       'Meetings and training':
         'Audio, its transcript, the text of documents, photos, and the names of authors and instructors. To make and keep the records. Location data is removed from photos.',
       Workers:
-        'Name, job type, employer, signature, time of signing, any suggestion, and a random number for the browser. To record attendance and total training hours.',
+        'Name, job type, employer, sites, leaving date, signature, time of signing, any suggestion, and a random number for the browser. To record attendance and total training hours.',
       'Report recipients':
         'E-mail address, consent and its withdrawal, and whether each report was sent. To send reports.',
       Subscription:
@@ -37,8 +37,11 @@ export const privacyInEnglish: LegalText = ({ operator, hasKakao, usesOutsideAi 
     title: 'How long we keep it',
     facts: {
       Account: 'Until you delete it. Your name stays on the documents that you wrote or finalized.',
-      'Records and workers':
-        'Until the organisation deletes the record, or is itself deleted. The end of a subscription deletes nothing.',
+      'Documents, audio, photos, signatures':
+        'Until the document or the organisation is deleted. A voided signature stays as long, for earlier final versions. The end of a subscription deletes nothing.',
+      'Roster, reports':
+        'Until the organisation is deleted. A worker who has left stays on the roster, marked so.',
+      'Inspection packs, full exports': `${ARCHIVE_DAYS} days from when they are made.`,
       'Recipients, subscription, change log':
         'Until the organisation is deleted, at the latest. The fact and time of a deletion are kept, with no name or address.',
       Sessions: `Until you sign out, or ${SESSION_IDLE_DAYS} days after their last use.`,
@@ -59,7 +62,7 @@ export const privacyInEnglish: LegalText = ({ operator, hasKakao, usesOutsideAi 
     title: 'AI',
     paragraphs: [
       usesOutsideAi
-        ? 'To make a transcript or a draft, audio or its transcript is sent to an AI service that we have chosen for this purpose.'
+        ? 'To make a transcript or a draft, audio, its transcript or the site’s usual terms are sent to an AI service that we have chosen for this purpose.'
         : 'Speech recognition and drafting run on our own servers. Audio and transcripts are not sent to an outside AI service.',
       'We do not train AI on your data, and do not identify people by their voice. AI makes no decision about a person: a manager checks each document.',
     ],
@@ -78,14 +81,14 @@ export const privacyInEnglish: LegalText = ({ operator, hasKakao, usesOutsideAi 
     title: 'What stays on your device',
     paragraphs: [
       'We use no cookies, advertising or analytics tools, and our pages load nothing from third parties. The website remembers your language in your browser. The signing page also remembers your name, job type and a random number, so that you need not type them each day. Clearing the site data in your browser removes them.',
-      "The app keeps unsent work and copies of recent records on the phone. Signing out removes the copies. It uses the microphone only while you record, and the camera or a picture only when you attach one. You can withdraw these permissions in the phone's settings.",
+      "The app keeps unsent work and copies of recent records on the phone. Signing out removes the copies. It uses the microphone only while you record, and the camera or a picture only when you attach one. Notifications tell you the state of a recording. You can withdraw these permissions in the phone's settings.",
     ],
   },
   {
     title: 'Your rights',
     paragraphs: [
       'You, or someone acting for you, can ask to see, correct or delete your data, or to stop its processing. You can change your name in the app, and delete your account there or on this website. Every report has a link that stops further reports.',
-      "If you signed a document or were recorded, ask the site's manager, who can correct or remove it unless the law requires the record to be kept. You can also write to us, and we will pass the request on. We answer within 10 days.",
+      "If you signed a document or were recorded, ask the site's manager, who can correct it or delete the document, unless the law requires the record to be kept. You can also write to us, and we will pass the request on. We answer within 10 days.",
     ],
   },
   {
