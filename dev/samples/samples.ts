@@ -2,11 +2,11 @@ import type { Language } from '@musarok/domain/language'
 
 /** Synthetic meetings: written scripts, read by synthetic voices. Each key names an .ogg file here. */
 export const SAMPLES = {
+  'tbm-manhole-01': { title: 'Meeting: manhole', language: 'ko' },
   'tbm-scaffold-01': { title: 'Meeting: scaffolding', language: 'ko' },
   'tbm-excavation-01': { title: 'Meeting: excavation', language: 'ko' },
   'tbm-formwork-01': { title: 'Meeting: formwork', language: 'ko' },
   'tbm-lifting-01': { title: 'Meeting: lifting', language: 'ko' },
-  'tbm-manhole-01': { title: 'Meeting: manhole', language: 'ko' },
   'tbm-pouring-01': { title: 'Meeting: pouring concrete', language: 'ko' },
   'tbm-welding-01': { title: 'Meeting: welding', language: 'ko' },
   'training-fall-01': { title: 'Training: falls', language: 'ko' },

@@ -1,5 +1,9 @@
 import jsQR from 'jsqr'
 import type { ReactNode } from 'react'
+import { useStore } from 'zustand'
+import * as en from '../../../../src/mobile/src/i18n/locales/en'
+import * as ko from '../../../../src/mobile/src/i18n/locales/ko'
+import { simulator } from '../../simulator'
 import { TaskButton } from '../controls'
 
 const SCAN_SIZE = 600
@@ -33,17 +37,29 @@ async function openSignPage(): Promise<void> {
   window.open(url, '_blank', 'popup,width=390,height=800')
 }
 
+/** A button's English label, with the Korean one while the phone shows that. */
+function Label({ of }: { of(texts: typeof en | typeof ko): string }): ReactNode {
+  const isKorean = useStore(simulator, ({ language }) => language === 'ko')
+  return (
+    <>
+      <strong>{of(en)}</strong>
+      {isKorean && <span lang="ko"> ({of(ko)})</span>}
+    </>
+  )
+}
+
 export function MeetingPanel(): ReactNode {
   return (
     <>
       <p>
-        On the phone, press <strong>New meeting</strong>, then <strong>Show signing QR</strong>, and
-        sign as a worker:
+        On the phone, press <Label of={({ documents }) => documents.home.newMeeting} />, then{' '}
+        <Label of={({ recorder }) => recorder.showQr} />, and sign as a worker:
       </p>
       <TaskButton run={openSignPage}>Open the sign page</TaskButton>
       <p>
-        Go back and press <strong>Stop</strong>. Check the minutes, then press{' '}
-        <strong>Finalize</strong> and <strong>Export</strong>. The Excel file arrives as a download.
+        Press <Label of={({ recorder }) => recorder.stopShort} />. Check the minutes, then press{' '}
+        <Label of={({ documents }) => documents.finalize.action} /> and{' '}
+        <Label of={({ exporting }) => exporting.action} /> to download the Excel file.
       </p>
     </>
   )

@@ -63,8 +63,8 @@ export function SoundPanel(): ReactNode {
         />
       )}
       <p className="note">
-        Play a sample meeting or an audio file instead of the microphone. It goes through real
-        speech recognition, and silence follows it.
+        Speak yourself, or choose a sample meeting or an audio file. Each goes through real speech
+        recognition.
       </p>
     </>
   )
