@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises'
 import { getAccount } from '@musarok/domain/accounts/routes'
 import { LINK_SCHEME } from '@musarok/domain/brand'
-import type { FileChooser, Page } from '@playwright/test'
+import { expect, type FileChooser, type Page } from '@playwright/test'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
 import type { SimulatorState } from '../../../dev/preview/simulator'
@@ -12,6 +12,17 @@ import { saveScreens } from './screens'
 export type Phone = ReturnType<typeof createPhone>
 
 type Conditions = Partial<SimulatorState>
+
+const CONTROL_ROLES = [
+  'button',
+  'link',
+  'textbox',
+  'searchbox',
+  'checkbox',
+  'radio',
+  'switch',
+  'progressbar',
+] as const
 
 /** The app in a browser page, with the controls of the phone around it. */
 export function createPhone(page: Page, server: TestServer, previewUrl: string) {
@@ -99,6 +110,13 @@ export function createPhone(page: Page, server: TestServer, previewUrl: string) 
       return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data
     },
 
-    screenshot: (name: string, options?: { height?: number }) => saveScreens(page, name, options),
+    /** Checks that every control in view has an accessible name, and saves the screen if asked to. */
+    async screenshot(name: string, options?: { height?: number }) {
+      const unnamed = CONTROL_ROLES.map((role) => page.getByRole(role, { name: /^$/ }))
+        .reduce((all, next) => all.or(next))
+        .evaluateAll((controls) => controls.map((control) => control.outerHTML))
+      expect(await unnamed, `controls with no name on ${name}`).toEqual([])
+      await saveScreens(page, name, options)
+    },
   }
 }
