@@ -96,7 +96,7 @@ test.describe('in Korean', () => {
       expect(await oldest.isVisible()).toBe(true)
     }).toPass()
 
-    await phone.field('작업, 위험요인, 말한 내용 검색').fill('질식')
+    await phone.field('기록 내용 검색').fill('질식')
     await expect(rows).toHaveText([/밀폐공간/])
     await choose(/^현장:/, '성수동 현장')
     await phone.button('조건 지우기').click()

@@ -100,12 +100,12 @@ test('a training starts with its topic, instructor and minutes', async ({ phone,
   await phone.field('Topic').fill('Ladder safety')
   await phone.field('Instructor').fill('Han Jiwon')
   await phone.field('Duration').fill('1.5')
-  await phone.button('Type it without recording').click()
+  await phone.button('Type it instead').click()
   await expect(phone.text('Enter whole minutes')).toBeVisible()
   await phone.screenshot('new-training')
 
   await phone.field('Duration').fill('90')
-  await phone.button('Type it without recording').click()
+  await phone.button('Type it instead').click()
 
   await expect(phone.button('Add a recording')).toBeVisible()
   await expect

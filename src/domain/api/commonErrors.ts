@@ -13,13 +13,13 @@ export const commonErrors = {
   },
   name_blank: {
     status: 400,
-    ko: '이름을 입력해 주세요. 빈칸만으로는 안 됩니다.',
+    ko: '이름을 입력해 주세요. 공백만 쓸 수는 없습니다.',
     en: 'Enter a name. It cannot be only spaces.',
   },
   email_invalid: {
     status: 400,
-    ko: '이메일 주소를 한 줄로 정확히 입력해 주세요.',
-    en: 'Enter a valid e-mail address, on one line.',
+    ko: '이메일 주소를 정확히 입력해 주세요.',
+    en: 'Enter a valid e-mail address.',
   },
   email_several: {
     status: 400,

@@ -25,9 +25,12 @@ export const FIELD_NAMES: Record<ContentKey, Translated> = {
   remarks: { ko: '특기사항', en: 'Remarks' },
 }
 
-const TRAINING_CONTENT: Translated = { ko: '교육내용', en: 'Training content' }
+const OWN_NAMES: Record<DocumentType, Partial<Record<ContentKey, Translated>>> = {
+  tbm: { enteredMinutes: { ko: 'TBM 시간', en: 'Duration' } },
+  training: { workSummary: { ko: '교육내용', en: 'Training content' } },
+}
 
 /** What that form calls the field. */
 export function fieldName(type: DocumentType, key: ContentKey): Translated {
-  return type === 'training' && key === 'workSummary' ? TRAINING_CONTENT : FIELD_NAMES[key]
+  return OWN_NAMES[type][key] ?? FIELD_NAMES[key]
 }

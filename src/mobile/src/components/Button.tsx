@@ -1,7 +1,7 @@
 import { KAKAO_COLORS } from '@musarok/domain/brand'
 import type { LucideIcon } from 'lucide-react-native'
 import { Children, type ComponentType, type ReactNode } from 'react'
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native'
+import { ActivityIndicator, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from './AppText'
 import { colors, DISABLED_OPACITY, radius, sizes, space } from './theme'
 
@@ -15,6 +15,9 @@ const VARIANTS = {
   plainDanger: { ink: colors.danger, fill: 'transparent', pressedFill: colors.dangerTint },
   kakao: KAKAO_COLORS,
 }
+
+/** On a narrower screen a main button drops its icon, which keeps its label on one line. */
+const ROOM_FOR_ICONS = 375
 
 /** Something that the user can do, for a component that draws the button itself. */
 export interface Action {
@@ -37,7 +40,7 @@ interface Props extends Omit<Action, 'icon'> {
 export function Button({
   label,
   onPress,
-  icon: Icon,
+  icon,
   busy,
   disabled,
   variant = 'primary',
@@ -45,6 +48,9 @@ export function Button({
   accessibilityLabel,
 }: Props): ReactNode {
   const { ink, fill, pressedFill } = VARIANTS[variant]
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_ICONS
+  // Kakao's rules require its symbol.
+  const Icon = isNarrow && !compact && variant !== 'kakao' ? undefined : icon
   return (
     <Pressable
       role="button"

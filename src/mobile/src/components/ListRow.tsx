@@ -11,6 +11,8 @@ interface ContentProps {
   /** Never cuts the title short, for one that the user agrees to. */
   fullTitle?: boolean
   subtitle?: string
+  /** A second muted line, for facts that would otherwise break in the middle. */
+  footnote?: string | false
   icon?: LucideIcon
   /** Colours the icon's disc. */
   tone?: Tone
@@ -39,6 +41,7 @@ export function ListRow({
   title,
   fullTitle,
   subtitle,
+  footnote,
   icon,
   tone,
   destructive,
@@ -75,6 +78,7 @@ export function ListRow({
           )}
         </View>
         {!!subtitle && <AppText variant="caption">{subtitle}</AppText>}
+        {!!footnote && <AppText variant="caption">{footnote}</AppText>}
         {children && <View style={styles.below}>{children}</View>}
       </View>
       {trailing === undefined ? chevron : trailing}

@@ -1,40 +1,68 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
+import { inform } from './feedback'
 import { Icon } from './Icon'
-import { colors, radius, space } from './theme'
+import { colors, radius, sizes, space } from './theme'
 
+/** A title that is taller than this has been enlarged by about a half or more. */
+const ENLARGED_TITLE = 30
+
+/** It never leaves the screen, so with enlarged text it shows its title, and the rest on a tap. */
 export function OfflineCard({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation()
-  return (
-    <View aria-live="polite" style={styles.card}>
+  const [isEnlarged, setEnlarged] = useState(false)
+  const title = t('offline.title')
+  const content = (
+    <>
       <Icon icon={WifiOff} color={colors.warning} />
-      <ScrollView alwaysBounceVertical={false} style={styles.text}>
-        <AppText variant="label" color={colors.warning}>
-          {t('offline.title')}
+      <View style={styles.text}>
+        <AppText
+          variant="label"
+          color={colors.warning}
+          onLayout={({ nativeEvent }) => setEnlarged(nativeEvent.layout.height > ENLARGED_TITLE)}
+        >
+          {title}
         </AppText>
-        {!!message && (
+        {!!message && !isEnlarged && (
           <AppText variant="caption" color={colors.warning}>
             {message}
           </AppText>
         )}
-      </ScrollView>
+      </View>
+    </>
+  )
+
+  return message && isEnlarged ? (
+    <Pressable
+      role="button"
+      aria-live="polite"
+      aria-label={`${title}. ${message}`}
+      onPress={() => inform({ title, message })}
+      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View aria-live="polite" style={styles.card}>
+      {content}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   card: {
+    minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: 10,
+    paddingVertical: space.sm,
     borderRadius: radius.card,
     backgroundColor: colors.warningTint,
   },
-  // The card never leaves the screen, so enlarged text scrolls inside it and the content keeps room.
-  text: { flex: 1, maxHeight: 84 },
+  pressed: { opacity: 0.6 },
+  text: { flex: 1 },
 })

@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.xl,
   },
-  pinned: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  pinned: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 })

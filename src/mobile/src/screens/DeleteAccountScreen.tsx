@@ -100,7 +100,6 @@ export function DeleteAccountScreen(): ReactNode {
           name="organizationName"
           label={t('organization.name')}
           hint={t('deletion.typeName', { organization })}
-          placeholder={organization}
           autoCorrect={false}
         />
       )}

@@ -16,12 +16,15 @@ import { DocumentRow } from '../features/documents/list/DocumentRow'
 import { NoRecords } from '../features/documents/list/NoRecords'
 import type { DocumentFilter } from '../features/outbox/documents/summaries'
 import { useDocumentList } from '../features/outbox/useDocumentList'
-import { useMembership } from '../features/session/hooks'
+import { useStartRecording } from '../features/recorder/useStartRecording'
+import { useMembership, useSite } from '../features/session/hooks'
 import type { ScreenProps } from '../navigation/routes'
 
 export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): ReactNode {
   const { t } = useTranslation(['documents', 'common', 'exporting'])
   const { sites } = useMembership()
+  const site = useSite()
+  const startRecording = useStartRecording()
   const isOnline = useOnline()
   const [filter, setFilter] = useState<DocumentFilter>({})
   const [typed, setTyped] = useState('')
@@ -42,7 +45,11 @@ export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): React
       action={{ label: t('list.clear'), onPress: clear }}
     />
   ) : (
-    <NoRecords />
+    <NoRecords
+      action={
+        site && { label: t('home.newMeeting'), onPress: () => startRecording({ type: 'tbm' }) }
+      }
+    />
   )
 
   return (

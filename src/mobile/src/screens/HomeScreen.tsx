@@ -9,7 +9,6 @@ import { Button, ButtonRow } from '../components/Button'
 import { EmptyState } from '../components/EmptyState'
 import { QueryState } from '../components/QueryState'
 import { Screen } from '../components/Screen'
-import { useIsNarrow } from '../components/useIsNarrow'
 import { HomeLinks } from '../features/documents/home/HomeLinks'
 import { HomeMenu } from '../features/documents/home/HomeMenu'
 import { SiteOverview } from '../features/documents/home/SiteOverview'
@@ -25,21 +24,16 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactNode {
   const { t } = useTranslation('documents', { keyPrefix: 'home' })
   const queryClient = useQueryClient()
   const { refreshAccount } = useSessionActions()
-  const isNarrow = useIsNarrow()
   const site = useSite()
   const list = useDocumentList({ siteId: site?.id })
   const startRecording = useStartRecording()
 
   const actions = site && (
     <ButtonRow>
-      <Button
-        icon={isNarrow ? undefined : Mic}
-        label={t('newMeeting')}
-        onPress={() => startRecording({ type: 'tbm' })}
-      />
+      <Button icon={Mic} label={t('newMeeting')} onPress={() => startRecording({ type: 'tbm' })} />
       <Button
         variant="secondary"
-        icon={isNarrow ? undefined : GraduationCap}
+        icon={GraduationCap}
         label={t('newTraining')}
         onPress={() => navigation.navigate('NewTraining')}
       />

@@ -2,10 +2,10 @@ import Share from 'lucide-react-native/icons/share'
 import UsersRound from 'lucide-react-native/icons/users-round'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Button, ButtonRow } from '../components/Button'
+import { Button } from '../components/Button'
 import { EmptyState } from '../components/EmptyState'
 import { Pinned, Screen } from '../components/Screen'
-import { SideScroller } from '../components/SideScroller'
+import { Section } from '../components/Section'
 import { SiteFilter } from '../features/documents/SiteFilter'
 import { useExportHours, useHours } from '../features/hours/api'
 import { HalfYearFilter } from '../features/hours/components/HalfYearFilter'
@@ -37,27 +37,20 @@ export function HoursScreen({ route, navigation }: ScreenProps<'Hours'>): ReactN
       trailing={isSupervisor && summary && <MeetingTimeSetting counts={countsMeetingTime} />}
       scroll={false}
       offline={t('offline')}
-      actions={
-        <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t('workers:title')}
-            onPress={() => navigation.navigate('Roster', { siteId })}
-          />
-          <Button {...exportAction} icon={Share} disabled={!summary?.workers} />
-        </ButtonRow>
-      }
+      actions={<Button {...exportAction} icon={Share} disabled={!summary?.workers} />}
     >
       <Pinned>
         <WorkerSearch onSearch={setSearch} />
-        <SideScroller>
-          <HalfYearFilter value={halfYear} onChange={setHalfYear} />
-          <SiteFilter value={siteId} onChange={setSiteId} />
-        </SideScroller>
       </Pinned>
       <WorkerList
         pages={hours}
         filter={filter}
+        chips={
+          <>
+            <HalfYearFilter value={halfYear} onChange={setHalfYear} />
+            <SiteFilter value={siteId} onChange={setSiteId} />
+          </>
+        }
         header={
           <>
             {!!summary?.workers && (
@@ -68,6 +61,13 @@ export function HoursScreen({ route, navigation }: ScreenProps<'Hours'>): ReactN
               />
             )}
             <FlaggedRow siteId={siteId} />
+            <Section
+              title={t('workers:count', { count: summary?.workers ?? 0 })}
+              action={{
+                label: t('workers:title'),
+                onPress: () => navigation.navigate('Roster', { siteId }),
+              }}
+            />
           </>
         }
         rowOf={(worker) => (

@@ -1,5 +1,6 @@
 import { spanOf, type Archive } from '@musarok/domain/exports/archive'
 import { requestPack } from '@musarok/domain/exports/routes'
+import { ARCHIVE_DAYS } from '@musarok/domain/limits'
 import FolderArchive from 'lucide-react-native/icons/folder-archive'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -62,7 +63,7 @@ export function InspectionPackScreen({
         <QueryState query={archives}>
           {(items) =>
             items.length === 0 ? (
-              <AppText variant="muted">{t('pack.none')}</AppText>
+              <AppText variant="muted">{t('pack.none', { days: ARCHIVE_DAYS })}</AppText>
             ) : (
               items.map((each) => (
                 <ArchiveCard

@@ -1,12 +1,11 @@
 import UsersRound from 'lucide-react-native/icons/users-round'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '../components/AppText'
-import { Button, ButtonRow } from '../components/Button'
+import { Button } from '../components/Button'
 import { FilterChip } from '../components/Chip'
 import { EmptyState } from '../components/EmptyState'
 import { Pinned, Screen } from '../components/Screen'
-import { SideScroller } from '../components/SideScroller'
+import { Section } from '../components/Section'
 import { SiteFilter } from '../features/documents/SiteFilter'
 import { useMembership, useReadOnly, useSite } from '../features/session/hooks'
 import { ReadOnlyNotice } from '../features/session/ReadOnlyNotice'
@@ -32,40 +31,39 @@ export function RosterScreen({ route, navigation }: ScreenProps<'Roster'>): Reac
   const filter = { siteId, status, search }
   const roster = useRoster(filter)
   const count = roster.data?.total ?? 0
-  const addsTo = siteId ?? homeSite?.id
+  const addsTo = isReadOnly ? undefined : (siteId ?? homeSite?.id)
 
-  const actions = addsTo && !isReadOnly && (
-    <ButtonRow>
-      <Button
-        variant="secondary"
-        label={t('import.action')}
-        onPress={() => navigation.navigate('RosterImport', { siteId: addsTo })}
-      />
-      <Button label={t('add.title')} onPress={() => setAdding(true)} />
-    </ButtonRow>
-  )
+  const importAction = addsTo
+    ? {
+        label: t('import.action'),
+        onPress: () => navigation.navigate('RosterImport', { siteId: addsTo }),
+      }
+    : undefined
+  const actions = addsTo && <Button label={t('add.title')} onPress={() => setAdding(true)} />
   return (
     <Screen title={t('title')} scroll={false} offline={t('offline')} actions={actions}>
       <Pinned>
         <WorkerSearch onSearch={setSearch} />
-        <SideScroller>
-          <FilterChip
-            title={t('status.title')}
-            options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
-            value={status}
-            onChange={setStatus}
-          />
-          <SiteFilter value={siteId} onChange={setSiteId} />
-        </SideScroller>
       </Pinned>
       <WorkerList
         pages={roster}
         filter={filter}
+        chips={
+          <>
+            <FilterChip
+              title={t('status.title')}
+              options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+              value={status}
+              onChange={setStatus}
+            />
+            <SiteFilter value={siteId} onChange={setSiteId} />
+          </>
+        }
         header={
           <>
             <ReadOnlyNotice />
             <FlaggedRow siteId={siteId} />
-            {count > 0 && <AppText variant="caption">{t('count', { count })}</AppText>}
+            <Section title={t('count', { count })} action={importAction} />
           </>
         }
         rowOf={(worker) => (

@@ -1,6 +1,7 @@
 import type { SafetyDocument } from '@musarok/domain/documents/document'
-import type { ReactNode } from 'react'
+import { useEffect, useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { ScrollView } from 'react-native'
 import { Column } from '../../../components/layout'
 import { Screen } from '../../../components/Screen'
 import { Section } from '../../../components/Section'
@@ -43,12 +44,20 @@ export function DocumentEditor({ document, onRefresh }: Props): ReactNode {
   // Only text that is not valid is ever unsaved.
   useLeaveGuard(isEditable && Object.keys(form.formState.errors).length > 0)
 
+  // What Finalize or Reopen has done is said at the top, and both are pressed from anywhere.
+  const scroller = useRef<ScrollView>(null)
+  const isFinal = document.status === 'final'
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false })
+  }, [isFinal])
+
   return (
     <Screen
       title={t(`title.${document.type}`)}
       trailing={<DocumentMenu editor={editor} />}
       offline={isEditable && !hasAudio && t('editor.offline')}
       actions={!isKeyboardOpen && <Actions editor={editor} />}
+      scrollRef={scroller}
       onRefresh={onRefresh}
     >
       <DocumentFacts editor={editor} />

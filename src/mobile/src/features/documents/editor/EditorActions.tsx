@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native'
 import { Button, ButtonRow } from '../../../components/Button'
 import { toastError } from '../../../components/feedback'
 import { Row } from '../../../components/layout'
-import { useIsNarrow } from '../../../components/useIsNarrow'
 import { useExportDocument } from '../../exports/form/useExport'
 import { useReadOnly } from '../../session/hooks'
 import { useFinalize, useReopen } from '../api/useFinalize'
@@ -18,7 +17,6 @@ export function DraftActions({ editor: { document, form } }: { editor: Editor })
   const { t } = useTranslation('documents')
   const navigation = useNavigation()
   const finalize = useFinalize(document.id)
-  const isNarrow = useIsNarrow()
   const isSigned = document.signatures.length > 0
 
   // Each as wide as its label needs: at equal widths they would stack, and cover the form.
@@ -27,7 +25,7 @@ export function DraftActions({ editor: { document, form } }: { editor: Editor })
       <View style={styles.grow}>
         <Button
           variant={isSigned ? 'secondary' : 'primary'}
-          icon={isNarrow ? undefined : QrCode}
+          icon={QrCode}
           label={t('editor.showQr')}
           onPress={() => navigation.navigate('SigningQr', { documentId: document.id })}
         />

@@ -75,9 +75,9 @@ function SummaryRow({ summary, showsSite, accessory, isAside }: SummaryRowProps)
         format.day(summary.date),
         type === 'training' && t('kind.training'),
         minutes > 0 && format.duration(minutes * 60),
-        t(`status.${status}`),
-        showsSite && summary.siteName
+        t(`status.${status}`)
       )}
+      footnote={showsSite && summary.siteName}
       accessory={accessory}
       onPress={() => !isAside && navigation.navigate('Document', { documentId: id })}
     >

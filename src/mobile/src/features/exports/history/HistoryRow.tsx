@@ -59,7 +59,9 @@ export function HistoryRow({ documentId, type, event }: Props): ReactNode {
         <Revision key={event.id} documentId={documentId} finalization={finalization} />
       ) : (
         fields.length > 0 && (
-          <AppText>{fields.map((field) => fieldName(type, field)[language]).join(', ')}</AppText>
+          <AppText variant="muted">
+            {fields.map((field) => fieldName(type, field)[language]).join(', ')}
+          </AppText>
         )
       )}
     </ListRow>

@@ -32,7 +32,10 @@ export function HoursBar(): ReactNode {
           </AppText>
         )
       }
-      subtitle={factLine(format.halfYear(halfYear), data && t('crewComplete', { ...data }))}
+      subtitle={factLine(
+        format.halfYear(halfYear),
+        !!data?.workers && t('crewComplete', { ...data })
+      )}
       onPress={() => navigation.navigate('Hours', { siteId })}
     >
       {(data || isLoading) && (

@@ -71,8 +71,9 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: space.sm,
+    gap: space.xs,
+    paddingLeft: space.md,
   },
   pressed: { opacity: 0.6 },
-  text: { flexShrink: 1, minWidth: 2 * sizes.touch },
+  text: { flexShrink: 1 },
 })

@@ -5,12 +5,15 @@ import { EmptyState } from '../../../components/EmptyState'
 import { List } from '../../../components/List'
 import { ErrorNotice } from '../../../components/Notice'
 import { QueryState } from '../../../components/QueryState'
+import { SideScroller } from '../../../components/SideScroller'
 import { useOnline } from '../../../device/useOnline'
 import type { Pages } from '../usePages'
 
 interface Props<Item extends { id: string }> {
   pages: Pages<{ items: Item[]; nextOffset: number | null }>
   filter: { search: string }
+  /** They scroll with the rows, which keeps room for the rows on a small phone with large text. */
+  chips: ReactNode
   header: ReactNode
   /** When there is nobody, and no search is the reason. */
   empty: ReactNode
@@ -20,6 +23,7 @@ interface Props<Item extends { id: string }> {
 export function WorkerList<Item extends { id: string }>({
   pages,
   filter,
+  chips,
   header,
   empty,
   rowOf,
@@ -36,12 +40,11 @@ export function WorkerList<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => rowOf(item)}
       header={
-        pages.data && (
-          <>
-            {isOnline && <ErrorNotice error={pages.error} action={retry} />}
-            {!filter.search && header}
-          </>
-        )
+        <>
+          <SideScroller>{chips}</SideScroller>
+          {pages.data && isOnline && <ErrorNotice error={pages.error} action={retry} />}
+          {pages.data && !filter.search && header}
+        </>
       }
       empty={<QueryState query={pages}>{() => (filter.search ? noMatch : empty)}</QueryState>}
       loadingMore={pages.isLoadingMore}

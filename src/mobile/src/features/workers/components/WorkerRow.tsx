@@ -25,11 +25,10 @@ export function WorkerRow({ worker, showsSites = true, ...row }: Props): ReactNo
       icon={UserRound}
       title={name}
       value={leftOn !== null && <Badge label={t('status.left')} />}
-      subtitle={factLine(
-        useJobLine(worker),
-        showsSites && siteLine(worker),
+      subtitle={factLine(useJobLine(worker), showsSites && siteLine(worker))}
+      footnote={
         lastSignedOn ? t('lastSigned', { date: format.day(lastSignedOn) }) : t('neverSigned')
-      )}
+      }
     />
   )
 }
