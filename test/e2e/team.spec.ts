@@ -51,7 +51,9 @@ test('check 11: with every seat used, B takes over by Kakao and A loses access',
   await phoneOfB.button(/^Scaffold dismantling/).click()
   await expect(phoneOfB.text('This document is final')).toBeVisible()
 
-  await phoneOfA.kill()
+  // Not a restart: Home's polling may have met the refusal already, and a restart forgets it.
+  await phoneOfA.set({ locked: true })
+  await phoneOfA.set({ locked: false })
   await expect(phoneOfA.text('This account no longer has access')).toBeVisible()
   await expect(phoneOfA.text('Scaffold dismantling')).toHaveCount(0)
   expect((await boss.call(getTeam)).seatsUsed).toBe(2)
