@@ -73,6 +73,9 @@ section {
   line-height: 24px;
   text-align: center;
 }
+.guide [lang='ko'] {
+  white-space: nowrap;
+}
 .note {
   color: var(--muted);
   font-size: 14px;

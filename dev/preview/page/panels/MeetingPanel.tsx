@@ -43,7 +43,12 @@ function Label({ of }: { of(texts: typeof en | typeof ko): string }): ReactNode 
   return (
     <>
       <strong>{of(en)}</strong>
-      {isKorean && <span lang="ko"> ({of(ko)})</span>}
+      {isKorean && (
+        <>
+          {' '}
+          <span lang="ko">({of(ko)})</span>
+        </>
+      )}
     </>
   )
 }

@@ -41,7 +41,7 @@ export function OfflineCard({ message }: { message?: string }): ReactNode {
       aria-live="polite"
       aria-label={`${title}. ${message}`}
       onPress={() => inform({ title, message })}
-      style={({ pressed }) => [styles.card, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.card, styles.titleOnly, pressed && styles.pressed]}
     >
       {content}
     </Pressable>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.warningTint,
   },
+  titleOnly: { paddingVertical: 0 },
   pressed: { opacity: 0.6 },
   text: { flex: 1 },
 })
