@@ -62,8 +62,9 @@ const writer = createMinutesWriter(settings)
 async function hear(file: string): Promise<HeardSentence[]> {
   if (extname(file).toLowerCase() === '.txt')
     return sentencesOf(await readFile(file, 'utf8'), language)
-  // The model loads while the file is decoded. If it cannot, transcribing says why.
-  speech.prepare().catch(() => undefined)
+  // The models load while the file is decoded: an empty form loads only this language's.
+  // If one cannot, using it says why.
+  void Promise.allSettled([speech.prepare(), writer.write({ type, language, sentences: [] })])
   const sentences: HeardSentence[] = []
   for await (const stretch of speech.transcribe({
     file,

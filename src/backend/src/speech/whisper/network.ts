@@ -41,10 +41,12 @@ export async function loadNetwork(
     intraOpNumThreads: threads,
     // A pattern is kept for each shape of input, and ours change with every step.
     enableMemPattern: false,
-    // Threads that spin while they wait would take the cores from the rest of the server.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
   }
-  const encoder = await InferenceSession.create(join(folder, 'encoder.onnx'), options)
+  const encoder = await InferenceSession.create(join(folder, 'encoder.onnx'), {
+    ...options,
+    // Threads that spin while they wait pay off only between the decoder's many tiny steps.
+    extra: { session: { intra_op: { allow_spinning: '0' } } },
+  })
   const decoder = await InferenceSession.create(join(folder, 'decoder.onnx'), options)
 
   return async (samples, prompt, language) => {
