@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { serveParent } from '@musarok/backend/speech/child'
+import { serveParent } from '@musarok/backend/platform/child'
 import { SpeechError } from '@musarok/backend/speech/errors'
 
 // A child process that misbehaves as it is told to, and otherwise answers with its id.

@@ -1,4 +1,4 @@
-import { reasonOf } from '@musarok/backend/speech/errors'
+import { reasonOf } from '@musarok/backend/platform/reason'
 import { obtainModel } from '@musarok/backend/speech/model/cache'
 import { speechSettingsSchema } from '@musarok/backend/speech/settings'
 

@@ -3,8 +3,8 @@ import { kakaoSettingsSchema } from './features/accounts/kakao/settings'
 import { minutesSettingsSchema } from './features/minutes/settings'
 import { appleSettingsSchema } from './features/subscription/apple/settings'
 import { websiteSettingsSchema } from './features/website/settings'
+import { reasonOf } from './platform/reason'
 import { platformSettingsSchema } from './platform/settings'
-import { reasonOf } from './speech/errors'
 import { speechSettingsSchema } from './speech/settings'
 
 const settingsSchema = z.object({

@@ -1,7 +1,8 @@
 import { z } from 'zod'
 import { secondsOf } from './audio/samples'
 import { toWav } from './audio/wav'
-import { reasonOf, SpeechError } from './errors'
+import { reasonOf } from '../platform/reason'
+import { SpeechError } from './errors'
 import { hintOf } from './hint'
 import type { Recogniser, Utterance, Word } from './recogniser'
 

@@ -6,7 +6,7 @@ import type { Printing } from '@musarok/workbook/forms/printing'
 import type { WorkbookFile } from '@musarok/workbook/workbook'
 import type { ArchiveRow } from '../../platform/database/tables/exports'
 import type { Platform } from '../../platform/platform'
-import { createChild, processFile, type Child } from '../../speech/child'
+import { createChild, processFile, type Child } from '../../platform/child'
 import { readSignatureImages } from '../signing/images'
 import type { Zip } from './zip'
 

@@ -2,7 +2,7 @@ import type { Language } from '@musarok/domain/language'
 import { writeContents } from '@musarok/workbook/contents'
 import { writeForm } from '@musarok/workbook/form'
 import { writeHours } from '@musarok/workbook/hours'
-import { serveParent } from '../../speech/child'
+import { serveParent } from '../../platform/child'
 import type { WorkbookOrder } from './packing'
 
 serveParent(({ language, ...order }: WorkbookOrder & { language: Language }) => {

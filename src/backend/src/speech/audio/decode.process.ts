@@ -1,4 +1,4 @@
-import { serveParent } from '../child'
+import { serveParent } from '../../platform/child'
 import { SpeechError } from '../errors'
 import type { DecodeRequest } from './decoder'
 import { runFfmpeg } from './ffmpeg'

@@ -1,6 +1,6 @@
 import { resolve } from 'node:path'
-import { createChild, processFile, type Child } from '../child'
-import { SpeechError } from '../errors'
+import { createChild, processFile, type Child } from '../../platform/child'
+import { SpeechError, toSpeechError } from '../errors'
 import { lengthOf, SAMPLE_RATE, type Span } from './samples'
 
 /** Far above the longest recording that the product makes. */
@@ -51,8 +51,8 @@ function ask(
 export function createDecoder(): Decoder {
   const entry = processFile('decode', import.meta.url)
   // Two processes, so that measuring an hour never holds up the last window of a stopped meeting.
-  const windows: DecodeChild = createChild(entry)
-  const errands: DecodeChild = createChild(entry)
+  const windows: DecodeChild = createChild(entry, toSpeechError)
+  const errands: DecodeChild = createChild(entry, toSpeechError)
   return {
     async decode(file, from, seconds, signal) {
       checkLength(from)

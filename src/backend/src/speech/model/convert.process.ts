@@ -1,6 +1,6 @@
 import { copyFile, open, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { serveParent } from '../child'
+import { serveParent } from '../../platform/child'
 import type { Conversion } from './cache'
 import { DESCRIPTION_FILES, readConfig, WEIGHTS_FILE } from './checkpoint'
 import { buildDecoder } from './decoderGraph'

@@ -1,5 +1,6 @@
-import { createChild, processFile, type Child } from '../child'
-import { reasonOf, SpeechError } from '../errors'
+import { createChild, processFile, type Child } from '../../platform/child'
+import { reasonOf } from '../../platform/reason'
+import { SpeechError, toSpeechError } from '../errors'
 import { obtainModel } from '../model/cache'
 import type { Recogniser, SpeechState, Utterance, Word } from '../recogniser'
 import type { SpeechSettings } from '../settings'
@@ -21,7 +22,7 @@ export function createLocalRecogniser(settings: SpeechSettings): Recogniser {
     try {
       const folder = await obtainModel(settings, (progress) => (state = progress), closing.signal)
       closing.signal.throwIfAborted()
-      child = createChild(processFile('whisper', import.meta.url), [
+      child = createChild(processFile('whisper', import.meta.url), toSpeechError, [
         folder,
         String(settings.SPEECH_THREADS),
       ])

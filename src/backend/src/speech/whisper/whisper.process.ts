@@ -1,4 +1,4 @@
-import { serveParent } from '../child'
+import { serveParent } from '../../platform/child'
 import type { WhisperRequest } from './localRecogniser'
 import { loadWhisper, type Whisper } from './whisper'
 

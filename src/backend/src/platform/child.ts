@@ -1,13 +1,22 @@
 import { fork, type ChildProcess } from 'node:child_process'
 import { dirname, extname, join } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { reasonOf, SpeechError, type SpeechErrorCode } from './errors'
+import { reasonOf } from './reason'
 
-/** Large pages speed up the model, and a fixed threshold gives large buffers back to the system. */
+/** Large pages speed up a model, and a fixed threshold gives large buffers back to the system. */
 const ALLOCATOR = 'glibc.malloc.hugetlb=1:glibc.malloc.mmap_threshold=1048576'
 
+/** Ctrl+C and service managers signal the whole group, but the parent decides when a child ends. */
+const GROUP_SIGNALS = ['SIGINT', 'SIGTERM']
+
 type Order<Request> = { request: Request } | 'cancel'
-type Answer<Result> = { result: Result } | { code: SpeechErrorCode; message: string }
+type Answer<Result> = { result: Result } | Failure
+
+export interface Failure {
+  /** Of the error that the child threw. A crash or a hang has none. */
+  code?: string
+  message: string
+}
 
 interface CallOptions {
   /** Counted from the moment that the call's turn comes. */
@@ -32,6 +41,7 @@ export function processFile(name: string, siblingUrl: string): string {
  */
 export function createChild<Request, Result>(
   file: string,
+  toError: (failure: Failure) => Error = ({ message }) => new Error(message),
   args: string[] = []
 ): Child<Request, Result> {
   let running: { child: ChildProcess; ended: Promise<void> } | undefined
@@ -71,15 +81,15 @@ export function createChild<Request, Result>(
       const send = (order: Order<Request>): void => void child.send(order)
       const cancel = (): void => send('cancel')
       const fail = (status: unknown, killedBy?: unknown): void =>
-        settle({
-          code: 'recognition_failed',
-          message: `A speech process ended: ${cause ?? reasonOf(status ?? killedBy)}`,
-        })
+        settle({ message: `A child process ended: ${cause ?? reasonOf(status ?? killedBy)}` })
       function settle(answer: Answer<Result>): void {
         clearTimeout(timer)
         signal?.removeEventListener('abort', cancel)
         child.off('message', settle).off('exit', fail).off('error', fail)
-        resolve(answer)
+        // A process that is still starting cannot ignore those signals yet, so another takes over.
+        const isCutShort =
+          GROUP_SIGNALS.includes(child.signalCode ?? '') && !closed && !signal?.aborted
+        resolve(isCutShort ? exchange(request, { limitSeconds, signal }) : answer)
       }
       signal?.addEventListener('abort', cancel)
       child.on('message', settle).on('exit', fail).on('error', fail)
@@ -91,10 +101,10 @@ export function createChild<Request, Result>(
     call(request, options) {
       const turn = queue.then(async () => {
         options.signal?.throwIfAborted()
-        if (closed) throw new SpeechError('recognition_failed', 'Speech recognition was closed')
+        if (closed) throw toError({ message: 'The child process was closed' })
         const answer = await exchange(request, options)
         options.signal?.throwIfAborted()
-        if ('code' in answer) throw new SpeechError(answer.code, answer.message)
+        if ('message' in answer) throw toError(answer)
         return answer.result
       })
       queue = turn.catch(() => undefined)
@@ -121,17 +131,13 @@ export function serveParent<Request, Result>(
     try {
       return { result: await handle(request, current.signal) }
     } catch (error) {
-      return {
-        code: error instanceof SpeechError ? error.code : 'recognition_failed',
-        message: reasonOf(error),
-      }
+      return { code: (error as NodeJS.ErrnoException).code, message: reasonOf(error) }
     }
   }
   process.on('message', (order: Order<Request>) => {
     if (order === 'cancel') current.abort()
     else void answer(order.request).then((reply) => process.send?.(reply, freeBuffers))
   })
-  // Ctrl+C and service managers signal the whole group, but the parent decides when this one ends.
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {})
+  for (const signal of GROUP_SIGNALS) process.on(signal, () => {})
   process.on('disconnect', () => process.exit())
 }

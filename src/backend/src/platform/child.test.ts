@@ -1,9 +1,11 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel'
 import { fileURLToPath } from 'node:url'
 import { afterAll, expect, test } from 'vitest'
+import { toSpeechError } from '../speech/errors'
 import { createChild } from './child'
 
 const entry = fileURLToPath(new URL('../../../../test/fakes/moodyChild.ts', import.meta.url))
-const child = createChild<string, number>(entry)
+const child = createChild<string, number>(entry, toSpeechError)
 const call = (request: string, options = {}) =>
   child.call(request, { limitSeconds: 50, ...options })
 
@@ -38,6 +40,15 @@ test.each([
     message: expect.stringMatching(message),
   })
   expect(await call('pid')).not.toBe(pid)
+})
+
+test('answers although Ctrl+C reaches a process that is still starting', async () => {
+  await call('crash').catch(() => {})
+  subscribe('child_process', function interrupt({ process: starting }) {
+    unsubscribe('child_process', interrupt)
+    starting.once('spawn', () => starting.kill('SIGINT'))
+  })
+  await expect(call('pid')).resolves.toBeTypeOf('number')
 })
 
 test('ends its process and its calls when closed', async () => {
