@@ -93,6 +93,11 @@ test('no time is stated for an imported file, or for a recording of another day'
   expect((await print({ date: '2027-01-04' })).values).toContain('2027년 1월 4일 (월)')
 })
 
+test('a typed time stands in place of the recorded one', async () => {
+  const { values } = await print({ fields: { timeOfDay: '13:00 ~ 15:00' } })
+  expect(values).toContain('2027년 1월 5일 (화) 13:00 ~ 15:00')
+})
+
 test("users' text stays readable text", async () => {
   const signers = [
     '김민수',

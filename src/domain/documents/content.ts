@@ -39,6 +39,8 @@ const fieldsSchema = z
     workSummary: text,
     /** 전달사항 */
     instructions: text,
+    /** The time of day in TBM 일시 or 교육일시. While it is empty, the recorded times stand. */
+    timeOfDay: text,
     /** TBM 장소, 교육실시장소 */
     place: text,
     /** 근로자 의견 */

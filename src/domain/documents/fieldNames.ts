@@ -8,6 +8,7 @@ export const FIELD_NAMES: Record<ContentKey, Translated> = {
   enteredMinutes: { ko: '교육시간', en: 'Duration' },
   workSummary: { ko: '작업내용', en: 'Work summary' },
   instructions: { ko: '전달사항', en: 'Instructions' },
+  timeOfDay: { ko: '시작·종료 시각', en: 'Start and end time' },
   place: { ko: '장소', en: 'Place' },
   workerOpinions: { ko: '근로자 의견', en: "Workers' suggestions" },
   workName: { ko: '작업명', en: 'Name of the work' },

@@ -71,7 +71,7 @@ export function opinionsRow({ form, language }: Printing, height: number): Row {
   return { boxes: [label(name), box('text', BESIDE_LABEL, text)], height }
 }
 
-/** Only times that were recorded are printed. A typed length leaves the end open. */
+/** The times that were really recorded, if any. A typed length leaves the end open. */
 function hoursOf({ date, recordings, recordedSeconds, enteredMinutes, timeZone }: Form): string {
   const [first] = recordings
   const last = recordings.at(-1)
@@ -85,7 +85,8 @@ function hoursOf({ date, recordings, recordedSeconds, enteredMinutes, timeZone }
 }
 
 export function dateAndTime({ form, language }: Printing): string {
-  return `${dateText(form.date, language)} ${hoursOf(form).replaceAll(' ', '\u00a0')}`
+  const time = form.fields.timeOfDay?.trim() || hoursOf(form).replaceAll(' ', '\u00a0')
+  return `${dateText(form.date, language)} ${time}`
 }
 
 /** Numbered pairs, and blank rows up to `atLeast`. */

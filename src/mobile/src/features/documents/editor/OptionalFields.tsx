@@ -9,6 +9,7 @@ import type { Editor } from './useEditor'
 /** The rest of each official form, in its order. */
 const OPTIONAL_FIELDS: Record<DocumentType, FieldName[]> = {
   tbm: [
+    'timeOfDay',
     'workName',
     'place',
     'riskAssessed',
@@ -19,7 +20,14 @@ const OPTIONAL_FIELDS: Record<DocumentType, FieldName[]> = {
     'closingMeeting',
     'workerOpinions',
   ],
-  training: ['expectedHeadcount', 'instructorPosition', 'place', 'remarks', 'workerOpinions'],
+  training: [
+    'timeOfDay',
+    'expectedHeadcount',
+    'instructorPosition',
+    'place',
+    'remarks',
+    'workerOpinions',
+  ],
 }
 
 const PARAGRAPHS: FieldName[] = ['dailyInspection', 'closingMeeting', 'workerOpinions', 'remarks']

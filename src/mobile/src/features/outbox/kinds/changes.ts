@@ -39,6 +39,7 @@ export function withDraftedRows({
 const SINGLE_VALUED: ContentKey[] = [
   'siteId',
   'date',
+  'timeOfDay',
   'enteredMinutes',
   'riskAssessed',
   'course',
