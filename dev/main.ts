@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 import { buildApp, startWorkers } from '@musarok/backend/app'
 import { openServices } from '@musarok/backend/openServices'
@@ -16,6 +17,7 @@ import { freePort, localNetworkAddress, LOOPBACK } from './server/network'
 import { returnAppLinksToPreview, startPreview } from './server/preview'
 import { watchWebsite } from './server/website'
 
+if (existsSync('.env')) process.loadEnvFile()
 const DATABASE_URL =
   process.env.DATABASE_URL || `postgres://postgres:postgres@${LOOPBACK}:5432/musarok_dev`
 

@@ -14,8 +14,6 @@ function createSignal<Value>() {
   }
 }
 
-export type FakePhone = ReturnType<typeof createFakePhone>
-
 /**
  * A phone in Node. Its disk outlives the app: `launch` gives the `Device` of one run, and after
  * `kill` that run can no longer touch anything. Time moves only in `advance`.

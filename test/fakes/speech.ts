@@ -33,7 +33,6 @@ export function scriptedAudio(seconds: number, said: Record<number, string> = {}
   return audio
 }
 
-export type ScriptedSpeech = ReturnType<typeof createScriptedSpeech>
 type Window = TranscribeRequest & { to: number; texts: string[] }
 
 /**

@@ -16,8 +16,6 @@ export type Fault =
   | { cutAfter: number }
   | { holdUntil: Promise<unknown> }
 
-export type Link = Awaited<ReturnType<typeof openLink>>
-
 const PACKET_BYTES = 2_500
 const PACKET_MS = 10
 

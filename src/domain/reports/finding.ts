@@ -13,7 +13,6 @@ const mentionSchema = z.object({
   /** The hazards in question as it words them, with names masked. Empty when it is about none. */
   text: z.string(),
 })
-export type Mention = z.infer<typeof mentionSchema>
 
 const base = z.object({
   /** How much attention it needs, from 0 to 100. */
