@@ -1,6 +1,8 @@
 import type { Token } from '../token'
-import { hazardLine, orderLine, ORDINAL, topicLine, workLine } from './lines'
+import { hazardLine } from './hazard'
+import { orderLine, topicLine, workLine } from './lines'
 import { instructorLine, namesPerson } from './people'
+import { ORDINAL } from './rewriting'
 import { standardEnglish } from './standard'
 
 const COUNTED = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth']

@@ -1,71 +1,14 @@
-import { stemmer } from 'stemmer'
-import { once, readLists } from '../dataFiles'
+import { once } from '../dataFiles'
+import {
+  AS_GERUND,
+  opening,
+  type Rewrite,
+  rewrite,
+  sentenceCase,
+  withoutFillers,
+  writtenOut,
+} from './rewriting'
 import { anyOf, englishVerbs } from './words'
-
-type Rewrite = [RegExp, string]
-
-const rewrite = (text: string, rules: Rewrite[]): string =>
-  rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text)
-
-/** A pattern that applies where a clause begins. */
-const opening = (pattern: string): RegExp =>
-  new RegExp(`(?<=^|[,.] |\\b(?:and|so|then|but) )(?:${pattern})`, 'gi')
-
-export const ORDINAL =
-  /^(?:(?:for|on|against) )?(?:(?:number|hazard|risk|item|serial|point|part|unit) (one|\d)\b(?: is|,)?|(one|\d)(?:,| is)|(?:the )?(first|second|third|fourth|fifth|sixth)(?:ly)?(?: one| hazard| risk| thing| part)?(?: is|'s|,)) /i
-
-const fillers = once((): Rewrite[] => {
-  const lists = readLists('fillers/en.txt')
-  const [anywhere, aside, first] = ['anywhere', 'aside', 'opening'].map((list) =>
-    anyOf(lists.get(list) ?? [])
-  )
-  return [
-    [
-      new RegExp(`(?<!\\b(?:not|n't|what|this|that|any|the) )\\b${anywhere}\\b(?![-']),? ?`, 'gi'),
-      '',
-    ],
-    [new RegExp(`(?<=^|[,.] )${aside}(?:[,.] |[,.]?$)`, 'gi'), ''],
-    [new RegExp(`(?<=^|\\. )${first},? `, 'gi'), ''],
-    [ORDINAL, ''],
-    [/\blike, |^(?:we're|it's|I'm|we|the), /gi, ''],
-    [/\b(\w+),? \1\b(?!-)/gi, '$1'],
-    [/ (?=[,.])|^[ ,.]+|[ ,.?]+$|,? (?:and|so|but|and all|as well)$/g, ''],
-  ]
-})
-
-function withoutFillers(text: string): string {
-  const shorter = rewrite(text, fillers())
-  return shorter === text ? text : withoutFillers(shorter)
-}
-
-const WRITTEN_OUT: Rewrite[] = [
-  [/\bcan't\b/gi, 'cannot'],
-  [/\bwon't\b/gi, 'will not'],
-  [/\bain't\b/gi, 'is not'],
-  [/n't\b/gi, ' not'],
-  [/'ll\b/g, ' will'],
-  [/'re\b/g, ' are'],
-  [/'ve got\b/g, ' have'],
-  [/'ve\b/g, ' have'],
-  [/'s got\b/g, ' has'],
-  [/'s been\b/g, ' has been'],
-  [/\b(it|that|there|what|who|he|she|nobody|everybody|everything|nothing)'s\b/gi, '$1 is'],
-  [
-    /'s (?=(?:an?|the|not|still|all|on|in|at|going|gonna|here|due|off|down|out|up|shut|open)\b)/g,
-    ' is ',
-  ],
-  [/'s (?=\w+ing\b)/g, ' is '],
-  [/(?<=^|, not )them (?=\w+(?: \w+)?s\b)/gi, ''],
-  [/\bgonna\b/gi, 'going to'],
-  [/\bgotta\b/gi, 'have to'],
-  [/\btill\b/g, 'until'],
-]
-
-function sentenceCase(text: string): string {
-  return withoutFillers(rewrite(text, WRITTEN_OUT)).replace(/(?<=^|[.?] )[a-z]/g, (letter) =>
-    letter.toUpperCase()
-  )
-}
 
 const actions = once(() =>
   anyOf(
@@ -111,56 +54,32 @@ const orders = once((): Rewrite[] => [
   ],
 ])
 
-export const orderLine = (text: string): string =>
-  sentenceCase(rewrite(withoutFillers(text), orders()))
-
-function gerund(verb: string): string {
-  if (verb === 'get' || verb === 'be') return verb === 'be' ? 'being' : 'getting'
-  if (/^[^aeiou]*[aeiou][^aeiouwxy]$/.test(verb)) return `${verb}${verb.at(-1)}ing`
-  return `${verb.replace(/ie$/, 'y').replace(/(?<=[^e])e$/, '')}ing`
-}
-
-const isVerb = (word: string): boolean => englishVerbs().get(stemmer(word))?.plain === word
-
-const RISK = opening(
-  `(?:(?:you|we|somebody|someone|people)(?: could| can| might| may| will|'ll|'d|(?:'re|'s| is| are) (?:going to|gonna|liable to))|it's (?:real |very |dead )?easy to)(?: easily)? (\\w+)([^,.]*)`
-)
-
-function asRisk(whole: string, verb: string, rest: string): string {
-  if (!isVerb(verb)) return whole
-  const others = rest.replace(/(?<= (?:and|or) )\w+/g, (word) =>
-    isVerb(word) ? gerund(word) : word
-  )
-  return `risk of ${gerund(verb)}${others}`
-}
-
-const HAZARD_FRAMES: Rewrite[] = [
+/** Rules that were said as plain statements, once their contractions are written out. */
+const STATED_ORDERS: Rewrite[] = [
+  [opening('(?:I|we) do not want (?:you|any(?:one|body)) to '), 'do not '],
+  [opening('(?:I|we) do not want (?:to see )?any(?:one|body) '), 'nobody '],
+  [opening('(?:I|we) do not want (?:to see )?any '), 'no '],
+  [opening('I (?:want|need)(?: to see)? (?!to |you )'), ''],
+  [opening('you are (?=\\w{3,}ed (?:on|off|in)\\b)'), 'stay '],
+  [opening('you (?=get (?:out|off|down)\\b)'), ''],
+  [/^it is the (?=[^,.]+(?:,| for | at ))/i, ''],
+  [/(?<=^(?:the|that|those|every|all|each)(?: [\w-]+){1,3}) gets? (?=\w{3,}ed\b)/i, ' to be '],
   [
-    /^(?:the |my |our |your )?(?:(?:big|biggest|main|other|next|last|only|real|first|obvious|another) )+(?:one|thing|hazard|risk|danger|worry|concern|problem|killer)(?: today| here| tonight)?(?: is|'s|,)(?: that)? /i,
-    '',
+    /\b(tell|text|call|ring|phone|radio|ask|see|find|show|to|check with) me\b/gi,
+    '$1 the meeting leader',
   ],
-  [
-    /^(?:the )?(?:hazard|risk|danger|worry|concern|problem|trouble)(?: today| here| there)?(?: is|,)(?: that)?,? /i,
-    '',
-  ],
-  [
-    /^(?:watch (?:out )?for|look out for|be careful of|beware of|I'm worried about|what worries me is|(?:we|you)(?:'ve| have)(?: also)? got) /i,
-    '',
-  ],
-  [/\bthere(?:'s| is) (?:also )?(?:an?|the) (?:real )?(?:risk|chance|danger) of\b/gi, 'risk of'],
-  [/,? (?:and |so )?that's (?:an? )?(?=[\w-]+(?: [\w-]+){0,2}$)/i, ': '],
-  [/, (?:and )?that's (?:how|what|the|where|why) [^,.]*(?:one|worry|me)$/i, ''],
+  [/, (?:that is why|since you|(?:he|she)(?:'d| had| was))(?:(?!\b(?:no|not|never)\b)[^,.])*/g, ''],
+  ...AS_GERUND,
 ]
 
-export function hazardLine(text: string): string {
-  const line = rewrite(withoutFillers(text), HAZARD_FRAMES).replace(RISK, asRisk)
-  return sentenceCase(
-    line.replace(/,? (?:(?:and|so|then) )+(?=risk of)/g, ': ').replace(/^the /i, '')
-  )
+export function orderLine(text: string): string {
+  const order = writtenOut(rewrite(withoutFillers(text), orders()))
+  return sentenceCase(rewrite(order, STATED_ORDERS))
 }
 
 const WHEN = '(?:today|tonight|this shift)'
 const WORK_FRAMES: Rewrite[] = [
+  [/\bwe have (?=\d)/gi, ''],
   [
     opening(
       `(?:the |our |${WHEN}'s |^)(?:main )?(?:plan|job|work|task|activity)(?: for)?(?: ${WHEN})?(?: is|'s|,),?(?: to)? `
@@ -191,7 +110,7 @@ const TOPIC_FRAMES: Rewrite[] = [
     '',
   ],
   [
-    /^.*\b(?:this is|welcome to|it's (?:on|about)|all about|here (?:for|to learn)|we're doing|(?:talk|talking) about|looking at|train you on) (?:the |your |our )?(?=\w)/i,
+    /^.*\b(?:this is|welcome to|it's (?:on|about)|all about|here (?:for,?|to learn)|we're doing|(?:talk|talking) about|looking at|train you on) (?:the |your |our )?(?=\w)/i,
     '',
   ],
 ]

@@ -1,9 +1,11 @@
 import type { AccidentKind } from '@musarok/domain/minutes/accidentKinds'
 import { cuesIn } from '../cues'
-import { compose, type Style, writeNouns } from './compose'
-import { verbalNoun } from './nouns'
+import { compose } from './compose'
+import { type VerbalNoun, verbalNoun } from './nouns'
 import { type Phrase, phrasesOf } from './phrases'
+import { isDenial, isModifier, type Style, subjectOf } from './predicates'
 import { verbStem, type Word } from './words'
+import { lookUp, writeNouns } from './written'
 
 const keyOf = (phrase: Phrase): string => phrase.noun || verbStem(phrase)
 
@@ -12,11 +14,11 @@ function withoutFrame(phrases: Phrase[], frame: RegExp): Phrase[] {
   const last = phrases.findLastIndex(
     (phrase) => phrase.sense === 'prohibited' || !frame.test(keyOf(phrase))
   )
-  return /^[안못]$/.test(phrases[last]?.text ?? '') ? phrases : phrases.slice(0, last + 1)
+  return isDenial(phrases[last]) ? phrases : phrases.slice(0, last + 1)
 }
 
 const DANGER_FRAME =
-  /^(?:수|있|거|것|게|건|일|경우|사고|위험|우려|가능성|걱정|문제|조심|주의|십상|제일|가장|더|많|크|높|쉽|좋|무섭|겁나|흔하|잦|하나|때문|자주|많이|해마다|순간|순식간)$/
+  /^(?:수|있|거|것|게|건|일|경우|사고|위험|우려|가능성|걱정|문제|조심|주의|십상|제일|가장|더|많|크|높|쉽|좋|무섭|겁나|흔하|잦|하나|때문|자주|많이|해마다|순간|순식간|끝|끝장|큰일|예상|놈|양반)$/
 /** 화상을 입다 and 불이 나다 say no more than the noun does. */
 const BEFALLS = /^(?:입|나|오|생기|걸리|당하|되|발생|보|아니)$/
 
@@ -28,20 +30,22 @@ function outcomeIndex(phrases: Phrase[], kind: AccidentKind): number | undefined
       .filter(({ name }) => test(name))
       .map(({ token }) => token)
       .sort((a, b) => b - a)
+  const ofKind = places((name) => name === `accident ${kind}`)
   const candidates = [
-    ...places((name) => name === `accident ${kind}`),
+    ...ofKind,
     ...places((name) => name.startsWith('accident') || name === 'harm'),
   ]
   return candidates.find((index) => {
     const { mark, ending } = phrases[index]!
-    if (/^[안못]$/.test(phrases[index - 1]?.text ?? '') || ending === 'not') return false
-    if (
-      index >= 2 &&
-      (mark || ending === 'noun' || (ending === 'if' && index === Math.max(...candidates)))
-    )
-      return true
-    if (index >= 1 && ending === 'statement') return true
+    if (isDenial(phrases[index - 1]) || ending === 'not') return false
     const tail = phrases.slice(index + 1)
+    // In 물이 닿으면 전기 와요 the harm comes after the "if", in words that are on no list.
+    const lastCondition =
+      ending === 'if' &&
+      index === Math.max(...candidates) &&
+      (ofKind.includes(index) || !tail.some(({ category }) => category))
+    if (index >= 2 && (mark || ending === 'noun' || lastCondition)) return true
+    if (index >= 1 && ending === 'statement') return true
     if (ending === 'doing' && /^(?:거|것|게|일|사고|경우)$/.test(tail[0]?.noun ?? '') && index >= 2)
       return true
     return tail.every(
@@ -54,12 +58,26 @@ function outcomeIndex(phrases: Phrase[], kind: AccidentKind): number | undefined
   })
 }
 
+/** A subject that keeps its particle needs a verb: 공구가 머리 위로 낙하할 위험. */
+function writeNamedOutcome({ noun, before }: VerbalNoun, phrases: Phrase[]): string {
+  const cause = writeNouns(before, true)
+  const start = phrases.slice(0, -1).findLastIndex((phrase) => phrase.ending && !isModifier(phrase))
+  const subject = phrases
+    .slice(start + 1, -1)
+    .some(
+      (word) =>
+        /^[이가]$/.test(word.particle) && (!before.includes(word) || cause.includes(word.text))
+    )
+  return `${cause} ${(subject && lookUp('outcomes', noun)) || noun}`
+}
+
 function writeOutcome(
-  outcome: Phrase,
+  phrases: Phrase[],
   before: Word[],
   kind: AccidentKind,
   isHarm: boolean
 ): string {
+  const outcome = phrases.at(-1)!
   const [reading] = outcome.readings
   const named =
     outcome.noun && (outcome.known || !reading)
@@ -68,7 +86,7 @@ function writeOutcome(
   // 덮치는 사고 위험 names an accident, where 물이 찰 위험 only says what may happen.
   const verb = isHarm ? `${reading?.verb.bases.present[0]}는 사고` : reading?.verb.bases.future[0]
   const written = named
-    ? `${writeNouns(named.before, true)} ${named.noun}`
+    ? writeNamedOutcome(named, phrases)
     : `${writeNouns(before, false)} ${outcome.noun}${verb}`
   return `${written.trim()} 위험`
 }
@@ -86,14 +104,14 @@ export function hazardLine(text: string, kind: AccidentKind): string {
       reading.verb.sort === 'qualities' ||
       /^(?:않|못하|모르)$/.test(reading.verb.stem) ||
       last?.sense === 'prohibited' ||
-      /^[안못]$/.test(phrases.at(-2)?.text ?? ''))
+      isDenial(phrases.at(-2)))
   // 열려 있다 and 소음이 크다 describe the site, and nothing in them is yet to happen.
   const described =
     outcome === undefined && /^(?:있|많|크|높)$/.test(verbStem(said[phrases.length]))
   if (state || described)
     return compose(described ? said.slice(0, phrases.length + 1) : phrases, 'cause')
-  return compose(phrases, 'cause', (phrase, before) =>
-    writeOutcome(phrase, before, kind, outcome !== undefined)
+  return compose(phrases, 'cause', (before) =>
+    writeOutcome(phrases, before, kind, outcome !== undefined)
   )
 }
 
@@ -116,43 +134,105 @@ function withoutCarryOn(phrases: Phrase[]): Phrase[] {
   const empty =
     last &&
     !last.sense &&
-    ((before?.ending === 'and' && verbStem(last) === '하') || last.noun === '부탁')
+    ((before?.ending === 'and' && verbStem(last) === '하') ||
+      /^(?:부탁|당부|바라)$/.test(keyOf(last)))
   return empty ? phrases.slice(0, -1) : phrases
 }
 
+/** What happened once, or how bad it would be, is no part of the order before it. */
+function withoutAfterthought(phrases: Phrase[]): Phrase[] {
+  const end = phrases.findLastIndex(({ ending, mark }) => ending === 'order' && mark) + 1
+  const tail = phrases.slice(end)
+  const [reading] = tail.at(-1)?.readings ?? []
+  const remark =
+    reading &&
+    (reading.past || (reading.verb.sort === 'qualities' && reading.verb.stem !== '있')) &&
+    !tail.some(
+      (phrase) =>
+        phrase.sense ||
+        phrase.required ||
+        isDenial(phrase) ||
+        phrase.ending === 'and' ||
+        /\d|않|없|아[니닙]|금지/.test(phrase.text)
+    )
+  return end > 0 && remark ? phrases.slice(0, end) : phrases
+}
+
 const orderLine = (phrases: Phrase[], style: Style): string =>
-  compose(withoutCarryOn(phrases), style)
+  compose(withoutCarryOn(withoutAfterthought(phrases)), style)
+
+/** As an answer to a hazard, 정면에 서지 않습니다 and 정면에 안 섭니다 lay down a rule. */
+function withRule(phrases: Phrase[]): Phrase[] {
+  const [first, last] = [phrases.at(-2), phrases.at(-1)]
+  const denied =
+    first?.ending === 'not' && verbStem(last) === '않' ? first : isDenial(first) && last
+  const subject = subjectOf(phrases.slice(-4))
+  const rule =
+    denied &&
+    denied.readings[0]?.verb.sort === 'actions' &&
+    !denied.sense &&
+    !last?.readings[0]?.past &&
+    /^\S*(?:니[다더]|기|게요)$/.test(last?.text ?? '') &&
+    (!subject || subject.category === 'person')
+  return rule ? [...phrases.slice(0, -2), { ...denied, sense: 'prohibited' }] : phrases
+}
 
 export const countermeasureLine = (text: string): string =>
-  orderLine(withoutRecall(phrasesOf(text)), 'order')
+  orderLine(withRule(withoutRecall(phrasesOf(text))), 'order')
 
-export const instructionLine = (text: string): string => orderLine(phrasesOf(text), 'notice')
+/** In a notice "today" is a date, where elsewhere it goes without saying. */
+export const instructionLine = (text: string): string =>
+  orderLine(phrasesOf(text.replace(/(?<=^| )오늘(?=은? (?!안|중))/g, '금일')), 'notice')
+
+const TODAY = /(?<=^| )금일은? /
 
 const WORK_FRAME =
   /^(?:날|거|것|일|차례|예정|\d건|\d가지|대하|관하|말씀|얘기|이야기|설명|알아보|배우|살펴보|다루)$/
-const LESSON_FRAME = /^(?:하|보|드리|시간|시작|진행|준비|실시|주제|내용|목적|정하|잡|되|오늘)$/
+const LESSON_FRAME =
+  /^(?:하|보|드리|시간|시작|진행|준비|실시|주제|제목|과목|내용|목적|정하|잡|되|오늘)$/
+
+/** Why the work is done is no part of its name. */
+function withoutReason(phrases: Phrase[]): Phrase[] {
+  const start = phrases.findIndex(({ ending }) => ending === 'because') + 1
+  const [reason, work] = [phrases.slice(0, start), phrases.slice(start)]
+  const names = (some: Phrase[]): boolean => some.some(({ category }) => category === 'activity')
+  const onlyReason = !names(reason) && !reason.some(({ ending }) => ending === 'and')
+  return onlyReason && names(work) ? work : phrases
+}
+
+/** Closing words that only say that the work, or the lesson, will be done. */
+const WORK_CLOSINGS = [
+  /(?<=법|요령|순서|종류|기준|절차|수칙|원인|사례)(?:부터|을|를)? (?:볼게[요유]|봅시다|보겠습니다)/,
+  / (?:순으로|순서로) (?:진행|[가갈갑하할합보볼봅봐])\S*$/,
+  /(?<=는 [거것])까지(?:예요|입니다|고요| [하할합]\S*)?\.?$/,
+  / 이렇게 (?:둘|셋|넷|\d(?:개|가지|건))(?:입니|이에|예요|이다|다|요)\S*$/,
+]
+
+/** A name ends in its noun: 감전 예방, from 감전 예방에 대해서. */
+function writeName(phrases: Phrase[]): string {
+  const last = phrases.at(-1)
+  const dangling =
+    last &&
+    /^(?:[에을를이가의]|으로)$/.test(last.particle) &&
+    (last.known || !/[이가의]/.test(last.particle))
+  return compose(
+    dangling ? [...phrases.slice(0, -1), { ...last, text: last.noun, particle: '' }] : phrases,
+    'task'
+  ).replace(/(?<=[가-힣]{2})(?:부터|까지)$/, '')
+}
 
 export function workLine(text: string): string {
-  const phrases = withoutFrame(
-    phrasesOf(
-      text.replace(
-        /(?<=법|요령|순서|종류|기준|절차|수칙)(?:부터|을|를)? (?:볼게요|봅시다|보겠습니다)/,
-        ''
-      )
-    ),
-    WORK_FRAME
-  )
-  return compose(phrases, 'task').replace(/(?<=[가-힣]{2})(?:[에을를]|부터|까지)$/, '')
+  const said = [TODAY, ...WORK_CLOSINGS].reduce((rest, words) => rest.replace(words, ''), text)
+  return writeName(withoutReason(withoutFrame(phrasesOf(said), WORK_FRAME)))
 }
 
 export function topicLine(text: string): string {
-  const subject = text.replace(
-    /^.*(?:주제는|제목은|과목은|교육은|내용은|것은|거는|오늘은|시간은|시간에는|이번엔|달은|니까|니께|길래|[어해아워]서) (?=\S+ \S)/,
-    ''
-  )
+  const subject = text
+    .replace(TODAY, '')
+    .replace(
+      /^.*(?:주제는|제목은|과목은|교육은|내용은|것은|거는|오늘은|시간은|시간에는|이번엔|달은|니까|니께|길래| 대로|[어해아워]서) (?=\S+ \S)/,
+      ''
+    )
   const frame = new RegExp(`${WORK_FRAME.source}|${LESSON_FRAME.source}`)
-  return compose(withoutFrame(phrasesOf(subject), frame), 'task').replace(
-    /(?<=[가-힣])(?:[에을를]|으로)$/,
-    ''
-  )
+  return writeName(withoutFrame(phrasesOf(subject), frame))
 }

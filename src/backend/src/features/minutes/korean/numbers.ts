@@ -10,6 +10,9 @@ const SYMBOLS: Record<string, string> = {
   밀리미터: 'mm',
   킬로미터: 'km',
   킬로그램: 'kg',
+  키로그램: 'kg',
+  그램: 'g',
+  키로: '킬로',
   미터: 'm',
   메다: 'm',
   센티: 'cm',
@@ -20,10 +23,10 @@ const SYMBOLS: Record<string, string> = {
   피피엠: 'ppm',
   볼트: 'V',
 }
-const MEASURES = `${Object.keys(SYMBOLS).join('|')}|킬로|키로|그램|밀리|미리|리터|루베|헤베|인치|호기|호선|톤|층`
-const SINO_COUNTERS = `${MEASURES}|개월|공구|구역|구간|라인|공장|차로|차선|단계|등급|분|초|도|번|호|동|단|차|인|조|반|열|월|일|년|주|회|급|종|개|명|장|대|본|원|세대|박스|포|배`
+const MEASURES = `${Object.keys(SYMBOLS).join('|')}|킬로|밀리|미리|리터|루베|헤베|인치|호기|호선|톤|층`
+const SINO_COUNTERS = `${MEASURES}|개월|분기|회차|호차|마리|공구|구역|구간|라인|공장|차로|차선|단계|등급|분|초|도|번|호|동|단|차|인|조|반|열|월|일|년|주|회|급|종|개|명|장|대|본|원|세대|박스|포|배|두|매|롤|시`
 const NATIVE_COUNTERS =
-  '시간|군데|가지|세대|박스|바퀴|번째|시|명|개|대|장|줄|칸|통|병|컵|포|겹|단|층|조|팀|곳|건|본'
+  '시간|군데|가지|세대|박스|바퀴|번째|가닥|걸음|마리|켤레|포대|자루|묶음|항목|롤|정|시|명|개|대|장|줄|칸|통|병|컵|포|겹|단|층|조|팀|곳|건|본'
 
 const SINO_NUMBER = '(?:[일이삼사오육칠팔구십백천]*[만천백] ){0,3}[영공일이삼사오육칠팔구십백천만]+'
 const SINO = new RegExp(
@@ -34,6 +37,8 @@ const NATIVE = new RegExp(
   `(?<![가-힣])(?=[가-힣])(스무|${NATIVE_TENS.slice(1).join('|')})?(?:(?<=[가-힣]) )?(${NATIVE_ONES.slice(1).join('|')})?( ?)(${NATIVE_COUNTERS})([가-힣]*)`,
   'g'
 )
+/** 오십 and 삼백 are numbers even with no counter after them. */
+const ROUND = /(?<![만천백] |[가-힣\d])[이삼사오육칠팔구][십백](?=(?:으로|이면|까지|에서) )/g
 const SPELLED_UNIT = new RegExp(`(?<=\\d) ?(${Object.keys(SYMBOLS).join('|')})([가-힣]*)`, 'g')
 
 const digitsOf = (syllables: string): string =>
@@ -91,6 +96,8 @@ function nativeToDigits(
   const spaced = space !== '' || whole.includes(' ')
   if (value === 0 || !endsCounter(rest) || (!spaced && !/^(?:시|시간|명|개|번째)$/.test(counter)))
     return whole
+  // 두시고 and 세시면 are polite verbs.
+  if (!spaced && counter === '시' && /^(?:[고구면죠]|니까|라)/.test(rest)) return whole
   return value + counter + rest
 }
 
@@ -99,6 +106,7 @@ export function koreanDigits(text: string): string {
   return text
     .replace(NATIVE, nativeToDigits)
     .replace(SINO, sinoToDigits)
+    .replace(ROUND, (spoken) => sinoValue(spoken) ?? spoken)
     .replace(SPELLED_UNIT, (whole, unit: string, rest: string) =>
       endsCounter(rest) ? SYMBOLS[unit] + rest : whole
     )

@@ -55,7 +55,7 @@ function infinitives(stem: string): [string, ...string[]] {
   return [contracted ? withVowel(contracted) : stem, full]
 }
 
-function conjugate(stem: string, sort: Verb['sort'], irregular?: string): Verb {
+export function conjugate(stem: string, sort: Verb['sort'], irregular?: string): Verb {
   const final = finalOf(stem)
   const infinitive: [string, ...string[]] = irregular ? [irregular] : infinitives(stem)
   const closed = final !== '' && final !== L

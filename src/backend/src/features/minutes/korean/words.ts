@@ -30,7 +30,7 @@ export const ADVERBS =
   계속 제일 가장 새로 서로 직접 지금 다시 미리 가까이 멀리 절대 절대로 완전히 무조건 반드시 우선 없이 이제 많이 즉시 갑자기
   한꺼번에 조금 조금씩 살짝 자꾸 자주 천천히 빨리 아예 아직 너무 일단 잠깐 항상 수시로 함부로 임의로 제대로 똑바로 거꾸로 골고루
   충분히 단단히 깨끗이 꼼꼼히 특히 오히려 억지로 저절로 스스로 둘이 둘이서 혼자서 아무도 아무 그리고 그라고 글고 그래서 그러니까
-  근데 그럼 그러면 이렇게 그렇게 어떻게 하나 둘 셋 넷 네 예 자 어 아 뭐 및`)
+  근데 그럼 그러면 이렇게 그렇게 어떻게 하나 둘 셋 넷 네 예 자 어 아 뭐 및 거의`)
 /** After these, a syllable such as 줄, 선 or 열 is a verb and not a noun. */
 const AFTER_MODIFIER = /^(?:때|수[가도]?$|거[는야예고니다라]?|겁니|것|다음|후|뒤에|채|경우|테니)/
 const NEGATION =
@@ -57,6 +57,7 @@ const RESPELLINGS: [RegExp, string][] = [
   [/[응음]께$/, '으니께'],
   [/슈$/, '어유'],
   [/슴다$/, '습니다'],
+  [/^헙(?=[니시])/, '합'],
   [/(?<=.[은는도만])요$/, ''],
 ]
 
@@ -159,7 +160,7 @@ function partsOf(spoken: string, next: string, before: Parts | undefined): Parts
       ? AFTER_MODIFIER.test(next)
       : /^[보신]고$/.test(text) && (next !== '' || before?.ending === 'bare')) ||
     (beforeNegation && text.endsWith('지')) ||
-    (knownNoun?.[0].length === 1 && /^(?:하고|나|이나)$/.test(knownNoun[1]))
+    (knownNoun?.[0].length === 1 && /^(?:[하허]고|나|이나)$/.test(knownNoun[1]))
   if (readings.length > 0 && (verbFirst || !knownNoun)) return asVerb(readings)
   if (knownNoun) return asNoun(knownNoun)
 
