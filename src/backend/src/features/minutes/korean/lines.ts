@@ -5,7 +5,7 @@ import { type VerbalNoun, verbalNoun } from './nouns'
 import { type Phrase, phrasesOf } from './phrases'
 import { isDenial, isModifier, type Style, subjectOf } from './predicates'
 import { verbStem, type Word } from './words'
-import { lookUp, writeNouns } from './written'
+import { joined, lookUp, writeNouns } from './written'
 
 const keyOf = (phrase: Phrase): string => phrase.noun || verbStem(phrase)
 
@@ -79,6 +79,14 @@ function writeOutcome(
 ): string {
   const outcome = phrases.at(-1)!
   const [reading] = outcome.readings
+  // 밑이 15m예요 gives the reason for a danger, and does not name it.
+  if (
+    !isHarm &&
+    outcome.ending &&
+    !reading &&
+    (outcome.category === 'place' || /^\d/.test(outcome.noun))
+  )
+    return joined(writeNouns(before, false), `${outcome.noun}이므로 위험`)
   const named =
     outcome.noun && (outcome.known || !reading)
       ? { noun: outcome.noun.replace(/^삐끗$/, '부상').replace(/위험$/, ''), before }
@@ -202,7 +210,7 @@ function withoutReason(phrases: Phrase[]): Phrase[] {
 
 /** Closing words that only say that the work, or the lesson, will be done. */
 const WORK_CLOSINGS = [
-  /(?<=법|요령|순서|종류|기준|절차|수칙|원인|사례)(?:부터|을|를)? (?:볼게[요유]|봅시다|보겠습니다)/,
+  /(?<=법|요령|순서|종류|기준|절차|수칙|부터|[을를]) (?:볼게[요유]|봅시다|보겠습니다)/,
   / (?:순으로|순서로) (?:진행|[가갈갑하할합보볼봅봐])\S*$/,
   /(?<=는 [거것])까지(?:예요|입니다|고요| [하할합]\S*)?\.?$/,
   / 이렇게 (?:둘|셋|넷|\d(?:개|가지|건))(?:입니|이에|예요|이다|다|요)\S*$/,

@@ -165,8 +165,9 @@ export function link(phrase: Phrase, before: Word[], later: Phrase[], style: Sty
     when: `${past ? `${stem}을` : bases.future[0]} 때`,
     after: `${bases.done[0]} 후`,
     before: `${stem}기 전에`,
-    done: phrase.text.endsWith('신') && bases.done[0],
-    future: phrase.text.endsWith('실') && bases.future[0],
+    // 받으신 is a polite 받은, but 대신 and 사실 are no verbs.
+    done: /(?:..|[하오쓰])신$/.test(phrase.text) && bases.done[0],
+    future: /(?:..|[하오쓰])실$/.test(phrase.text) && bases.future[0],
     doing: !past && !phrase.text.includes(' ') && `${bases.present[0]}는`,
     purpose: /^\S+(?:게|구로)$/.test(phrase.text) && `${stem}게`,
     quotedOrder: /라[고꼬구]$/.test(phrase.text) && `${open}라고`,
