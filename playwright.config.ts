@@ -5,7 +5,7 @@ import { chromiumOptions } from './test/e2e/support/chromium'
 export default defineConfig({
   testDir: 'test/e2e',
   testMatch: '*.spec.ts',
-  globalSetup: './test/e2e/support/buildPages.ts',
+  globalSetup: ['./test/support/trainMinutes.ts', './test/e2e/support/buildPages.ts'],
   workers: 2,
   forbidOnly: !!process.env.CI,
   reporter: 'list',
