@@ -15,6 +15,7 @@ import { englishVerbs, englishWords } from './words'
 
 /** Words that announce a hazard, or dwell on it. */
 const FRAMES: Rewrite[] = [
+  [/ (?:also|too|as well)(?=[,.]|$)/g, ''],
   [/^\p{Lu}\p{Ll}+, (?:and )?([^,.?]{1,30})\? /u, '$1: '],
   [
     /^(?:the |my |our |your )?(?:(?:big|biggest|main|other|next|last|only|real|first|obvious|another) )+(?:one|thing|hazard|risk|danger|worry|concern|problem|killer)(?: today| here| tonight)?(?: is|'s|,)(?: that)? /i,

@@ -68,7 +68,10 @@ const STATED_ORDERS: Rewrite[] = [
     /\b(tell|text|call|ring|phone|radio|ask|see|find|show|to|check with) me\b/gi,
     '$1 the meeting leader',
   ],
-  [/, (?:that is why|since you|(?:he|she)(?:'d| had| was))(?:(?!\b(?:no|not|never)\b)[^,.])*/g, ''],
+  [
+    /, (?:that is why|(?:[A-Z]\w+, )?since you|(?:he|she)(?:'d| had| was))(?:(?!\b(?:no|not|never)\b)[^,.])*/g,
+    '',
+  ],
   ...AS_GERUND,
 ]
 
@@ -79,6 +82,7 @@ export function orderLine(text: string): string {
 
 const WHEN = '(?:today|tonight|this shift)'
 const WORK_FRAMES: Rewrite[] = [
+  [/^what we(?:'re| are| want to| need to| have to) (?:doing|do|get done)(?: today)? is /i, ''],
   [/\bwe have (?=\d)/gi, ''],
   [
     opening(
@@ -96,7 +100,7 @@ const WORK_FRAMES: Rewrite[] = [
   ],
   [opening("we (?!don't|do not|never|can't|won't|have)|it's (?!not)"), ''],
   [
-    /^(?:let's )?(?:doing|do|\d (?:parts|things|sections|topics),|(?:the )?(?:first|next|last) (?:section|part|topic) is|(?:start|begin)(?:ing)? with|(?:talk|look|go)(?:ing)? (?:about|at|over|through)) /i,
+    /^(?:let's )?(?:doing|do|\d (?:parts|things|sections|topics),|(?:the )?(?:first|next|last) (?:section|part|topic) is|(?:start|begin|close|finish)(?:ing)? with|(?:talk|look|go)(?:ing)? (?:about|at|over|through)) /i,
     '',
   ],
 ]

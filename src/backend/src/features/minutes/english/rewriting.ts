@@ -101,11 +101,14 @@ export function gerunds(verb: string, rest: string): string {
   return gerund(verb) + others
 }
 
+const withGerund = (whole: string, link: string, verb: string, rest: string): string =>
+  isVerb(verb) ? `${link} ${gerunds(verb, rest)}` : whole
+
 /** "before you step out" becomes "before stepping out". */
 export const AS_GERUND: Rewrite[] = [
   [/\b(when|while) (?:you|we) are (?=\w+ing\b)/gi, '$1 '],
   [
     /\b(when|while|before|after) (?:you|we) (?!do not|have|be\b)(\w+)(.*?)(?=[,.:]|$| (?:you|it|they)\b)/gi,
-    (whole, link, verb, rest) => (isVerb(verb) ? `${link} ${gerunds(verb, rest)}` : whole),
+    withGerund,
   ],
 ]

@@ -1,15 +1,18 @@
+import { link } from './links'
 import type { Phrase } from './phrases'
-import {
-  closesPolitely,
-  finish,
-  isDenial,
-  isModifier,
-  link,
-  nounFor,
-  type Style,
-} from './predicates'
+import { closesPolitely, finish, isDenial, isModifier, nounFor, type Style } from './predicates'
 import { verbStem, type Word } from './words'
 import { joined, writeNouns } from './written'
+
+export const keyOf = (phrase: Phrase): string => phrase.noun || verbStem(phrase)
+
+/** Takes the words that only frame a statement off its end. */
+export function withoutFrame(phrases: Phrase[], frame: RegExp): Phrase[] {
+  const last = phrases.findLastIndex(
+    (phrase) => phrase.sense === 'prohibited' || !frame.test(keyOf(phrase))
+  )
+  return isDenial(phrases[last]) ? phrases : phrases.slice(0, last + 1)
+}
 
 /**
  * In 난간 밟고 올라서지 마세요 the "don't" covers 밟고 too. So does the "if" of 장갑 끼고 잡으면, and
@@ -132,7 +135,8 @@ export function compose(
     } else if (phrase.readings.length === 0) parts.push(writeCopula(phrase, before, last))
     else if (/^말[고구]/.test(phrase.text) && before.length > 0) {
       const instead = phrase.text.endsWith('는') ? '외에는' : '대신'
-      parts.push(writeNouns(before, true), last || phrase.mark ? '금지,' : instead)
+      const forbids = last || phrase.mark !== ''
+      parts.push(writeNouns(before, forbids), forbids ? '금지,' : instead)
     } else if (endsClause(phrases, index, before, style)) {
       parts.push(`${finish(phrase, before, explains(phrases, index) ? 'cause' : style)},`)
     } else
@@ -141,5 +145,9 @@ export function compose(
       )
     before = []
   }
-  return joined(...parts, writeNouns(before, false)).replace(/,+$/, '')
+  const line = joined(...parts, writeNouns(before, false)).replace(/,+$/, '')
+  return line
+    .split(', ')
+    .filter((part, index, all) => part !== all[index - 1])
+    .join(', ')
 }

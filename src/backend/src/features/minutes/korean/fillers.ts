@@ -26,7 +26,7 @@ const patterns = once(() => {
         `^${anyOf('headings')}(?:[은는]요?,?|으?로,|(?:부터| 먼저)? (?:드리|말씀드리|하)자?면,?|(?:부터| ${COUNT})?${IS}?[,.]) `
       ),
       new RegExp(`^(?:크게 )?\\d(?:개|가지)${IS}?, `),
-      new RegExp(`^(?!다음 [주달날])${anyOf('opening')}[,.]?(?: |$)`),
+      new RegExp(`^(?!다음 [주달날]|네 (?:면|귀퉁이|모서리|방향))${anyOf('opening')}[,.]?(?: |$)`),
       ORDINAL,
     ],
     anywhere: new RegExp(

@@ -101,16 +101,23 @@ function absorbed(phrase: Phrase, next: Word[], denied: boolean): [Phrase, numbe
   return undefined
 }
 
-/** 닫아 달래요 passes on a request, and 하고 before 사이 can only mean "and". */
-const rephrased = (text: string): string =>
-  text
-    .replace(
-      /(?<=[아어여해워와려져혀겨쳐펴켜꺼써줘놔둬빼내]) 달(?:래요?|랍니[다더]|란다)(?![가-힣])/g,
-      ' 주세요'
-    )
-    .replace(/(?<=^| )([가-힣]+)[하허]고(?= \S+ (?:사이|새에|틈))/g, (_, noun: string) =>
-      withParticle(noun, '와')
-    )
+/** Turns of phrase that only their neighbours explain. */
+function rephrased(text: string): string {
+  return (
+    text
+      // 닫아 달래요 passes on a request.
+      .replace(
+        /(?<=[아어여해워와려져혀겨쳐펴켜꺼써줘놔둬빼내]) 달(?:래요?|랍니[다더]|란다)(?![가-힣])/g,
+        ' 주세요'
+      )
+      .replace(/(?<=[보신]고) (?=바랍니다)/g, '하시기 ')
+      // The south-west says 쓰덜 말고 for 쓰지 말고.
+      .replace(/(?<=[가하허쓰대오타])덜 (?=[마말])/g, '지 ')
+      .replace(/(?<=^| )([가-힣]+)[하허]고(?= \S+ (?:사이|새에|틈))/g, (_, noun: string) =>
+        withParticle(noun, '와')
+      )
+  )
+}
 
 /** Speech as phrases, without its fillers and stammered words. */
 export function phrasesOf(text: string): Phrase[] {

@@ -21,7 +21,7 @@ const isThing = (word: Word | undefined): boolean =>
   /^(?:body|material|state)$/.test(word?.category ?? '')
 
 /** 쌓아 두다 is to leave stacked, which 쌓다 alone does not say. */
-function writtenVerb({ noun, text, readings }: Phrase): Verb {
+export function writtenVerb({ noun, text, readings }: Phrase): Verb {
   const { verb } = readings[0]!
   const left = verb.bases.infinitive.some(
     (form) => text.startsWith(form) && /^ ?[놓놔놨두둬둔둘뒀둡]/.test(text.slice(form.length))
@@ -30,7 +30,7 @@ function writtenVerb({ noun, text, readings }: Phrase): Verb {
 }
 
 /** 하다 adds nothing after 청소, and nor does 들어가다 after 생산. */
-function isLight(phrase: Phrase, before: Word[], style: Style): boolean {
+export function isLight(phrase: Phrase, before: Word[], style: Style): boolean {
   const noun = before.findLast(({ content }) => content)
   if (!noun || !/^(?:[을를은는이가도만]|부터|까지)?$/.test(noun.particle) || /^\d/.test(noun.noun))
     return false
@@ -54,17 +54,21 @@ export function nounFor(phrase: Phrase, before: Word[], style: Style): VerbalNou
     : verbalNoun(phrase, before, sections)
 }
 
-const writeTersely = ({ noun, before }: VerbalNoun): string =>
+export const writeTersely = ({ noun, before }: VerbalNoun): string =>
   joined(writeNouns(before, true), noun)
 
 /** 잡으시고 and 잡고요 close an order of their own, where 잡고 may lean on what follows. */
 export const closesPolitely = (text: string): boolean =>
   /(?:(?<![마모적쑤])시[고구]|[요예유잉])$/.test(text)
 
-const isDuty = ({ required, text }: Phrase): boolean => required === true && text.includes('야')
+export const isDuty = ({ required, text }: Phrase): boolean =>
+  required === true && text.includes('야')
 
 /** Rain comes and wind blows, but a crew can be told to come, or to blow a whistle. */
 const ALSO_ACTIONS = /^(?:(?:나|들어|올라)?오|불|남)$/
+
+/** Endings that explain or report, and never ask. */
+const TELLING = /(?:거든|잖아|잖소|더라고?|[당니]께|.대|.네)[요유예]?$/
 
 /** Whether the speaker asks for the action, or only tells of it. */
 function isAsked(phrase: Phrase, before: Word[], style: Style): boolean {
@@ -76,6 +80,7 @@ function isAsked(phrase: Phrase, before: Word[], style: Style): boolean {
   const doable = sort === 'actions' || (style === 'order' && ALSO_ACTIONS.test(stem) && !subject)
   if (!doable || isDenial(before.at(-1)) || isThing(subject)) return false
   if (required) return true
+  if (ending === 'statement' && TELLING.test(text)) return false
   // With no full stop after it, 올라 may only lead on to the next verb.
   if (/^(?:because|but|if|although|during)$/.test(ending ?? '') || (ending === 'bare' && !mark))
     return false
@@ -107,88 +112,4 @@ export function finish(phrase: Phrase, before: Word[], style: Style): string {
     return joined(writeNouns(before, true), `${phrase.noun}${verb.stem}기`)
   if (isAsked(phrase, before, style)) return whole(`${verb.bases.future[0]} 것`)
   return whole(verb.bases.noun[0])
-}
-
-const AFTER_NOUN: Record<string, string> = {
-  when: '시',
-  if: '시',
-  before: '전',
-  after: '후',
-  during: '중',
-}
-
-/** Words a verb that leads on to another. */
-export function link(phrase: Phrase, before: Word[], later: Phrase[], style: Style): string {
-  const [next] = later
-  const { past } = phrase.readings[0]!
-  const verb = writtenVerb(phrase)
-  // In 갖다 놓다 and 들다 보면, 다 only joins the two verbs.
-  const joins =
-    phrase.text.endsWith('다') &&
-    (/^(?:보|하|놓|두|주)$/.test(verbStem(next)) ||
-      verb.stem === '갖' ||
-      (past && next?.readings[0]?.past))
-  const relation = joins ? '' : (phrase.sense ?? phrase.ending ?? '')
-  const named =
-    (phrase.category === 'activity' || !phrase.noun || relation !== 'if') &&
-    nounFor(phrase, before, style === 'task' ? style : 'order')
-  if (named && AFTER_NOUN[relation]) return `${writeTersely(named)} ${AFTER_NOUN[relation]}`
-
-  const { bases } = verb
-  const stem = past ? bases.past[0] : verb.stem
-  const open = past ? `${stem}으` : bases.open[0]
-  const setting =
-    style === 'cause' &&
-    !past &&
-    !phrase.text.includes('던') &&
-    !(
-      subjectOf(before) && later.some(({ ending, sense }) => ending === 'if' || sense === 'when')
-    ) &&
-    (verb.sort !== 'qualities' || (verb.stem === '있' && before.length === 0))
-  const standard: Record<string, string | false> = {
-    and: `${stem}고`,
-    // 배가 is far more often a noun than a dialect's 배어서.
-    so: !/(?:다가?|[는만])$|^[배자차새내]가$/.test(phrase.text) && `${bases.infinitive[0]}서`,
-    if: !phrase.text.endsWith('수록') && `${open}면`,
-    because: isDuty(phrase)
-      ? `${bases.infinitive[0]}야 하므로`
-      : style === 'cause'
-        ? `${bases.infinitive[0]}서`
-        : `${open}므로`,
-    during: !past ? `${stem}던 중` : style === 'cause' ? `${stem}을 때` : `${bases.done[0]} 후`,
-    while: `${open}면서`,
-    but: phrase.text.endsWith('지만')
-      ? `${open}나`
-      : setting
-        ? `${bases.future[0]} 때`
-        : `${stem}고`,
-    when: `${past ? `${stem}을` : bases.future[0]} 때`,
-    after: `${bases.done[0]} 후`,
-    before: `${stem}기 전에`,
-    // 받으신 is a polite 받은, but 대신 and 사실 are no verbs.
-    done: /(?:..|[하오쓰])신$/.test(phrase.text) && bases.done[0],
-    future: /(?:..|[하오쓰])실$/.test(phrase.text) && bases.future[0],
-    doing: !past && !phrase.text.includes(' ') && `${bases.present[0]}는`,
-    purpose: /^\S+(?:게|구로)$/.test(phrase.text) && `${stem}게`,
-    quotedOrder: /라[고꼬구]$/.test(phrase.text) && `${open}라고`,
-    not: phrase.text.endsWith('지도') && next?.sense === 'prohibited' && `${stem}거나`,
-    must: !past && `${bases.infinitive[0]}야`,
-    quote: /다니[까께]$/.test(phrase.text) && `${open}므로`,
-    question:
-      /(?:나|는가)$/.test(phrase.text) &&
-      /(?:보|확인|살피)$/.test(next?.noun || verbStem(next)) &&
-      `${past ? stem : bases.present[0]}는지`,
-  }
-  const form = standard[relation]
-  const spoken = phrase.text
-    .replace(/다가$/, '다')
-    .replace(/(?<=[다라])[꼬구]$/, '고')
-    .replace(/구로$/, '게')
-    .replace(/(?<= .+)으?시는$/, '는')
-  // 훈련 하므로 is one word.
-  const fused =
-    verbStem(phrase) === '하' && !before.at(-1)?.particle && isLight(phrase, before, 'order')
-  return [writeNouns(before, false), form ? phrase.noun + form : spoken]
-    .join(fused ? '' : ' ')
-    .trim()
 }

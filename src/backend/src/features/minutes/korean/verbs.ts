@@ -190,11 +190,18 @@ function dialectReading(word: string): Reading | undefined {
   return undefined
 }
 
+/** 망가뜨려요 and 으깨진다 end as only a verb in ㅣ does. */
+function stemInI(word: string): string | undefined {
+  const [, head, last] = /^(..+)(?=[려져겨혀쳐][요유서]$|[린진긴힌친]다$)(.)/.exec(word) ?? []
+  return head && last && head + `${jamo(last)[0]}${vowelOf('이')}`.normalize('NFC')
+}
+
 /** Reads a verb that is in no list, where its form leaves no doubt that it is one. */
 export function guessReading(word: string, beforeNegation: boolean): Reading | undefined {
   const formal = /^(.+)(?:니다|시다|니더)$/.exec(word)?.[1]
   const stem =
     UNMISTAKABLE.exec(word)?.[1] ??
+    stemInI(word) ??
     (beforeNegation ? /^(.+)지[는도]?$/.exec(word)?.[1] : undefined) ??
     (formal && finalOf(formal) === B ? withFinal(formal, '') : undefined)
   if (!stem || !/[가-힣]$/.test(stem)) return dialectReading(word)

@@ -50,6 +50,7 @@ const WRITTEN_PARTICLES: [RegExp, string][] = [
   [/한텐$/, '에게는'],
   [/에다가?$/, '에'],
   [/까정/, '까지'],
+  [/(?<=^것|.에서?)두$/, '도'],
   [/으루(?=[는도만]?$)/, '으로'],
   [/(?<=.(?:[은는도만로씩]|부터|까지|에서))요$/, ''],
 ]
@@ -64,6 +65,8 @@ function writeNoun({ text, noun, particle, known }: Word, bare: boolean): string
   return withLetters(WRITTEN_PARTICLES.reduce((said, [from, to]) => said.replace(from, to), word))
 }
 
+const NUMERAL = /^(?:몇|[몇수일이삼사오육칠팔구]*[십백천])$/
+
 /** Nouns as a form writes them. Before a verbal noun they lose their subject and object particles. */
 export function writeNouns(words: Word[], terse: boolean): string {
   return joined(
@@ -73,10 +76,15 @@ export function writeNouns(words: Word[], terse: boolean): string {
       if (terse && after.length === 0 && /^(?:다|많이)$/.test(text))
         return text === '다' ? '' : '다량'
       // Without its particle, a noun would read as one compound with the next: 안전대 케이지에.
-      const nextToVerb = after.every((later) => !later.particle)
+      const nextToVerb = after.every(
+        (later) => !later.particle && (later.known || /^[을를]$/.test(particle))
+      )
       const spare =
         /^[을를]$/.test(particle) || (known && /^[은는이가]$/.test(particle) && after.length < 2)
-      const written = writeNoun(word, terse && nextToVerb && spare && !/^[거것]$/.test(noun))
+      // After a number, 분 is a minute and 건 a case.
+      const written = NUMERAL.test(words[index - 1]?.text ?? '')
+        ? text
+        : writeNoun(word, terse && nextToVerb && spare && !/^[거것]$/.test(noun))
       return mark && !/^[은는]$/.test(particle) ? `${written},` : written
     })
   )
@@ -89,7 +97,6 @@ const SPEED = /시속|속도|서행|주행|과속/
 export function withUnits(text: string): string {
   const [weight, speed] = [WEIGHT.test(text), SPEED.test(text)]
   return text
-    .replace(/(?<=(?:^| )(?:몇|[몇수일이삼사오육칠팔구십]{2,})) 분/g, '분')
     .replace(/(?<=\d) ?킬로(?![와볼파헤칼뉴])/g, weight === speed ? '킬로' : weight ? 'kg' : 'km')
     .replace(
       /(?<=^| )([두세네]) (?:사람|분)(?=(?:[은이만]|씩|이서)? )/g,
