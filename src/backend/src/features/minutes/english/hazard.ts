@@ -34,7 +34,7 @@ const FRAMES: Rewrite[] = [
     /^(?:there(?:'s| is| are)|that's)(?: also)? (?!no\b|not\b|nothing|nobody|never|how|why|what|where|when)/i,
     '',
   ],
-  [/,? (?:and |so )?that's (?:an? )?(?=[\w-]+(?: [\w-]+){0,2}$)/i, ': '],
+  [/(?:, |,? (?:and|so) )that's (?:an? )?(?=[\w-]+(?: [\w-]+){0,2}$)/i, ': '],
   [/, (?:and )?that's (?:how|what|the|where|why) [^,.]*(?:one|worry|me)$/i, ''],
 ]
 
@@ -43,7 +43,7 @@ const MAY = "(?: could| can| might| may| will|'d| (?:is|are) (?:going|liable) to
 
 /** "Reach in and the ram crushes your arm" warns, and must not read as an order. */
 const WARNING: Rewrite = [
-  /(?<=^|\. )(\w+)( (?:an?|the|your|it|them|that|this|in|on|off|out|up|over|under|too|\w+ing)\b[^,.]*?),? and (?=(?:you|it|they|the [^,.]*?(?:\b(?:will|can|could)|s))\b)/gi,
+  /(?<=^|\. )(\w+)( (?:an?|the|your|it|them|that|this|in|on|off|out|up|over|under|too|one|\w+ing)\b[^,.]*?),? and (?=(?:you|it|they|the [^,.]*?(?:\b(?:will|can|could)|s))\b)/gi,
   (whole, word, rest) => {
     const verb = word.toLowerCase()
     const orders = isVerb(verb) && englishVerbs().get(stemmer(verb))?.sort === 'actions'
@@ -61,7 +61,10 @@ const RISKS: Rewrite[] = [
   WARNING,
   [
     /(?<=^|[,.] |\bso )if you (?!do not|have)(\w+)([^,.]*?),? (?<!and |or |when |while )(?=you (?!will not|do not|cannot)\w)/gi,
-    (whole, verb, rest) => (isVerb(verb) ? `${gerunds(verb, rest)}: ` : whole),
+    (whole, verb, rest) =>
+      isVerb(verb) && !/ (?:and|or) (?:an?|the|it) /.test(rest)
+        ? `${gerunds(verb, rest)}: `
+        : whole,
   ],
   [opening(`(?:${ANYONE}${MAY}|it is (?:very )?easy to) (\\w+)([^,.]*)`), asRisk],
   [
@@ -69,7 +72,16 @@ const RISKS: Rewrite[] = [
     (whole, verb, rest) =>
       namesHarm(whole) ? asRisk(whole, verb, rest.replace(' their ', ' ')) : whole,
   ],
-  [/\brisk of ending up with /g, 'risk of '],
+  [/\brisk of (?:ending up with |being (?=\w+ing ))/g, 'risk of '],
+  [
+    /(?<=: |\b(?:and|so) )you have ((?:an? )?[\w-]+(?: [\w-]+)?)/g,
+    (whole, harm) =>
+      namesHarm(harm) && !/^(?:to|no|not)\b/.test(harm) ? `risk of ${harm}` : whole,
+  ],
+  [
+    /\bgive(s?) you ((?:an? )?[\w-]+(?: [\w-]+)?)/g,
+    (whole, s, harm) => (namesHarm(harm) ? `cause${s} ${harm}` : whole),
+  ],
   [/(?:, |,? (?:(?:and|so|then) )+)(?=risk of)/g, ': '],
   [/, so (?=\w+ing\b[^,.]*: )/g, '. '],
   ...AS_GERUND,
@@ -91,7 +103,7 @@ const IMPERSONAL: Rewrite[] = [
 
 /** A line that still has "you" or "we" as a subject reads better as it was said. */
 const PERSONAL =
-  /(?:^|[,.:] |\b(?:and|so|if|when|until|before|where|once|that|most of|some of|is|down) )you\b|\b(?:we|I)\b/i
+  /(?:^|[,.:] |\b(?:and|so|if|when|until|before|where|once|that|most of|some of|is|down) )you\b|\b(?:we|I|you'd)\b/i
 
 export function hazardLine(text: string): string {
   const line = rewrite(writtenOut(rewrite(withoutFillers(text), FRAMES)), RISKS)

@@ -13,6 +13,8 @@ test.each([
     'The acid can splash in your eyes when you pour it.',
     'Acid can splash in the eyes when pouring it',
   ],
+  ['Wet cement will give you a chemical burn.', 'Wet cement can cause a chemical burn'],
+  ['The noise is gonna wreck your hearing.', 'Noise can damage the hearing'],
   ["There's no rail on the landing.", 'There is no rail on the landing'],
   ["The sheets won't hold you.", 'Sheets will not hold workers'],
 ])('a hazard: %s', (said, line) => {

@@ -1,5 +1,5 @@
 import { stemmer } from 'stemmer'
-import { once, readLists } from '../dataFiles'
+import { listItems, once, readLists, readSections } from '../dataFiles'
 import { anyOf, englishVerbs } from './words'
 
 export type Rewrite = [RegExp, string | ((whole: string, ...groups: string[]) => string)]
@@ -65,17 +65,24 @@ const WRITTEN_OUT: Rewrite[] = [
   ],
   [/'s (?=\w+ing\b)/g, ' is '],
   [/(?<=^|, not )them (?=\w+(?: \w+)?s\b)/gi, ''],
-  [/\bgonna\b/gi, 'going to'],
-  [/\bgotta\b/gi, 'have to'],
-  [/\btill\b/g, 'until'],
-  [/\b(?:ye|yous|youse|y'all|you guys|you lot)\b/gi, 'you'],
-  [/\bfolks?\b/gi, 'people'],
+  [/(?<!\b(?:the|a|your) )\btill\b/g, 'until'],
   [/\b(?:right|straight) away\b(?! from)/g, 'at once'],
   [/\bthe whole time(?=[,.]|$)/g, 'at all times'],
   [/(?<=\b(?:is|are) )(?:real|dead|awful|mighty) (?=\w+y\b|hot|cold|close|tight)/g, ''],
 ]
 
-export const writtenOut = (text: string): string => rewrite(text, WRITTEN_OUT)
+const writtenWords = once(() =>
+  readSections('wording/en.txt').flatMap(({ lines }) =>
+    lines.map((line): Rewrite => {
+      const [written = '', ...spoken] = listItems(line.replace('=', ','))
+      // After an article it is a noun, and means something else: a wreck, the squash.
+      return [new RegExp(`(?<!\\b(?:an?|the) )\\b${anyOf(spoken)}\\b`, 'gi'), written]
+    })
+  )
+)
+
+export const writtenOut = (text: string): string =>
+  rewrite(text, [...WRITTEN_OUT, ...writtenWords()])
 
 export function sentenceCase(text: string): string {
   return withoutFillers(writtenOut(text)).replace(/(?<=^|[.?] )[a-z]/g, (letter) =>

@@ -50,6 +50,8 @@ function standardForm(
   const [stem] = past ? bases.past : bases.stem
   const open = past ? `${stem}으` : bases.open[0]
   const [infinitive] = bases.infinitive
+  // A document writes 하여 and 되어 for 해서 and 돼서.
+  const so = `${infinitive}서`.replace(/해서$/, '하여').replace(/돼서$/, '되어')
   const when = `${past ? `${stem}을` : bases.future[0]} 때`
 
   switch (phrase.sense ?? phrase.ending) {
@@ -57,12 +59,12 @@ function standardForm(
       return `${stem}고`
     case 'so':
       // 배가 is far more often a noun than a dialect's 배어서.
-      return !/(?:다가?|[는만])$|^[배자차새내]가$/.test(text) && `${infinitive}서`
+      return !/(?:다가?|[는만])$|^[배자차새내]가$/.test(text) && so
     case 'if':
       return !text.endsWith('수록') && `${open}면`
     case 'because':
       if (isDuty(phrase)) return `${infinitive}야 하므로`
-      return style === 'cause' ? `${infinitive}서` : `${open}므로`
+      return style === 'cause' ? so : `${open}므로`
     case 'during':
       if (!past) return `${stem}던 중`
       return style === 'cause' ? when : `${bases.done[0]} 후`
