@@ -62,9 +62,8 @@ const writer = createMinutesWriter(settings)
 async function hear(file: string): Promise<HeardSentence[]> {
   if (extname(file).toLowerCase() === '.txt')
     return sentencesOf(await readFile(file, 'utf8'), language)
-  // The models load while the file is decoded: an empty form loads only this language's.
-  // If one cannot, using it says why.
-  void Promise.allSettled([speech.prepare(), writer.write({ type, language, sentences: [] })])
+  // The models load while the file is decoded. If one cannot, using it says why.
+  void Promise.allSettled([speech.prepare(), writer.prepare([language])])
   const sentences: HeardSentence[] = []
   for await (const stretch of speech.transcribe({
     file,

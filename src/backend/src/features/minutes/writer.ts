@@ -18,7 +18,7 @@ export interface MinutesRequest {
 
 export interface MinutesWriter {
   /** Does the slow part of starting now, so that the first form is as quick as the rest. */
-  prepare(): Promise<void>
+  prepare(languages?: readonly Language[]): Promise<void>
   /** Rejects with a `MinutesError`, or with the signal's reason when it is aborted. */
   write(request: MinutesRequest): Promise<MinutesDraft>
 }

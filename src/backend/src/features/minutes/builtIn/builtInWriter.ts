@@ -11,8 +11,8 @@ const REHEARSALS = {
 }
 
 export const builtInWriter: MinutesWriter = {
-  async prepare() {
-    for (const language of LANGUAGES) {
+  async prepare(languages = LANGUAGES) {
+    for (const language of languages) {
       const sentences = sentencesOf(REHEARSALS[language], language)
       draftOf(await modelsOf(language), { type: 'tbm', language, sentences })
     }
