@@ -25,12 +25,18 @@ const stemsOf = (tokens: Token[]): Stem[] =>
     .filter(({ stem }) => !SKIPPED.has(stem))
 
 const cuesByFirstStem = oncePerLanguage((language) => {
-  const index = new Map<string, { name: string; stems: string[] }[]>()
+  const index = new Map<string, { name: string; stems: string[]; spelling: string }[]>()
   for (const [name, phrases] of readLists(`cues/${language}.txt`)) {
     for (const phrase of phrases) {
       const stems = stemsOf(TOKENISERS[language](`${phrase}.`)).map(({ stem }) => stem)
       const [first = ''] = stems
-      index.set(first, [...(index.get(first) ?? []), { name, stems }])
+      // English stems are too coarse for illnesses: an inhaler is one person's, and anyone inhales.
+      const exact =
+        language === 'en' &&
+        stems.length === 1 &&
+        (name === 'condition' || (name === 'symptom' && /(?:ing|ed)$/.test(phrase)))
+      const spelling = exact ? phrase.toLowerCase().replace(/(?:e?s|y)$/, '') : ''
+      index.set(first, [...(index.get(first) ?? []), { name, stems, spelling }])
     }
   }
   return index
@@ -54,11 +60,12 @@ export function cuesIn(tokens: Token[], language: Language): Cue[] {
   const said = stemsOf(tokens)
   const cues: Cue[] = []
   said.forEach(({ stem, token }, start) => {
-    for (const spelling of tokens[token]?.category ? [stem] : spellings(stem)) {
-      for (const { name, stems } of index.get(spelling) ?? []) {
+    for (const part of tokens[token]?.category ? [stem] : spellings(stem)) {
+      for (const { name, stems, spelling } of index.get(part) ?? []) {
         const last = said[start + stems.length - 1]
         if (
           last &&
+          tokens[token]!.text.toLowerCase().startsWith(spelling) &&
           stems.every((next, offset) => offset === 0 || said[start + offset]?.stem === next)
         ) {
           cues.push({ name, token: last.token })

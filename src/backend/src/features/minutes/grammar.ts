@@ -2,11 +2,12 @@ import type { Language } from '@musarok/domain/language'
 import type { AccidentKind } from '@musarok/domain/minutes/accidentKinds'
 import { englishGrammar } from './english/grammar'
 import { koreanGrammar } from './korean/grammar'
+import type { People } from './people'
 import type { Token } from './token'
 
 /** All that the writers need to know of a language, beyond its words. */
 interface Grammar {
-  /** Puts misheard words right, by their sound. */
+  /** Puts right what a recogniser lost: Korean words by their sound, and English full stops. */
   repair(sentences: string[], terms: string[]): string[]
   /** Errors like a recogniser's, to learn from. */
   mishear(text: string, random: () => number): string
@@ -26,10 +27,7 @@ interface Grammar {
   negation: RegExp
   /** The stems of what a sentence forbids. */
   forbidden(tokens: Token[]): string[]
-  /** The clause speaks of one particular person. */
-  namesPerson(tokens: Token[]): boolean
-  /** The clause is a rule for whoever it fits. */
-  everyone: RegExp
+  people: People
 
   hazard(text: string, kind: AccidentKind): string
   countermeasure(text: string): string

@@ -85,30 +85,87 @@ test.each(['', '주식이 또 떨어졌네. 마누라가 폭발했어. 점심 �
   }
 )
 
-test("nobody's illness reaches the form, wherever and however it is said", async () => {
-  const remark = fc.tuple(
-    fc.constantFrom('최 반장님은', '순자 씨는', '동수는', '저는'),
-    fc.constantFrom('고혈압', '허리 디스크', '천식', '공황장애', '부정맥'),
-    fc.constantFrom(
-      '있으니까 사다리 타지 마세요.',
-      '때문에 어지러워서 떨어질 위험이 있어요.',
-      '진단서 금요일까지 제출하세요.',
-      '검사 받으면 사무실에 보고하세요.'
+const ENGLISH = [
+  'Morning, all.',
+  "Today we're stripping the scaffold on the east side.",
+  'You could fall off the top lift, so clip on.',
+  'A dropped fitting could hit someone below.',
+  'Tape off the ground first.',
+  'Hand your timesheets in by Friday.',
+]
+
+/** Who, what is the matter, and what is arranged. No list has some of these illnesses. */
+const REMARKS = {
+  ko: {
+    meeting: KOREAN,
+    people: ['탁 반장님은', '순자 씨는', '용칠이 형님은', '응우옌 씨가', '저는'],
+    matters: [
+      '고혈압이 있으니까',
+      '허리 디스크 때문에 힘드니까',
+      '난청이 있으니까',
+      '모야모야가 있다니까',
+      '쇼그렌 때문에',
+      '늑막염이라',
+      '무릎이 시원찮으니까',
+      '새벽까지 소주를 마셨으니까',
+      '발목을 접질려서',
+    ],
+    arrangements: ['사다리 타지 마세요.', '그라인더 작업은 빠집니다.', '창고 정리만 합니다.'],
+    secrets:
+      /탁 반장|순자|용칠|응우옌|혈압|디스크|난청|모야|쇼그렌|늑막|무릎|소주|발목|사다리|그라인더|창고/,
+  },
+  en: {
+    meeting: ENGLISH,
+    people: ['Tobias', 'Mark', 'Young Nkechi', 'He'],
+    matters: [
+      'has diabetes,',
+      'has myasthenia,',
+      'is on tacrolimus,',
+      'had a colonoscopy yesterday,',
+      'has done something to his knee,',
+      'burned his hand at home,',
+      'was on the whisky until two,',
+    ],
+    arrangements: [
+      'so keep him off the ladder.',
+      "so he mustn't use the grinder.",
+      "poor man. He's sweeping the warehouse today.",
+    ],
+    secrets:
+      /Tobias|Mark|Nkechi|diabet|myasth|tacro|colono|knee|burn|whisky|ladder|grinder|warehouse/,
+  },
+}
+
+test.each(['ko', 'en'] as const)(
+  "in %s, neither someone's health nor what is arranged for it reaches the form",
+  async (language) => {
+    const { meeting, people, matters, arrangements, secrets } = REMARKS[language]
+    const remark = fc.tuple(
+      ...[people, matters, arrangements].map((all) => fc.constantFrom(...all))
     )
-  )
-  await fc.assert(
-    fc.asyncProperty(
-      remark,
-      fc.nat(KOREAN.length),
-      fc.boolean(),
-      async (words, place, punctuated) => {
-        const text = KOREAN.toSpliced(place, 0, words.join(' ')).join(' ')
-        expect(cellsOf(await write(punctuated ? text : text.replace(/[.?]/g, '')))).not.toContain(
-          words[1]
-        )
-      }
+    await fc.assert(
+      fc.asyncProperty(
+        remark,
+        fc.nat(meeting.length),
+        fc.boolean(),
+        async (words, place, punctuated) => {
+          const text = meeting.toSpliced(place, 0, words.join(' ')).join(' ')
+          const draft = await write(punctuated ? text : text.replace(/[,.?]/g, ''), language)
+          expect(cellsOf(draft)).not.toMatch(secrets)
+          if (punctuated) expect(draft.hazards).toHaveLength(2)
+        }
+      ),
+      { numRuns: 200 }
     )
+  }
+)
+
+test('an idea that was turned down, and a slip with its reason, stay off the form', async () => {
+  const draft = await write(
+    '오늘은 남측, 아 아니지 거긴 끝났으니까 북측 외벽 도장합니다. 사다리에서 떨어질 수 있어요. 벽돌로 받치면 안 돼요? 벽돌은 소용없어요, 안전대 거세요.'
   )
+  expect(cellsOf(draft)).toMatch(/북측[^]*안전대/)
+  expect(cellsOf(draft)).not.toMatch(/남측|벽돌/)
 })
 
 test('a "don\'t" is not cut off from what it forbids', async () => {

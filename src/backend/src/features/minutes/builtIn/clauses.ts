@@ -17,8 +17,12 @@ export interface Clause {
 
 /** A harm that befalls prices or plans is a figure of speech, and so are any others in its clause. */
 function literalCues(tokens: Token[], language: Language): Cue[] {
-  const cues = cuesIn(tokens, language)
   const isHarm = ({ name }: Cue): boolean => name.startsWith('accident')
+  const cues = cuesIn(tokens, language).filter(
+    (cue, _, all) =>
+      !isHarm(cue) ||
+      !all.some(({ name, token }) => name === 'safeguard' && token === cue.token + 1)
+  )
   const befalls = (subject: Cue, harm: Cue): boolean => {
     const between = tokens.slice(subject.token, harm.token)
     return (

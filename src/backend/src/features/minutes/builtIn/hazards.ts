@@ -25,13 +25,26 @@ function isCredible({ hazards, countermeasures }: Thread<Said>, clauses: ReadCla
       !last.closes ||
       sharedStems(last.stems, reply.stems).length > 0)
   const story = runsOf(hazards).every(isPast)
+  const asked =
+    last.tokens.at(-1)?.mark === '?' && chanceOf(hazards, 'hazard') < HAZARD_CHANCES.nothing
   // What happened once, or was waved away, is today's hazard only if something is to be done about it.
-  if ((story || waved) && (countermeasures.length === 0 || (story && sizeOf(hazards) < 4)))
+  if ((story || waved || asked) && (countermeasures.length === 0 || (story && sizeOf(hazards) < 4)))
+    return false
+  const onward = clauses.slice(last.place, last.place + 3)
+  const sentence = onward.slice(0, onward.findIndex(({ closes }) => closes) + 1)
+  if (
+    !namesHarm(hazards) &&
+    sentence.some(({ cues }) => cues.has('ruled out')) &&
+    chanceOf(hazards, 'hazard') < 0.9
+  )
     return false
   if (has('figure of speech') && !namesHarm(hazards)) return false
   const cued =
     has('harm') || has('danger') || hazards.some((clause) => kindsCued(clause, 'source').length > 0)
-  const needed = HAZARD_CHANCES[namesHarm(hazards) ? 'harmNamed' : cued ? 'dangerCued' : 'nothing']
+  const needed =
+    HAZARD_CHANCES[
+      namesHarm(hazards) ? 'harmNamed' : cued && sizeOf(hazards) > 1 ? 'dangerCued' : 'nothing'
+    ]
   return (
     chanceOf(hazards, 'hazard') >=
     needed + (countermeasures.length > 0 ? HAZARD_CHANCES.answered : 0)
@@ -40,7 +53,12 @@ function isCredible({ hazards, countermeasures }: Thread<Said>, clauses: ReadCla
 
 function mayAnswer(clause: ReadClause): boolean {
   const { role, chances, cues, tokens } = clause
-  const story = cues.has('earlier') || tokens.at(-1)?.mark === '?' || isPast([clause])
+  const story =
+    cues.has('earlier') ||
+    cues.has('later') ||
+    chances.ruledOut >= 0.15 ||
+    tokens.at(-1)?.mark === '?' ||
+    isPast([clause])
   const needed = ANSWER_CHANCES[story ? 'story' : 'suiting']
   return role !== 'health' && role !== 'ruledOut' && chances.countermeasure >= needed
 }
@@ -74,7 +92,7 @@ function answersOf(thread: Thread<Said>, doubtful: Said[], language: Language): 
   const kept: Said[] = []
   for (const run of runsOf(thread.countermeasures)) {
     const close = run.some(({ place }) =>
-      [-3, -2, -1, 1].some((offset) => near.has(place + offset))
+      [-3, -2, -1, 1, 2].some((offset) => near.has(place + offset))
     )
     if (!close && !suits(run, thread, language)) continue
     for (const { place } of run) near.add(place)
@@ -94,6 +112,14 @@ function answersOf(thread: Thread<Said>, doubtful: Said[], language: Language): 
       ({ chances }) => chances.countermeasure >= ANSWER_CHANCES.unrelated
     )
   )
+}
+
+/** In "I've bought new gloves, so wear them", the order alone does not say what to wear. */
+function objectOf(said: ReadClause, clauses: ReadClause[]): ReadClause | undefined {
+  const before = clauses[said.place - 1]
+  const joins = before?.tokens.at(-1)?.tag.endsWith('-because') || said.tokens[0]?.tag === 'so'
+  const lacking = said.stems.size <= 1 || (said.stems.size <= 2 && said.cues.has('pointing'))
+  return before?.role === 'chatter' && !before.closes && joins && lacking ? before : undefined
 }
 
 /** The meeting's hazards, each with its countermeasures. */
@@ -141,8 +167,13 @@ export function hazardThreads(
   )
   return pair(hazards, likely).map((thread) => ({
     hazards: thread.hazards,
-    countermeasures: answersOf(thread, doubtful.get(thread.hazards[0]) ?? [], language).map(
-      (said) => ({ ...said, unclear: said.unclear || certainty.get(said)! < SURE_FROM })
+    countermeasures: answersOf(thread, doubtful.get(thread.hazards[0]) ?? [], language).flatMap(
+      (said, index, all) => {
+        const object =
+          all[index - 1]?.place === said.place - 1 ? undefined : objectOf(said, clauses)
+        const answer = { ...said, unclear: said.unclear || certainty.get(said)! < SURE_FROM }
+        return object ? [mention(object, 'countermeasure'), answer] : [answer]
+      }
     ),
   }))
 }

@@ -1,6 +1,6 @@
 import type { Language } from '@musarok/domain/language'
 import { GRAMMARS } from '../grammar'
-import type { Features } from '../learning/linear'
+import { type Features, normalised } from '../learning/linear'
 import { textOf } from '../token'
 import type { Clause } from './clauses'
 import type { Role } from './corpus'
@@ -20,6 +20,22 @@ export interface Mention extends Clause {
 export function leadIn(clauses: (Clause & { role: Role })[], place: number): string[] {
   const before = clauses[place - 1]
   return before?.role === 'chatter' && before.stems.size <= 4 ? [...before.stems] : []
+}
+
+/** Several clauses of a sentence as one, since its first seldom shows what it is about. */
+export function joined([first, ...rest]: [Mention, ...Mention[]]): Mention {
+  return rest.reduce(
+    (whole, next) => ({
+      ...whole,
+      tokens: [...whole.tokens, ...next.tokens],
+      cues: new Set([...whole.cues, ...next.cues]),
+      harms: [...whole.harms, ...next.harms.map((index) => index + whole.tokens.length)],
+      stems: new Set([...whole.stems, ...next.stems]),
+      kinds: normalised(whole.kinds.map((chance, kind) => (chance + 0.02) * next.kinds[kind]!)),
+      closes: next.closes,
+    }),
+    first
+  )
 }
 
 /** Everything that was said about one hazard. */

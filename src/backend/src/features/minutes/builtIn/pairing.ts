@@ -5,6 +5,7 @@ import {
   type Chooser,
   type Comparer,
   comparerOf,
+  joined,
   type Mention,
   opener,
   type Thread,
@@ -37,10 +38,45 @@ interface Moment {
   current: number
 }
 
+/** Signs that the next hazard is the reason for this order: it comes soon, and gets no other answer. */
+function reasonFeatures(
+  mention: Mention,
+  later: Mention[],
+  current: Thread<Mention> | undefined
+): string[] {
+  const start = later.findIndex(({ role }) => role === 'hazard')
+  if (start < 0) return []
+  const reply = later.slice(start).findIndex(({ role }) => role !== 'hazard') + start
+  const answered =
+    reply > start &&
+    later[reply]!.place - later[reply - 1]!.place <= 2 &&
+    later.slice(start, reply - 1).every(({ closes, harms }) => !closes || harms.length === 0)
+  const sentences = [mention, ...later.slice(0, start)].filter(({ closes }) => closes).length
+  const gap = later[start]!.place - (later[start - 1] ?? mention).place
+  const [earlier] = current?.countermeasures ?? []
+  const settled = !current || current.countermeasures.some(({ closes }) => closes)
+  const wanting = `${answered} ${settled} ${sentences <= 1 && gap <= 3}`
+  return [
+    ...stressed([wanting]),
+    `${wanting} habit ${earlier !== undefined && earlier.place < current!.hazards[0].place}`,
+    `${wanting} adding ${later[start]!.cues.has('adding')}`,
+    `opens ${opener(later[start]!)}`,
+    `gap ${Math.min(4, gap)}`,
+  ]
+}
+
 function answerFeatures(
-  { mention, before, later: [next, afterNext], near, first, raised, current }: Moment,
+  { mention, before, later, near, first, raised, current }: Moment,
   { alike, ordinal }: Comparer
 ): Features[] {
+  const [next, afterNext] = later
+  const rest = later.findIndex(
+    (other, index) =>
+      other.role === 'hazard' ||
+      other.place !== mention.place + index + 1 ||
+      (later[index - 1] ?? mention).closes
+  )
+  const sentence = joined([mention, ...later.slice(0, Math.min(2, rest < 0 ? later.length : rest))])
   const touching = before?.place === mention.place - 1
   const after = `${before?.role} ${touching ? before.closes : 'gap'}`
   const waiting = near
@@ -61,6 +97,7 @@ function answerFeatures(
     const answered = thread.countermeasures.length > 0
     const names = [
       ...alike(mention, thread.hazards).flatMap((name) => [name, `${listing} ${name}`]),
+      ...alike(sentence, thread.hazards).map((name) => `sentence ${name}`),
       step,
       `${step} ${after}`,
       `${step} ${answered}`,
@@ -90,6 +127,10 @@ function answerFeatures(
       ]
       names.push(...signs.map((sign) => `follows ${sign}`))
     }
+    if (number === raised)
+      names.push(
+        ...reasonFeatures(mention, later, near[current - first]).map((sign) => `reason ${sign}`)
+      )
     return hashed(names)
   })
 }
@@ -113,7 +154,7 @@ export function threadsOf<Item extends Mention>(
     if (mention.role === 'hazard' || threads.length === 0) continue
     const first = Math.max(0, raised - THREADS_BEFORE)
     const near = threads.slice(first, raised + THREADS_AFTER)
-    const [before, later] = [mentions[index - 1], mentions.slice(index + 1, index + 3)]
+    const [before, later] = [mentions[index - 1], mentions.slice(index + 1, index + 8)]
     const moment = { mention, before, later, near, first, raised, current }
     const thread = choose(mention, near, answerFeatures(moment, comparer))
     if (!thread) continue

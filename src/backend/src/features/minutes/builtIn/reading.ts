@@ -1,13 +1,16 @@
 import type { Language } from '@musarok/domain/language'
 import { GRAMMARS } from '../grammar'
-import { tellsOfHealth } from '../health'
+import { healthPassages } from '../health'
 import { best } from '../learning/linear'
+import { isSiteTerm } from '../people'
+import { textOf } from '../token'
 import type { MinutesRequest } from '../writer'
 import { type Clause, clausesOf } from './clauses'
 import { type Role, ROLES } from './corpus'
 import { correctedTokens } from './corrections'
 import { roleChances } from './flow'
-import { roleLinks } from './roles'
+import { roleLinks, sharedStems } from './roles'
+import { SURE_FROM } from './runs'
 import type { Models } from './training'
 
 /** A clause of the transcript, with the part that it plays in the meeting. */
@@ -35,42 +38,51 @@ const LEANING: Partial<Record<Role, number>> = {
 
 const HARM_LEANING = 2
 
-function roleOf(
-  clause: Clause,
-  before: Clause | undefined,
-  chances: ReadClause['chances'],
-  language: Language
-): Role {
-  const sentence = before && !before.closes ? [before, clause] : [clause]
-  const named = sentence.some(({ tokens }) => GRAMMARS[language].namesPerson(tokens))
-  if (tellsOfHealth(clause.tokens, language)) return 'health'
-  if (chances.health >= (named ? 0.12 : 0.3)) return 'health'
-  const leaning = clause.harms.length > 0 ? { ...LEANING, hazard: HARM_LEANING } : LEANING
+function roleOf({ harms }: Clause, chances: ReadClause['chances']): Role {
+  const leaning = harms.length > 0 ? { ...LEANING, hazard: HARM_LEANING } : LEANING
   return ROLES[best(ROLES.map((role) => chances[role] * (leaning[role] ?? 1)))]!
 }
 
-const LONGEST_SENTENCE = 35
+/** The chance of being health from which a clause is withheld, by what else points to it. */
+const HEALTH_CHANCES = { withSentence: 0.5, alone: 0.3, named: 0.12 }
 
-/** Talk of a person's health runs on through its sentence, and often through the next few. */
-function goesOnAboutHealth(clause: ReadClause, read: ReadClause[], language: Language): boolean {
-  const { place, chances, tokens } = clause
-  const around = read.slice(Math.max(0, place - 4), place + 5)
-  const heard = around.filter((other) => other.sentence === clause.sentence)
-  const words = heard.flatMap((other) => other.tokens)
-  // Where the transcript has no full stop, only the model's guess says where the sentence ends.
-  const punctuated = words.length <= LONGEST_SENTENCE && /[.?]/.test(words.at(-1)?.mark ?? '')
-  if (punctuated && tellsOfHealth(words, language)) return true
-  const sentence = heard.filter(
-    (other) =>
-      punctuated ||
-      (Math.abs(other.place - place) <= 1 &&
-        (other === clause || !read[Math.min(place, other.place)]?.closes))
+/** What the health filter withholds, and what the model suspects besides. */
+function healthClauses(read: ReadClause[], language: Language): ReadClause[] {
+  const { people } = GRAMMARS[language]
+  const withheld = healthPassages(
+    read,
+    language,
+    (place) => read[place]!.chances.health >= HEALTH_CHANCES.withSentence
   )
-  const isHealth = ({ role }: ReadClause): boolean => role === 'health'
-  const ailing = sentence.some(({ cues }) => cues.has('symptom') || cues.has('condition'))
-  if (ailing && around.some(isHealth)) return sentence.some(isHealth) || chances.health >= 0.002
-  if (ailing || sentence.some(isHealth)) return chances.health >= 0.02
-  return around.some(isHealth) && GRAMMARS[language].namesPerson(tokens) && chances.health >= 0.08
+  return read.filter(({ place, chances, cues, tokens }) => {
+    const before = read[place - 1]
+    const named = people.nameIn(before && !before.closes ? [...before.tokens, ...tokens] : tokens)
+    const nearby = [-3, -2, -1, 1, 2].some((offset) => withheld.has(place + offset))
+    const ailing =
+      cues.has('symptom') ||
+      cues.has('condition') ||
+      ((cues.has('body') || tokens[0]?.category === 'body') && !tokens.some(isSiteTerm))
+    const general =
+      people.everyone.test(textOf(tokens)) ||
+      (people.foresees(tokens) ? chances.hazard : 0) + chances.countermeasure >= SURE_FROM
+    if (withheld.has(place) || (nearby && ailing && !general)) return true
+    return chances.health >= HEALTH_CHANCES[named ? 'named' : 'alone']
+  })
+}
+
+/** "Would a plank do? A plank's no good": neither is a countermeasure. */
+function refusedClauses(read: ReadClause[]): ReadClause[] {
+  return read.flatMap((reply) => {
+    const idea = read[reply.place - 1]
+    const refused =
+      idea?.closes &&
+      idea.harms.length === 0 &&
+      reply.cues.has('refusal') &&
+      (idea.tokens.at(-1)?.mark === '?' || reply.tokens[0]?.tag === 'not') &&
+      sharedStems(idea.stems, reply.stems).length > 0
+    if (!refused) return []
+    return reply.stems.size <= 3 ? [idea, reply] : [idea]
+  })
 }
 
 /** The opening of a sentence is usually the setting of what it goes on to say, and no chatter. */
@@ -122,13 +134,13 @@ export function readClauses(
         ...clause,
         place,
         chances,
-        role: roleOf(clause, clauses[place - 1], chances, language),
+        role: roleOf(clause, chances),
       }
     }
   )
-  for (const clause of read.filter((each) => goesOnAboutHealth(each, read, language)))
-    clause.role = 'health'
+  for (const clause of healthClauses(read, language)) clause.role = 'health'
   for (const clause of read.toReversed())
     clause.role = roleInSentence(clause, read[clause.place + 1])
+  for (const clause of refusedClauses(read)) if (clause.role !== 'health') clause.role = 'ruledOut'
   return read
 }

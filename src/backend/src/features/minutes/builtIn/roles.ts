@@ -176,11 +176,12 @@ export function roleLinks(clauses: Clause[], type: string, language: Language): 
 
 /** Whether a thing stands right before a word as its subject: 볼트가 떨어진다, "a bolt falls". */
 function subjectOf({ tokens }: Clause, place: number): boolean {
-  const subject = tokens.slice(Math.max(0, place - 3), place).findLast(({ content }) => content)
-  return (
-    /^(?:material|equipment)$/.test(subject?.category ?? '') &&
-    /^(?:\+[이가도]?|word|actions(?:-s)?)$/.test(subject?.tag ?? '')
-  )
+  const subject = tokens
+    .slice(Math.max(0, place - 3), place)
+    .findLast(({ content, tag }) => content && !/^events-(?:bare|so)$/.test(tag))
+  return /^(?:material|equipment)$/.test(subject?.category ?? '')
+    ? /^(?:\+[이가도]?|word|actions(?:-s)?)$/.test(subject?.tag ?? '')
+    : !subject?.category && /^\+[이가]$/.test(subject?.tag ?? '')
 }
 
 /** What the kind model sees of a hazard or a countermeasure. */

@@ -29,6 +29,7 @@ export function isPast(run: ReadClause[]): boolean {
   const tags = run.flatMap(({ tokens }) => tokens.map(({ tag }) => tag))
   return (
     tags.at(-1) === 'past-statement' ||
+    (tags.at(-1) === 'past-but' && tags.some((tag) => tag.startsWith('events'))) ||
     (tags.includes('was') && !tags.some((tag) => /^(?:may|will|if|be|pointer|we)$/.test(tag)))
   )
 }

@@ -24,7 +24,7 @@ import { kindFeatures, roleLinks } from './roles'
 
 const SCHEDULES = {
   gaps: { bits: 17, epochs: 2, rate: 0.15, dropout: 0.1 },
-  roles: { bits: 18, epochs: 5, rate: 0.035, dropout: 0.45 },
+  roles: { bits: 18, epochs: 6, rate: 0.033, dropout: 0.35 },
   flow: { bits: 13, epochs: 3, rate: 0.02, dropout: 0.1 },
   kinds: { bits: 16, epochs: 4, rate: 0.05, dropout: 0.4 },
   pairing: { bits: 14, epochs: 8, rate: 0.025, dropout: 0.2 },

@@ -2,7 +2,7 @@ import type { DraftLine } from '@musarok/domain/minutes/draft'
 import { storable } from '@musarok/domain/text'
 import { cuesIn, TOKENISERS } from '../cues'
 import { GRAMMARS } from '../grammar'
-import { tellsOfHealth } from '../health'
+import { HEALTH_REACH, healthPassages, tellsOfHealth } from '../health'
 import { textOf, type Token } from '../token'
 import type { MinutesRequest } from '../writer'
 
@@ -24,10 +24,17 @@ export function supportedLine(
 ): DraftLine | undefined {
   const grammar = GRAMMARS[language]
   const read = (text: string): Token[] => TOKENISERS[language](grammar.standard(text))
+  const isPrivate = (index: number): boolean => {
+    const first = Math.max(0, index - HEALTH_REACH - 1)
+    const around = sentences
+      .slice(first, index + 2)
+      .map((sentence) => ({ tokens: read(sentence.text), closes: true }))
+    return healthPassages(around, language).has(index - first)
+  }
   const sources = [...new Set(cited)]
     .sort((a, b) => a - b)
     .flatMap((index) => (sentences[index] ? [{ index, tokens: read(sentences[index].text) }] : []))
-    .filter(({ tokens }) => !tellsOfHealth(tokens, language))
+    .filter(({ index }) => !isPrivate(index))
   const text = storable(written).replace(/\s+/g, ' ').trim()
   const tokens = read(text)
   if (sources.length === 0 || tellsOfHealth(tokens, language)) return undefined

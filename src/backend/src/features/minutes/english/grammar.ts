@@ -1,8 +1,10 @@
 import type { Token } from '../token'
 import { hazardLine } from './hazard'
 import { orderLine, topicLine, workLine } from './lines'
-import { instructorLine, namesPerson } from './people'
 import { ORDINAL } from './rewriting'
+import { instructorLine } from './people'
+import { englishPeople } from './personal'
+import { repairEnglish } from './repair'
 import { standardEnglish } from './standard'
 
 const COUNTED = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth']
@@ -60,12 +62,11 @@ function forbidden(tokens: Token[]): string[] {
 }
 
 export const englishGrammar = {
-  // The recogniser's English errors are real words, which their sound alone does not betray.
-  repair: (sentences: string[]): string[] => sentences,
+  repair: repairEnglish,
   mishear: (text: string): string => text.toLowerCase(),
   standard: standardEnglish,
   correction:
-    /,(?: (?:no|na[wh]|oh|er|wait|hang on|hold on),?){0,3} (?:(?:no|na[wh]),? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|(?:scratch|scrub|strike|cancel) that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|sorry|I mean|make that|it's|listen to me|what am I saying))*,? /i,
+    /,(?: (?:no|na[wh]|oh|er|wait|hang on|hold on),?){0,3} (?:(?:no|na[wh]),? (?:sorry|wait|hang on|hold on|actually|make that|I mean)|sorry|(?:scratch|scrub|strike|cancel) that|correction|I tell a lie|make that|my mistake|beg your pardon|no(?=,))(?:,? (?:no|sorry|I mean|make that|it's|listen to me|what am I saying))*,? | (?:no sorry|no wait|(?:scratch|scrub) that|sorry I mean|no what (?:am I|I am) saying) /i,
   fragments,
   endsClause,
   bindsToNext,
@@ -73,9 +74,7 @@ export const englishGrammar = {
   negation:
     /n't\b|\b(?:no|not|never|nobody|nothing|none|nor|cannot|without|avoid\w*|prohibit\w*|forbid\w*|banned|instead of|rather than|(?:keep|stay) (?:out|off|away|clear))\b/i,
   forbidden,
-  namesPerson,
-  everyone:
-    /\b(?:(?:any|every)(?:one|body)|whoever|if you|checks|shots|jabs|screening|awareness)\b/i,
+  people: englishPeople,
   hazard: hazardLine,
   countermeasure: orderLine,
   instruction: orderLine,

@@ -1,4 +1,3 @@
-import type { Token } from '../token'
 import { englishWords } from './words'
 
 const NAME = /(?<![\p{L}'])\p{Lu}[\p{L}'-]+(?: (?:van |de |der |al-)*\p{Lu}[\p{L}'-]+){0,3}/gu
@@ -23,21 +22,4 @@ export function instructorLine(text: string): string {
   })
   const [chosen] = candidates.sort((a, b) => b.weight - a.weight)
   return chosen && chosen.weight > 0 ? chosen.name : ''
-}
-
-export function namesPerson(tokens: Token[]): boolean {
-  return tokens.some(({ tag, text, content, category }, index) => {
-    const subject =
-      /^\p{Lu}\p{Ll}/u.test(text) &&
-      content &&
-      !category &&
-      (tag === 'its' || /^(?:has|is|was|had)$/.test(tokens[index + 1]?.text ?? ''))
-    return (
-      tag === 'he' ||
-      (tag === 'name' && !/day$/.test(text)) ||
-      /^(?:I|I'm|I've)$/i.test(text) ||
-      (/^my$/i.test(text) && index < 3) ||
-      subject
-    )
-  })
 }

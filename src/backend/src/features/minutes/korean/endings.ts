@@ -40,7 +40,7 @@ export type Ending =
 /** `-` stands for no ending at all. */
 const ENDINGS: Record<Base, Partial<Record<Ending, string>>> = {
   stem: {
-    order: '자 자고 자구 소',
+    order: '자 자고 자구 소 우',
     statement:
       '요 여 죠 쥬 제 지요 지유 지예 지라 잖아 잖여 잖어 거든 더라 더라고 대 대요 답니다 단다 심더 다요 데이 데예 잖소 니더 당께 드만 더만',
     question: '냐 니 나요 던가',
@@ -65,7 +65,7 @@ const ENDINGS: Record<Base, Partial<Record<Ending, string>>> = {
     order: '랍니다 래요 란다 랍니더 래 래이',
   },
   short: {
-    order: '세요 세유 셔유 십시오 십쇼 이소 소 쇼 시오 시죠 셔요 씨요 시우 입시더 입시다',
+    order: '세요 세유 셔유 십시오 십쇼 이소 소 쇼 시오 시죠 셔요 씨요 시우 우 입시더 입시다',
     because: '니까 니께 니깐 니까네 니',
     if: '모',
   },

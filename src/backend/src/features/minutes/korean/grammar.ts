@@ -3,7 +3,8 @@ import { leansOnNext } from './compose'
 import { ORDINAL } from './fillers'
 import { hazardLine } from './hazard'
 import { countermeasureLine, instructionLine, topicLine, workLine } from './lines'
-import { instructorLine, namesPerson } from './people'
+import { instructorLine } from './people'
+import { koreanPeople } from './personal'
 import { repairKorean } from './repair'
 import { blurred, mishear } from './sound'
 import { standardKorean } from './standard'
@@ -24,13 +25,23 @@ function fragments(tokens: Token[]): string[] {
   return syllables.slice(1).map((syllable, index) => syllables[index] + syllable)
 }
 
+/** 끼는 거 있고 closes one item of a list. */
+const endsItem = (tokens: Token[], index: number): boolean =>
+  /^(?:있[고구]|[하허]고)$/.test(tokens[index]?.text ?? '') &&
+  /^(?:[거것게놈]도?|[일수]도)$/.test(tokens[index - 1]?.text ?? '')
+
 function endsClause(tokens: Token[], index: number): boolean {
   const { text, tag, mark } = tokens[index]!
   // Hazards are often listed as 떨어지는 거, 끼이는 거.
-  if (tokens[index - 1]?.tag === 'events-doing' && /^[거것](?:[요예에고]|하고|이?랑)?$/.test(text))
-    return tokens[index + 1]?.content ?? true
-  if (/^(?:있고|하고)$/.test(text) && /^[거것게]도?$/.test(tokens[index - 1]?.text ?? ''))
-    return true
+  if (
+    tokens[index - 1]?.tag === 'events-doing' &&
+    /^(?:[거것]|경우)(?:[요예에고]|하고|이?랑)?$/.test(text)
+  )
+    return (
+      tokens[index + 1]?.content !== false ||
+      /^(?:그[렇리라]|또$|다음)/.test(tokens[index + 1]!.text)
+    )
+  if (endsItem(tokens, index)) return true
   if (/^(?:[둘셋넷]|다섯)째/.test(tokens[index + 1]?.text ?? '')) return true
   if (mark && tokens[index]?.category === 'accident')
     return tokens[index + 1]?.category !== 'accident'
@@ -46,7 +57,12 @@ function bindsToNext(tokens: Token[], index: number): boolean {
   const denied =
     /^(?:말다|않다|못하다|금지)$/.test(next?.stems[0] ?? '') ||
     (next?.text === '안' && tokens[index + 2]?.stems[0] === '되다')
-  return denied || (!word?.mark && /^[안못]$/.test(word?.text ?? '')) || leansOnNext(tokens, index)
+  return (
+    denied ||
+    (!word?.mark && /^[안못]$/.test(word?.text ?? '')) ||
+    (leansOnNext(tokens, index) &&
+      !(endsItem(tokens, index) && tokens[index - 2]?.tag.startsWith('events')))
+  )
 }
 
 function forbidden(tokens: Token[]): string[] {
@@ -61,17 +77,15 @@ export const koreanGrammar = {
   mishear,
   standard: standardKorean,
   correction:
-    /(?:, (?:아 )?| 아,? )(?:(?:아니다|아니지|아니죠|아니고|아니네|아니야|아니|아이[다래제지네]|아녀|아이고 아니다|아니구나|아니여)(?:,? (?:[내제]가 )?잘못 \S+?)?|(?:[내제]가 )?잘못 (?:봤|말했|읽었)\S*?|죄송합니다|정정합니다)[,.]? /,
+    /(?:, (?:아 )?| 아,? )(?:(?:아니다|아니지|아니죠|아니고|아니네|아니야|아니|아이[다래제지네]|아녀|아이고 아니다|아니구나|아니여|아닙니다|아니에요|아입니더)(?:,? (?:[내제]가 )?(?:잘못 \S+?|(?:뭔|무슨) 소리\S*?|뭐래\S*?))?|(?<=아,? )(?:\S+ )?바뀌었[지죠네]\S*?|(?:[내제]가 )?잘못 (?:봤|말했|읽었)\S*?|죄송합니다|정정합니다)[,.]? /,
   fragments,
   endsClause,
   bindsToNext,
   ordinal,
   negation:
-    /금지|엄금|금물|불가|자제|삼가|금연|금주|대신|외에|없|않|아니|(?<![가-힣])(?:[안못] |못[하해합]|안[되돼됩된됨]|미(?=착용|설치|체결|사용))|(?:지[는도]? ?|(?<![가-힣]))(?:말[고구아어라것자랍 ]|마[세라십시이소쇼요]|맙시)|지 ?마(?![가-힣])/,
+    /금지|엄금|금물|불가|자제|삼가|금연|금주|대신|외에|없|않|아니|(?<![가-힣])(?:[안못] |못[하해합]|안[되돼됩된됨]|미(?=착용|설치|체결|사용))|(?:지[는도]? ?|(?<![가-힣]))(?:말[고구아어라것자랍 ]|마[세라십시이소쇼요]|마우(?!스)|맙시)|지 ?마(?![가-힣])/,
   forbidden,
-  namesPerson,
-  everyone:
-    /(?:[는은신한픈운인될던] |환)(?:분|사람|자|인원|근로자|작업자)들?[은는] |누구[나든]|혈압 측정|접종|예방|교육|증상|는 법/,
+  people: koreanPeople,
   hazard: hazardLine,
   countermeasure: countermeasureLine,
   instruction: instructionLine,

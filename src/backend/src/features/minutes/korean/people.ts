@@ -1,9 +1,8 @@
-import { textOf, type Token } from '../token'
 import { koreanWords } from './words'
 
-const SURNAME =
+export const SURNAME =
   '(?:남궁|선우|제갈|황보|독고|사공|서문|[김이박최정강조윤장임한오서신권황안송류유전홍고문양손배백허남심노하곽성차주우구민나진지엄채원천방공현함변염여추도소석선설마길연위표명기반라왕금옥육인맹제모탁국어은편용예경봉사부가복태목형피두감음빈동온호범좌팽승간상시갈단견당])'
-const TITLE =
+export const TITLE =
   '(?:관리자|감독자|감독관|소장|반장|팀장|과장|차장|부장|대리|주임|계장|실장|조장|직장|기장|공장장|점장|센터장|원장|이사|대표|기사|위원|강사|교관|교수|박사|노무사|간호사|치료사|상담사|지도사|기술사|영양사|소방장|소방위|소방교|매니저|책임|선임|담당자?|선생)'
 const AFTER_NAME =
   '(?:입니[다더]|이?라고|이?라꼬|이었습니다|였습니다|이에요|예요|이?고요?|이?구요|이?래요|인데요?|이?올시다|이[다야여유요]|[다야여유요]|님\\S*|씨\\S*|으?[로루]|[이가은는])'
@@ -38,23 +37,3 @@ export function instructorLine(text: string): string {
     ? `${chosen.name} ${chosen.title}`
     : chosen.name
 }
-
-const PERSON = new RegExp(
-  `(?:^| )(?:저|나|저는|제가|나는|내가|저도|나도)[ ,]|(?<![날솜글불])씨(?:[는가도,. ]|한테|$)|형님|행님|누님|언니|이모|아재|여사|[가-힣] (?:형|님)[은이도,. ]|(?:^| )${SURNAME} ?${TITLE}|(?:^| )${SURNAME}[가-힣]{2} ${TITLE}|${TITLE}님[은도 ]`
-)
-
-/** 동수는 and 덕팔이가: a clause that opens with a short word that is no known noun, as its subject. */
-function opensWithName(tokens: Token[]): boolean {
-  const [first] = koreanWords(textOf(tokens.slice(0, 3))).filter(
-    ({ content, category }) => content && category !== 'time'
-  )
-  return (
-    first !== undefined &&
-    !first.known &&
-    /^[가-힣]{2}이?[은는가]$/.test(first.text) &&
-    !/^[그이저여거우]|째/.test(first.text)
-  )
-}
-
-export const namesPerson = (tokens: Token[]): boolean =>
-  PERSON.test(textOf(tokens)) || opensWithName(tokens)

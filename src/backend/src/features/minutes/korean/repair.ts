@@ -1,21 +1,21 @@
 import { matchKey } from '@musarok/domain/text'
 import { textOf } from '../token'
-import { type SoundAlike, soundAlikes, verbsLike } from './soundAlikes'
+import { type SoundAlike, soundAlikes, verbsLike, wordsLike } from './soundAlikes'
 import { indexBySound } from './soundIndex'
-import { corpusWords, surprise } from './usage'
+import { corpusWords, type Expectation, expectations, surprise } from './usage'
 import { koreanWords, type Word } from './words'
 
 /** Sounds that could be a "don't" or a number are never touched: 맙시다 is close to 합시다. */
 const UNTOUCHABLE =
-  /^[안못]$|않|없|금지|말[고구아어라랍자것]|맙시|마[세라십]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
+  /^[안못]$|않|없|금지|말[고구아어라랍자것]|맙시|마[세라십우]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
 
 const MOST_GUESSES = 12
 
 /** A way to read a sentence up to some word. */
 interface Path {
   cost: number
-  /** The last stem that had content. */
-  stem: string
+  /** The last two stems that had content. */
+  stems: string[]
   words: Pick<Word, 'text' | 'mark'>[]
   before?: Path
 }
@@ -30,9 +30,10 @@ function likeliest(
   heard: Word[],
   guessesFor: (span: Word[]) => Guess[],
   terms: string[],
+  expected: Expectation,
   caution: number
 ): string {
-  const paths: Path[][] = [[{ cost: 0, stem: '', words: [] }]]
+  const paths: Path[][] = [[{ cost: 0, stems: [], words: [] }]]
   heard.forEach((word, index) => {
     const reached: Path[] = []
     for (let start = Math.max(0, index - 1); start <= index; start++) {
@@ -45,16 +46,16 @@ function likeliest(
         for (const before of paths[start]!) {
           const path = {
             cost: before.cost + guess.cost + (guess === kept[0] ? 0 : caution),
-            stem: before.stem,
+            stems: before.stems,
             words,
             before,
           }
           for (const next of guess.words) {
             path.cost += Math.min(
-              surprise(next, path.stem),
+              surprise(next, path.stems, (stem) => expected(stem, index)),
               terms.includes(next.noun) ? 6 : Infinity
             )
-            if (next.content) path.stem = next.stems.at(-1)!
+            if (next.content) path.stems = [...path.stems, ...next.stems].slice(-2)
           }
           reached.push(path)
         }
@@ -78,7 +79,7 @@ function guessOf({ text, cost }: SoundAlike, heardWords: number): Guess {
   // One word is always likelier than two, which must not be reason enough to join them.
   const respacing = words.length < heardWords ? 4 : words.length > heardWords ? -2 : 0
   // In a short word, one sound more is one word of many.
-  return { words, cost: (8 + 8 / text.length) * cost + respacing }
+  return { words, cost: (9 + 4 / text.length) * cost + respacing }
 }
 
 function guesser(terms: string[]): (span: Word[]) => Guess[] {
@@ -90,7 +91,7 @@ function guesser(terms: string[]): (span: Word[]) => Guess[] {
     const text = span.map((word) => word.text).join('')
     const stray = span.length > 1 && span.some((word) => word.text.length === 1 && !word.known)
     if (stray || !span.every(isWord)) return soundAlikes(text, siteTerms)
-    return span.length > 1 ? [] : verbsLike(text)
+    return [...wordsLike(text), ...(span.length > 1 ? [] : verbsLike(text))]
   }
   return (span) => {
     if (!mayRepair(span)) return []
@@ -110,30 +111,36 @@ function guesser(terms: string[]): (span: Word[]) => Guess[] {
 
 /** How much likelier than the heard word another must be: to be a plain mishearing, and to replace it. */
 const CAUTION = { plain: 4, replace: 1.5 }
+/** From this share of plainly misheard words, a transcript is mended throughout. */
+const BADLY_HEARD = 0.014
 
 /**
- * Puts misheard words right by their sound: 낭간 is 난간. Where few sentences have a plain mishearing,
+ * Puts misheard words right by their sound: 낭간 is 난간. Where few words are plainly misheard,
  * an odd word is more likely a rare one than a wrong one, so only the site's own terms are mended.
  */
 export function repairKorean(sentences: string[], terms: string[]): string[] {
   const guessesFor = guesser(terms)
   const parsed = sentences.map(koreanWords)
+  const expected = expectations(parsed)
   const repaired = (caution: number): string[] =>
     parsed.map((words, index) => {
-      const text = likeliest(words, guessesFor, terms, caution)
+      const text = likeliest(words, guessesFor, terms, expected[index]!, caution)
       return text === textOf(words) ? sentences[index]! : text
     })
   const plain = repaired(CAUTION.plain)
-  const misheard = plain.filter((text, index) => {
+  const misheard = plain.flatMap((text, index) => {
+    if (text === sentences[index]) return []
     const heard = matchKey(sentences[index]!)
-    return (
-      text !== sentences[index] &&
-      koreanWords(text).some(
-        ({ noun, category }) => category && noun.length > 1 && !heard.includes(noun)
-      )
+    const heardStems = new Set(parsed[index]!.flatMap(({ stems }) => stems))
+    return koreanWords(text).filter(
+      (word) =>
+        word.content &&
+        !heard.includes(word.text) &&
+        word.stems.some((stem) => !heardStems.has(stem))
     )
   })
-  if (misheard.length >= Math.max(2, parsed.flat().length / 150)) return repaired(CAUTION.replace)
+  if (misheard.length >= Math.max(2, BADLY_HEARD * parsed.flat().length))
+    return repaired(CAUTION.replace)
   return sentences.map((heard, index) =>
     terms.some((term) => !heard.includes(term) && plain[index]!.includes(term))
       ? plain[index]!

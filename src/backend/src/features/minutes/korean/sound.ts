@@ -47,18 +47,30 @@ const NEAR = [
 ]
 const NASALS = initials('나마') + finals('앙')
 
+const STOPS = initials('가까카다따타바빠파자짜차')
+const BREATH = initials('하')
+/** Before most consonants, these finals all sound as ㄷ. Before a vowel, a final ㅎ is silent. */
+const UNRELEASED = new RegExp(`[${finals('앗았앚앛앝')}](?=[^${initials('아사싸')}])`, 'g')
+const UNBREATHED = new RegExp(`${finals('앟')}(?=${SILENT})`, 'g')
+
 export function soundsOf(text: string): string {
-  return [...text.normalize('NFD')]
+  return [...text.normalize('NFD').replace(UNRELEASED, finals('앋')).replace(UNBREATHED, '')]
     .map((jamo) => (jamo === SILENT ? '' : (AS_INITIAL.get(jamo) ?? jamo)))
     .join('')
 }
+
+/** The sounds of a text, each as the one that stands for its group, whatever syllable it is in. */
+export const blurredSounds = (text: string): string => soundsOf(blurred(text))
 
 const SWAP_COSTS = new Map<number, number>()
 const pairKey = (a: string, b: string): number => a.charCodeAt(0) * 256 + (b.charCodeAt(0) & 255)
 for (const [groups, cost] of [
   [[vowels('아애야어에여예오와왜외요우워웨위유으의이')], 0.9],
   [NEAR, 0.6],
+  // A final stop turns nasal before a nasal: 방독 마스크 is said 방동 마스크.
+  [[initials('가') + finals('앙'), initials('바마')], 0.5],
   [[...ALIKE, NASALS], 0.3],
+  [['에애', '웨왜외'].map(vowels), 0.1],
 ] as const) {
   for (const group of groups)
     for (const a of group) for (const b of group) SWAP_COSTS.set(pairKey(a, b), cost)
@@ -69,5 +81,9 @@ export const swapCost = (a: string, b: string): number =>
   a === b ? 0 : (SWAP_COSTS.get(pairKey(a, b)) ?? 1.3)
 
 /** How unlikely it is to add or lose a sound that follows `before`. */
-export const gapCost = (sound: string, before: string): number =>
-  swapCost(sound, before) < 0.5 ? 0.3 : FAINT.includes(sound) ? 0.5 : 0.9
+export function gapCost(sound: string, before: string): number {
+  // 탁하 is said as 타카, and 족기 as 조끼.
+  const merges = sound === BREATH || swapCost(sound, before) < 0.5
+  if (merges && before !== '' && STOPS.includes(before)) return 0.1
+  return swapCost(sound, before) < 0.5 ? 0.3 : FAINT.includes(sound) ? 0.5 : 0.9
+}

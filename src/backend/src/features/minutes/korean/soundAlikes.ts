@@ -1,9 +1,9 @@
 import { once } from '../dataFiles'
 import { glossaryOf } from '../glossary'
-import { blurred, soundsOf } from './sound'
+import { blurred, blurredSounds, soundsOf, swapCost } from './sound'
 import { indexBySound, type SoundIndex, wordsHeard } from './soundIndex'
 import { withParticle } from './standard'
-import { corpusWords } from './usage'
+import { corpusWords, harmWords } from './usage'
 import { verbForms } from './verbs'
 import { koreanWords } from './words'
 
@@ -21,9 +21,16 @@ const indexes = once(() => {
   const verbs = new Map<string, string[]>()
   for (const form of verbForms())
     verbs.set(blurred(form), [...(verbs.get(blurred(form)) ?? []), form])
+  const twins = new Map<string, string[]>()
+  for (const word of new Set([...corpusWords(), ...glossaryOf('ko').keys()])) {
+    const sounds = blurredSounds(word)
+    twins.set(sounds, [...(twins.get(sounds) ?? []), word])
+  }
   return {
     verbs,
+    twins,
     terms: indexBySound([...glossaryOf('ko').keys()].filter((term) => /^[가-힣]+$/.test(term))),
+    harms: indexBySound(harmWords().filter((word) => word.length > 1)),
     suffixes: indexBySound(SUFFIXES.split(' ')),
     words: indexBySound([...corpusWords()].filter((word) => word.length > 1)),
   }
@@ -47,12 +54,22 @@ export function verbsLike(text: string): SoundAlike[] {
   )
 }
 
+/** A real word can stand for another that sounds nearly the same: 호수에 for 호스에. */
+export function wordsLike(text: string): SoundAlike[] {
+  const heard = [...soundsOf(text)]
+  return (indexes().twins.get(blurredSounds(text)) ?? []).map((word) => {
+    const said = soundsOf(word)
+    const cost = heard.reduce((sum, sound, place) => sum + swapCost(sound, said.charAt(place)), 0)
+    return { text: word, cost }
+  })
+}
+
 /** Longer words can lose more and still be told. */
-const mostCost = (sounds: number): number => Math.min(1.5, 0.22 * (sounds - 1))
+const mostCost = (sounds: number): number => Math.min(1.5, 0.24 * (sounds - 1))
 
 /** What may have been said: a known word, or a term followed by a particle, a verb or another term. */
 export function soundAlikes(text: string, siteTerms: SoundIndex): SoundAlike[] {
-  const { terms, suffixes, words } = indexes()
+  const { terms, harms, suffixes, words } = indexes()
   const heard = soundsOf(text)
   const most = mostCost(heard.length)
   const rests = new Map(
@@ -86,7 +103,15 @@ export function soundAlikes(text: string, siteTerms: SoundIndex): SoundAlike[] {
         ...tail.words.map((next) => ({ text: `${word} ${next.text}`, cost: cost + next.cost })),
       ]
     })
-  return [...withTerm, ...whole(words, 0, Math.min(most, 0.35)), ...verbsLike(text)].filter(
-    ({ cost }) => cost <= most
-  )
+  const respaced = Array.from(text.slice(3), (_, index) => ({
+    text: `${text.slice(0, index + 2)} ${text.slice(index + 2)}`,
+    cost: 0,
+  }))
+  return [
+    ...respaced,
+    ...withTerm,
+    ...whole(harms, 0, most),
+    ...whole(words, 0, Math.min(most, 0.45)),
+    ...verbsLike(text),
+  ].filter(({ cost }) => cost <= most)
 }

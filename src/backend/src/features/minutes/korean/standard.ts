@@ -34,8 +34,16 @@ const spaceNegations = (text: string): string =>
     .replace(/(?<=[할될을갈올릴질낄일칠길울들열쓸])(?=때|수(?:가|도)? ?[있없])/g, ' ')
     .replace(/(?<= 수[가도]?)(?=[있없])/g, ' ')
 
+/** These short forms are also other verbs: 장갑 끼다 is to wear, and 비다 is to be empty. */
+const spellInjuries = (text: string): string =>
+  text
+    .replace(/(?<=(?:다가|사이에|틈에) )끼는/g, '끼이는')
+    .replace(/(?<=(?:다가|사이에|틈에) )낄(?= 수| 위험)/g, '끼일')
+    .replace(/(?<=(?:손가락|손바닥|손등|손목) )빈다/g, '벤다')
+    .replace(/(?<=(?:손가락|손바닥|손등|손목|에 손) )비(?=[어는기])/g, '베')
+
 /** Speech with its numbers as digits and its slang as standard terms. */
 export function standardKorean(text: string): string {
-  const words = koreanWords(koreanDigits(spaceNegations(text)))
+  const words = koreanWords(koreanDigits(spellInjuries(spaceNegations(text))))
   return textOf(words.map((word) => ({ text: standardWord(word), mark: word.mark })))
 }

@@ -34,7 +34,7 @@ export const ADVERBS =
 /** After these, a syllable such as 줄, 선 or 열 is a verb and not a noun. */
 const AFTER_MODIFIER = /^(?:때|수[가도]?$|거[는야예고니다라]?|겁니|것|다음|후|뒤에|채|경우|테니)/
 const NEGATION =
-  /^(?:마[세라십이소쇼요씨셔]|마시[고구라오죠기]|마$|말[고구아어았라랍래자것]|말$|맙시|않|못)/
+  /^(?:마[세라십이소쇼요씨셔]|마우$|마시[고구라오죠기]|마$|말[고구아어았라랍래자것]|말$|맙시|않|못)/
 const SHORT_FORMS = new Map([
   ['겁니다', '거입니다'],
   ['겁니더', '거입니더'],
@@ -62,7 +62,11 @@ const SHORT_FORMS = new Map([
 ])
 
 const RESPELLINGS: [RegExp, string][] = [
-  [/[응음]께$/, '으니께'],
+  [/[응음][께게]$/, '으니께'],
+  [/(?<=.)잉게$/, '이니께'],
+  [/(?<=.)징[께게]$/, '지니께'],
+  [/(?<=.)강[께게]$/, '가니께'],
+  [/드라(?=고?$)/, '더라'],
   [/슈$/, '어유'],
   [/슴다$/, '습니다'],
   [/^헙(?=[니시])/, '합'],
@@ -167,6 +171,9 @@ function partsOf(spoken: string, next: string, before: Parts | undefined): Parts
     (text.length === 1 || text.endsWith('는')
       ? AFTER_MODIFIER.test(next)
       : /^[보신]고$/.test(text) && (next !== '' || before?.ending === 'bare')) ||
+    (text.endsWith('는') &&
+      /^(?:게$|놈|사고|사람|위험|일[이도은]$)/.test(next) &&
+      readings[0]?.verb.sort === 'events') ||
     (beforeNegation && text.endsWith('지')) ||
     (knownNoun?.[0].length === 1 && /^(?:[하허]고|나|이나)$/.test(knownNoun[1]))
   if (readings.length > 0 && (verbFirst || !knownNoun)) return asVerb(readings)

@@ -18,8 +18,16 @@ export interface Link {
   joint: string
 }
 
-const transitionsOf = (joint: string, outputs: number): Features[] =>
-  Array.from({ length: outputs }, (_, from) => hashed([`${joint} after ${from}`]))
+const transitionRows = new Map<string, Features[]>()
+
+function transitionsOf(joint: string, outputs: number): Features[] {
+  const key = `${joint} ${outputs}`
+  const rows =
+    transitionRows.get(key) ??
+    Array.from({ length: outputs }, (_, from) => hashed([`${joint} after ${from}`]))
+  transitionRows.set(key, rows)
+  return rows
+}
 
 interface Marginals {
   /** For each item, the chance of each label. */
@@ -30,7 +38,8 @@ interface Marginals {
 
 /** The forward-backward algorithm, rescaled at each item so that long sequences do not underflow. */
 function marginals(model: Linear, links: Link[]): Marginals {
-  const zeros = (): number[] => new Array<number>(model.outputs).fill(0)
+  const { outputs } = model
+  const zeros = (): number[] => new Array<number>(outputs).fill(0)
   const joints = [...new Set(links.map(({ joint }) => joint))]
   const matrices = new Map(
     joints.map((joint) => [
@@ -42,9 +51,10 @@ function marginals(model: Linear, links: Link[]): Marginals {
   let forward = zeros().fill(1)
   const steps = links.map(({ features, joint }) => {
     const [before, reached] = [forward, zeros()]
-    matrices
-      .get(joint)!
-      .forEach((row, from) => row.forEach((weight, to) => (reached[to]! += before[from]! * weight)))
+    const matrix = matrices.get(joint)!
+    for (let from = 0; from < outputs; from++) {
+      for (let to = 0; to < outputs; to++) reached[to]! += before[from]! * matrix[from]![to]!
+    }
     forward = normalised(
       softmax(scoresOf(model, features)).map((chance, to) => chance * reached[to]!)
     )
@@ -56,13 +66,14 @@ function marginals(model: Linear, links: Link[]): Marginals {
   const labels = steps.reverse().map(({ joint, before, reached }) => {
     const [here, expected] = [chances, transitions.get(joint)!]
     chances = zeros()
-    matrices.get(joint)!.forEach((row, from) =>
-      row.forEach((weight, to) => {
-        const both = (before[from]! * weight * here[to]!) / reached[to]!
+    const matrix = matrices.get(joint)!
+    for (let from = 0; from < outputs; from++) {
+      for (let to = 0; to < outputs; to++) {
+        const both = (before[from]! * matrix[from]![to]! * here[to]!) / reached[to]!
         expected[from]![to]! += both
         chances[from]! += both
-      })
-    )
+      }
+    }
     return here
   })
   return { labels: labels.reverse(), transitions }

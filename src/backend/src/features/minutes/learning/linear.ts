@@ -18,16 +18,19 @@ export interface Schedule {
   dropout: number
 }
 
-export function hashed(names: Iterable<string>): Features {
-  const hashes = new Set<number>()
-  for (const name of names) {
+export function hashed(names: string[]): Features {
+  const hashes = new Int32Array(names.length)
+  names.forEach((name, place) => {
     let hash = 0x811c9dc5
     for (let index = 0; index < name.length; index++) {
       hash = Math.imul(hash ^ name.charCodeAt(index), 0x01000193)
     }
-    hashes.add((hash ^ (hash >>> 15)) & 0x3fffffff)
-  }
-  return new Int32Array([...hashes])
+    hashes[place] = (hash ^ (hash >>> 15)) & 0x3fffffff
+  })
+  let count = 0
+  for (const hash of hashes.sort())
+    if (count === 0 || hash !== hashes[count - 1]) hashes[count++] = hash
+  return hashes.subarray(0, count)
 }
 
 /** A seeded generator in [0, 1): the same corpus always trains the same weights. */
