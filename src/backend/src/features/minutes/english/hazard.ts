@@ -68,7 +68,7 @@ const RISKS: Rewrite[] = [
   ],
   [opening(`(?:${ANYONE}${MAY}|it is (?:very )?easy to) (\\w+)([^,.]*)`), asRisk],
   [
-    opening('(?:you|people) (?!do )(\\w+)([^,.]*)$'),
+    opening('(?:you|people) (?!do )(\\w+)([^,.:]*)$'),
     (whole, verb, rest) =>
       namesHarm(whole) ? asRisk(whole, verb, rest.replace(' their ', ' ')) : whole,
   ],

@@ -38,7 +38,7 @@ const patterns = once(() => {
 
 /** "See that tank?" only points at the thing that the next words are about. */
 const POINTING =
-  /(?<!(?:^| )(?:[안못수]|수[도가])|[고어아여려져혀워]) (?:보이|있|알|아)시?(?:죠|지요?|제요?|쥬|지예|잖아요?|잖소|잖여)[,?](?= )/g
+  /(?<!(?:^| )(?:[안못수데]|수[도가])|[고어아여려져혀워]) (?:보이|있|알|아)시?(?:죠|지요?|제요?|쥬|지예|잖아요?|잖소|잖여)[,?](?= )/g
 
 function withoutFillers(text: string): string {
   const { openings, anywhere } = patterns()

@@ -111,18 +111,18 @@ function writeName(phrases: Phrase[]): string {
   ).replace(/(?<=[가-힣]{2})(?:부터|까지)$/, '')
 }
 
+const withoutClosing = (text: string): string =>
+  [TODAY, ...WORK_CLOSINGS].reduce((rest, words) => rest.replace(words, ''), text)
+
 export function workLine(text: string): string {
-  const said = [TODAY, ...WORK_CLOSINGS].reduce((rest, words) => rest.replace(words, ''), text)
-  return writeName(withoutReason(withoutFrame(phrasesOf(said), WORK_FRAME)))
+  return writeName(withoutReason(withoutFrame(phrasesOf(withoutClosing(text)), WORK_FRAME)))
 }
 
 export function topicLine(text: string): string {
-  const subject = text
-    .replace(TODAY, '')
-    .replace(
-      /^.*(?:주제는|제목은|과목은|교육은|내용은|것은|거는|오늘은|시간은|시간에는|이번엔|달은|니까|니께|길래| 대로|[어해아워]서) (?=\S+ \S)/,
-      ''
-    )
+  const subject = withoutClosing(text).replace(
+    /^.*(?:주제는|제목은|과목은|교육은|내용은|것은|거는|오늘은|시간은|시간에는|이번엔|달은|니까|니께|길래| 대로|[어해아워]서) (?=\S+ \S)/,
+    ''
+  )
   const frame = new RegExp(`${WORK_FRAME.source}|${LESSON_FRAME.source}`)
   return writeName(withoutFrame(phrasesOf(subject), frame))
 }

@@ -111,6 +111,7 @@ function rephrased(text: string): string {
         ' 주세요'
       )
       .replace(/(?<=[보신]고) (?=바랍니다)/g, '하시기 ')
+      .replace(/(?<=[은는린친진힌긴인운둔한된] )[데디]다가?(?= )/g, '곳에')
       // The south-west says 쓰덜 말고 for 쓰지 말고.
       .replace(/(?<=[가하허쓰대오타])덜 (?=[마말])/g, '지 ')
       .replace(/(?<=^| )([가-힣]+)[하허]고(?= \S+ (?:사이|새에|틈))/g, (_, noun: string) =>
