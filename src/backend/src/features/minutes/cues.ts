@@ -55,6 +55,18 @@ function spellings(stem: string): string[] {
   return [...new Set([stem, stem.slice(0, 2), stem.slice(0, 3), stem.slice(-2), stem.slice(-3)])]
 }
 
+/** 5m 떨어져 있어요 is about distance, and nobody falls. */
+function tellsDistance(tokens: Token[], index: number): boolean {
+  const [before = '', word = '', next = ''] = [-1, 0, 1].map(
+    (offset) => tokens[index + offset]?.text
+  )
+  return (
+    /^떨어(?:져|지[고세시])/.test(word) &&
+    (/(?:\dc?m|만큼|^배|걸음|서로|칸|뼘)[은는씩]?$/.test(before) ||
+      (word === '떨어져' && /^(?:있|계|서[세라서]?)/.test(next)))
+  )
+}
+
 export function cuesIn(tokens: Token[], language: Language): Cue[] {
   const index = cuesByFirstStem(language)
   const said = stemsOf(tokens)
@@ -73,13 +85,5 @@ export function cuesIn(tokens: Token[], language: Language): Cue[] {
       }
     }
   })
-  // 5m 떨어져 있어요 is about distance, and nobody falls.
-  return cues.filter(
-    ({ token }) =>
-      !(
-        tokens[token]?.text.startsWith('떨어져') &&
-        (/\dc?m$/.test(tokens[token - 1]?.text ?? '') ||
-          /^(?:있|계|서[세라서]?)/.test(tokens[token + 1]?.text ?? ''))
-      )
-  )
+  return cues.filter(({ token }) => !tellsDistance(tokens, token))
 }

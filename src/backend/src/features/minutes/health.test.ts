@@ -24,6 +24,10 @@ const PERSONAL = [
   '니 어제 소주 몇 병 마셨노?',
   '한 분은 체온이 높아서 귀가했습니다.',
   '허리는 좀 어때요?',
+  '배 주임이 속이 뒤집혀서 늦는대요.',
+  '영태는 간이 안 좋아서 도장 작업 빼세요.',
+  '우리 상철이가 어깨를 삐끗해서 운반은 못 합니다.',
+  '혜란 님은 이번 주 고소 작업에서 제외합니다.',
   '천식 있으니까 분진 마시면 안 돼요.',
   "Dave's got a bad back, so he stays on the ground.",
   'tom is on new medication.',
@@ -37,6 +41,8 @@ const PERSONAL = [
   'The new lad is feeling queasy.',
   'Pavel, I can smell the vodka from here.',
   "How's that elbow?",
+  'Rob gets spells, so he never works alone.',
+  'Our apprentice broke his wrist.',
 ]
 
 const FOR_EVERYONE = [

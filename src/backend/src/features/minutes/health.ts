@@ -9,7 +9,7 @@ const AILMENT = /^(?:symptom|harm|accident (?:strain|burn|cut|chemical|weather|o
 
 /**
  * Do these words tell of someone's own health? No list has every illness, so a person's body counts
- * too, and so does whatever else is said to be the matter with them in words that no site uses.
+ * too, and so does whatever excuses a named person or describes them in words that no site uses.
  */
 export function tellsOfHealth(tokens: Token[], language: Language): boolean {
   const { people } = GRAMMARS[language]
@@ -21,6 +21,7 @@ export function tellsOfHealth(tokens: Token[], language: Language): boolean {
       ? [index]
       : []
   )
+  const named = people.nameIn(tokens) !== undefined
   const foreseen = people.foresees(tokens)
 
   if (people.isDescribed(tokens, cues)) return true
@@ -29,11 +30,16 @@ export function tellsOfHealth(tokens: Token[], language: Language): boolean {
     if (cued(/^condition$/)) return !((foreseen || cued(/^source /)) && people.causes.test(text))
     return (bodyParts.length > 0 || cued(/^symptom$/)) && people.asksAfter.test(text)
   }
-  if (cued(/^condition$/) || tokens.some((token) => !token.category && people.isMedical(token)))
+  if (
+    cued(/^condition$/) ||
+    tokens.some(
+      (token) => (named ? token.category !== 'control' : !token.category) && people.isMedical(token)
+    )
+  )
     return true
+  if (named && cued(/^symptom$/)) return true
   // 허리를 다친다 is a hazard, where 허리를 다쳤다 is someone's injury.
   if (foreseen && cued(/^(?:accident|source) /)) return false
-  const named = people.nameIn(tokens) !== undefined
   return (
     cued(named ? AILMENT : /^symptom$/) ||
     ((named || bodyParts.length > 0) && people.asksAfter.test(text) && !tokens.some(isSiteTerm)) ||
@@ -92,7 +98,7 @@ export function healthPassages(
       !own &&
       index === sentence[0] &&
       before.length <= 6 &&
-      !before.some(isSiteTerm) &&
+      ![...before, ...words].some(isSiteTerm) &&
       cuesIn(tokens, language).some((cue) => /^(?:symptom|body)$/.test(cue.name))
     const told = [tokens, whole && words, answers && [...before, ...tokens]].some(
       (said) => said && tellsOfHealth(said, language)

@@ -7,7 +7,7 @@ export interface People {
   nameIn(tokens: Token[]): string | undefined
   /** The words are about one particular person: by name, by their post, or as "I" or "he". */
   speaksOfOne(tokens: Token[]): boolean
-  /** A person is said to have or to be something that a site has no word for. */
+  /** A person is excused from something, or described in words that are not the site's. */
   isDescribed(tokens: Token[], cues: Cue[]): boolean
   /** The part of the body at this index is that person's, and not anyone's. */
   ownsBody(tokens: Token[], index: number): boolean

@@ -5,15 +5,22 @@ import { agreementOf, leadIn, type Mention, type Thread } from './mentions'
 import { threadsOf } from './pairing'
 import type { ReadClause } from './reading'
 import { kindFeatures, kindsCued, sharedStems } from './roles'
-import { chanceOf, isPast, namesHarm, runsOf, sizeOf, spoken, SURE_FROM } from './runs'
+import { chanceOf, directs, isPast, namesHarm, runsOf, sizeOf, spoken, SURE_FROM } from './runs'
 import type { Models } from './training'
 
 export type Said = ReadClause & Mention
 
 /** The chance that a hazard needs, by what else shows it to be one. An answer lowers each. */
-const HAZARD_CHANCES = { harmNamed: 0.5, dangerCued: 0.72, nothing: 0.93, answered: -0.2 }
+const HAZARD_CHANCES = { harmNamed: 0.5, dangerCued: 0.8, nothing: 0.97, answered: -0.2 }
 /** The chance that a countermeasure needs, by how it fits. */
-const ANSWER_CHANCES = { suiting: 0.1, adjacent: 0.4, likely: 0.5, story: 0.8, unrelated: 0.85 }
+const ANSWER_CHANCES = {
+  suiting: 0.1,
+  adjacent: 0.2,
+  likely: 0.5,
+  remark: 0.7,
+  story: 0.8,
+  unrelated: 0.85,
+}
 
 function isCredible({ hazards, countermeasures }: Thread<Said>, clauses: ReadClause[]): boolean {
   const has = (cue: string): boolean => hazards.some(({ cues }) => cues.has(cue))
@@ -101,10 +108,14 @@ function answersOf(thread: Thread<Said>, doubtful: Said[], language: Language): 
   if (kept.length > 0) return kept
 
   const adjacent = (run: Said[]): boolean =>
-    run[0]?.place === thread.hazards.at(-1)!.place + 1 &&
+    (run[0]?.place === thread.hazards.at(-1)!.place + 1 ||
+      run.at(-1)?.place === thread.hazards[0].place - 1) &&
     chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.adjacent
   const spare = runsOf(doubtful).filter(
-    (run) => !dangles(run) && (adjacent(run) || suits(run, thread, language))
+    (run) =>
+      !dangles(run) &&
+      (directs(run) || chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.likely) &&
+      (adjacent(run) || suits(run, thread, language))
   )
   return (
     spare[best(spare.map((run) => chanceOf(run, 'countermeasure')))] ??
@@ -147,7 +158,11 @@ export function hazardThreads(
   const stated = clauses.filter(({ role }) => role === 'hazard').map((clause) => mention(clause))
   const possible = clauses.filter(mayAnswer).map((clause) => mention(clause, 'countermeasure'))
   const likely = runsOf(possible.filter(({ place }) => clauses[place]?.role === 'countermeasure'))
-    .filter((run) => !dangles(run) && chanceOf(run, 'countermeasure') >= ANSWER_CHANCES.likely)
+    .filter(
+      (run) =>
+        !dangles(run) &&
+        chanceOf(run, 'countermeasure') >= ANSWER_CHANCES[directs(run) ? 'likely' : 'remark']
+    )
     .flat()
   const hazards = pair(stated, likely)
     .filter((thread) => isCredible(thread, clauses))

@@ -61,9 +61,11 @@ function healthClauses(read: ReadClause[], language: Language): ReadClause[] {
     const ailing =
       cues.has('symptom') ||
       cues.has('condition') ||
+      (tokens[0]?.category === 'body' && withheld.has(place - 1)) ||
       ((cues.has('body') || tokens[0]?.category === 'body') && !tokens.some(isSiteTerm))
     const general =
       people.everyone.test(textOf(tokens)) ||
+      (cues.has('today') && chances.work >= SURE_FROM && !people.speaksOfOne(tokens)) ||
       (people.foresees(tokens) ? chances.hazard : 0) + chances.countermeasure >= SURE_FROM
     if (withheld.has(place) || (nearby && ailing && !general)) return true
     return chances.health >= HEALTH_CHANCES[named ? 'named' : 'alone']

@@ -34,6 +34,23 @@ export function isPast(run: ReadClause[]): boolean {
   )
 }
 
+/** It tells people what to do or to use, and does not only remark on something. */
+export const directs = (run: ReadClause[]): boolean =>
+  run.some(
+    ({ tokens, cues }) =>
+      [...cues].some((cue) => cue.startsWith('control')) ||
+      /^actions-(?!s$)/.test(tokens.at(-1)?.tag ?? '') ||
+      tokens.some(({ tag, category }, index) => {
+        const before = tokens[index - 1]
+        const opens = !before || before.mark !== '' || /^(?:so|and|we|you|degree)$/.test(before.tag)
+        return (
+          /^(?:gear|control)$/.test(category ?? '') ||
+          /(?:order|must)$/.test(tag) ||
+          (opens && /^(?:actions|not|everyone)$/.test(tag))
+        )
+      })
+  )
+
 export const sizeOf = (run: ReadClause[]): number =>
   run.reduce((sum, { stems }) => sum + stems.size, 0)
 

@@ -27,7 +27,7 @@ const SCHEDULES = {
   roles: { bits: 18, epochs: 6, rate: 0.033, dropout: 0.35 },
   flow: { bits: 13, epochs: 3, rate: 0.02, dropout: 0.1 },
   kinds: { bits: 16, epochs: 4, rate: 0.05, dropout: 0.4 },
-  pairing: { bits: 14, epochs: 8, rate: 0.025, dropout: 0.2 },
+  pairing: { bits: 16, epochs: 10, rate: 0.02, dropout: 0.45 },
 }
 
 export type Models = Record<keyof typeof SCHEDULES, Linear>

@@ -24,7 +24,7 @@ const isSubject = (token: Token, next: Token | undefined): boolean =>
   /^(?:has|is|was|had|got|gets|takes|needs|suffers|can't)$/.test(next?.text ?? '')
 
 const SOMEONE =
-  /\b(?:I|I'm|I've|you've got|your \w+(?:'s| is) still|(?:the|our) (?:new|young|old) (?:lad|guy|girl|man|woman|starter|hire|fella)|the (?:apprentice|foreman|boss)|one of (?:the|our) (?:lads|guys|crew|men|girls))\b|^(?:\S+ ){0,2}my\b/i
+  /\b(?:I|I'm|I've|you've got|your \w+(?:'s| is) still|(?:the|our) (?:new|young|old) (?:lad|guy|girl|man|woman|starter|hire|fella)|(?:the|our) (?:apprentice|foreman|boss)|one of (?:the|our) (?:lads|guys|crew|men|girls))\b|^(?:\S+ ){0,2}my\b/i
 
 const speaksOfOne = (tokens: Token[]): boolean =>
   SOMEONE.test(textOf(tokens)) ||
@@ -34,47 +34,58 @@ const speaksOfOne = (tokens: Token[]): boolean =>
       token.tag === 'he' || (mayBeName(token) && isSubject(token, tokens[index + 1]))
   )
 
-/** An unknown word that opens a sentence is a name only if it is addressed or acts as one person. */
-function nameIn(tokens: Token[]): string | undefined {
-  const acts = (token: Token, next: Token | undefined): boolean =>
-    token.mark !== '' || isSubject(token, next) || /^(?:was|ed)$/.test(next?.tag ?? '')
-  return tokens.find(
-    (token, index) =>
-      (isName(token) ||
-        (mayBeName(token) &&
-          tokens.slice(index + 2, index + 7).some(({ tag }) => tag === 'he') &&
-          acts(token, tokens[index + 1]) &&
-          !token.mark)) &&
-      !isPlace(tokens, index) &&
-      (token.tag === 'name' || acts(token, tokens[index + 1]))
-  )?.stems[0]
+const acts = (token: Token, next: Token | undefined): boolean =>
+  !token.mark &&
+  (isSubject(token, next) ||
+    /^(?:was|ed|\w+-s)$/.test(next?.tag ?? '') ||
+    /^(?:[a-z]{2,}[^s]s|blew|broke|fell|hurt|tore)$/.test(next?.text ?? ''))
+
+/** A word that opens a sentence is a name if it is unknown and addressed or acting, or is later "he". */
+function namesAt(tokens: Token[], index: number): boolean {
+  const token = tokens[index]!
+  if (!mayBeName(token) || (isPlace(tokens, index) && !acts(token, tokens[index + 1]))) return false
+  if (token.tag === 'name') return true
+  if (!acts(token, tokens[index + 1])) return isName(token) && token.mark !== ''
+  return isName(token) || tokens.slice(index + 2, index + 7).some(({ tag }) => tag === 'he')
 }
 
+const nameIn = (tokens: Token[]): string | undefined =>
+  tokens.find((_, index) => namesAt(tokens, index))?.stems[0]
+
+const EXCUSED =
+  /\b(?:so (?:s?he|keep h(?:im|er))|(?:don't|nobody) let h(?:im|er)|keep h(?:im|er) (?:off|out|away)|sent home|no \w+ for h(?:im|er))\b/i
+
 function isDescribed(tokens: Token[], cues: Cue[]): boolean {
+  const ownsStrange = tokens.some(
+    (token, index) => /^(?:his|her)$/.test(tokens[index - 1]?.text ?? '') && !isEveryday(token)
+  )
+  if (nameIn(tokens) && (ownsStrange || EXCUSED.test(textOf(tokens)))) return true
   return tokens.some((token, index) => {
-    const person =
-      isName(token) ||
-      (mayBeName(token) &&
-        /^(?:has|had|(?:is|was) on) /.test(textOf(tokens.slice(index + 1, index + 4)))) ||
-      /^s?he(?:'s)?$/i.test(token.text)
-    const subject = isSubject(token, tokens[index + 1]) || token.text.endsWith("'s")
-    if (!person || !subject || token.mark) return false
+    const named = namesAt(tokens, index)
+    const has =
+      mayBeName(token) &&
+      /^(?:has|had|(?:is|was) on) /.test(textOf(tokens.slice(index + 1, index + 4)))
+    if (!named && !has && !/^s?he(?:'s)?$/i.test(token.text)) return false
+    if (token.mark || (!acts(token, tokens[index + 1]) && !token.text.endsWith("'s"))) return false
     const rest = tokens.slice(index + 1, index + 9)
     const end = rest.findIndex(
       ({ mark }, place) => mark || /^(?:so|and|but|if|until)$/.test(rest[place + 1]?.tag ?? '')
     )
     const said = end < 0 ? rest : rest.slice(0, end + 1)
+    const cued = (list: RegExp): boolean =>
+      cues.some(
+        (cue) => list.test(cue.name) && cue.token >= index && cue.token <= index + said.length
+      )
     const working = said
       .slice(0, 2)
-      .some(({ tag, text }) => tag === 'ing' && !/^(?:hav|suffer|recover|tak|gett)/.test(text))
-    const hazardous = cues.some(
-      (cue) =>
-        /^(?:source|control) /.test(cue.name) &&
-        cue.token >= index &&
-        cue.token <= index + said.length
-    )
+      .some(({ tag, text }) => tag === 'ing' && !/^(?:hav|suffer|recover|tak|gett|wait)/.test(text))
     const strange = said.some((word) => !/^(?:number|name)$/.test(word.tag) && !isEveryday(word))
-    return strange && !working && !hazardous && !said.some(isSiteTerm)
+    return (
+      (strange || (named && cued(/^body$/))) &&
+      !working &&
+      !cued(/^(?:source|control) /) &&
+      !said.some(isSiteTerm)
+    )
   })
 }
 
@@ -92,7 +103,8 @@ function ownsBody(tokens: Token[], index: number): boolean {
     (owner) =>
       (owner.tag === 'its' && isName(owner)) ||
       /^(?:bad|dodgy|gammy|bum|busted|stiff|weak)$/.test(owner.text) ||
-      (/^(?:his|her|my)$/i.test(owner.text) && (!anyone || nameIn(tokens) !== undefined))
+      (/^(?:his|her|my)$/i.test(owner.text) &&
+        (!anyone || nameIn(tokens) !== undefined || SOMEONE.test(textOf(tokens))))
   )
 }
 
@@ -104,7 +116,7 @@ function foresees(tokens: Token[]): boolean {
       ((isName(token) || token.tag === 'i') && isSubject(token, tokens[index + 1]))
   )
   const settled =
-    /\b(?:still|[Yy]ou've got|I have|(?:[Ss]he|[Hh]e|(?!It|That|This|There|If|When|You)[A-Z][a-z]+)(?: has| had| \w+ (?:his|her)|'s (?:got|had|done)))\b/.test(
+    /\b(?:still|[Yy]ou've got|I have|I'm|I've (?:been|got|had)|(?:[Ss]he|[Hh]e|(?!It|That|This|There|If|When|You)[A-Z][a-z]+)(?: has| had| \w+ (?:his|her)|'s (?:got|had|done)))\b/.test(
       textOf(tokens)
     )
   if (/\bI keep \w+ing\b/.test(textOf(tokens)) && tokens.some(isSiteTerm)) return true
@@ -127,7 +139,7 @@ export const englishPeople: People = {
   isDescribed,
   ownsBody,
   isMedical: ({ text }) =>
-    /^[a-z]{3,}(?:itis|osis|a?emia|algia|ectomy|otomy|oscopy|opathy|plasty|phobia|oma|cillin|mycin|statin|olol|pril|azepam|profen|codone|formin)$/.test(
+    /^[a-z]{3,}(?:itis|osis|laxis|a?emia|algia|ectomy|otomy|oscopy|opathy|plasty|phobia|oma|cillin|mycin|statin|olol|pril|azepam|profen|codone|formin)$/.test(
       text
     ),
   isTitle: (tokens, index) => tokens[index]?.text === 'Doctor' && tokens[index + 1]?.tag === 'name',

@@ -14,6 +14,12 @@ const WHOLE_NAME = new RegExp(
 )
 const FULL_NAME = new RegExp(`^${SURNAME}(?:[가-힣]{2})?$`)
 
+const GIVEN =
+  '[경광구국규근기길남대덕도동두란만명미민배범병복봉상석선섭성수숙순승식연열영옥완용우욱원윤은익인일자재정제종주준중지진찬창철춘칠태택판필학한해혁현형혜호홍환훈희]{2}'
+/** 재석이가, where 덕수는 could as well be a thing. */
+const FAMILIAR = new RegExp(`^(${GIVEN})이(?:[는가도]|한테|랑)$`)
+const MAY_BE_GIVEN = new RegExp(`^${GIVEN}[은는도아야]$`)
+
 /** The name that ends with this word. 씨 is also the letter C. */
 function nameAt(tokens: Token[], index: number): string | undefined {
   const [before, word, next] = [tokens[index - 1], tokens[index]!, tokens[index + 1]]
@@ -23,8 +29,9 @@ function nameAt(tokens: Token[], index: number): string | undefined {
   if (given && HONORIFIC.test(word.text)) return given.text
   const surname =
     given && FULL_NAME.test(given.text) && (given.text.length === 1 || !given.category)
-  if (surname && given.tag.startsWith('+') && TITLED.test(word.text)) return given.text
-  return word.category ? undefined : WHOLE_NAME.exec(word.text)?.[1]
+  if (surname && (given.text.length === 1 || given.tag.startsWith('+')) && TITLED.test(word.text))
+    return given.text
+  return word.category ? undefined : (WHOLE_NAME.exec(word.text) ?? FAMILIAR.exec(word.text))?.[1]
 }
 
 const nameIn = (tokens: Token[]): string | undefined =>
@@ -50,7 +57,9 @@ const SOMEONE = new RegExp(
 
 const speaksOfOne = (tokens: Token[]): boolean =>
   nameIn(tokens) !== undefined ||
-  tokens.some(({ text }) => SOMEONE.test(text)) ||
+  tokens.some(
+    ({ text, category }) => SOMEONE.test(text) || (!category && MAY_BE_GIVEN.test(text))
+  ) ||
   /(?:^| )(?:(?:한|새로 오신|새로 온) (?:분|친구)[은는이가]|1명[은이]) /.test(textOf(tokens)) ||
   opensWithName(tokens)
 
@@ -61,28 +70,33 @@ const tellsState = ({ tag, text }: Token): boolean =>
   ) || /^(?:때문|땜|탓)|.(?:대요|답니다|다며|다니[까께]|다면서요?|라서|이라|라며)$/.test(text)
 
 const isStrange = ({ tag, content, category, text }: Token): boolean =>
-  content &&
+  (content || tag === '+에') &&
   /^(?:\+|is-)/.test(tag) &&
   !/\d/.test(text) &&
   /^(?:body|accident|)$/.test(category ?? '')
 
+const EXCUSED =
+  /금지|제외|배제|열외|빼[겠고서줘드 ]|뺍|빠[지져집]|쉬[어고게세라]|[쉽쉰][니다대]|(?:^| )못 |지 [마말]|면 안 [되돼됩된]/
+
 function isDescribed(tokens: Token[]): boolean {
   return tokens.some(({ text, mark }, index) => {
-    const person = nameAt(tokens, index) !== undefined || /^[저나][는도]$/.test(text)
-    if (!person || mark || /(?:한테.?|에게|랑|하고)$/.test(text)) return false
-    const rest = tokens.slice(index + 1, index + 9)
+    const named = nameAt(tokens, index) !== undefined
+    if (!named && !/^(?:[저나][는도]|1명[은이])$/.test(text)) return false
+    if (mark || /(?:한테.?|에게|랑|하고)$/.test(text)) return false
+    const rest = tokens.slice(index + 1, index + 14)
+    if (named && /[은는]$/.test(text) && EXCUSED.test(textOf(rest))) return true
+
+    const open = ({ tag }: Token): boolean => /-(?:order|if|during)$/.test(tag)
     const end = rest.findIndex(
       (word, place) =>
         tellsState(word) ||
-        (place < 3 && isStrange(word) && /..[로라]$/.test(word.text)) ||
-        /-(?:order|if|during)$/.test(word.tag)
+        open(word) ||
+        (place < 3 && isStrange(word) && /..[로라]$/.test(word.text))
     )
-    const said = rest.slice(0, end + 1)
-    return (
-      said.some(isStrange) &&
-      !said.some(isSiteTerm) &&
-      !/-(?:order|if|during)$/.test(said.at(-1)!.tag)
-    )
+    const said = rest.slice(0, Math.min(8, end + 1))
+    const odd = (word: Token): boolean =>
+      named ? word.content && word.category !== 'time' : isStrange(word)
+    return said.some(odd) && !said.some(isSiteTerm) && !open(said.at(-1)!)
   })
 }
 
@@ -129,14 +143,16 @@ export const koreanPeople: People = {
   isDescribed,
   ownsBody,
   isMedical: ({ tag, stems, text }) =>
-    /^(?:정신|[안치]|\S*[내외]|피부|비뇨기)과/.test(text) ||
+    /^(?:정신|[안치]|\S*[내외]|피부|비뇨기)과|^(?:[간장속열]이|[배피]가)$/.test(text) ||
     (/^(?:\+|is-)/.test(tag) &&
       /..[염병암]$|(?<!면허|신분|허가|확인|방문|주차|[검인보])증$|(?:증후군|장애|시술|경색|결절|마비|출혈|궤양)$/.test(
         stems.join('')
       )),
   isTitle: (tokens, index) => TITLED.test(tokens[index]?.text ?? ''),
   foresees,
-  leadsOn: (tokens) => /-(?:because|so|but)$/.test(tokens.at(-1)?.tag ?? ''),
+  leadsOn: (tokens) =>
+    /(?:다니[까께]|때문에|땜에|라서|이라)$/.test(tokens.at(-1)?.text ?? '') ||
+    /-(?:because|so|but)$/.test(tokens.at(-1)?.tag ?? ''),
   arranges,
   everyone:
     /(?:[는은신한픈운인될던찬] |환)(?:분|사람|자|인원|근로자|작업자)들?[은는] |누구[나든]|혈압 측정|접종|예방|교육|증상|는 법/,

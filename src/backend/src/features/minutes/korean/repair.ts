@@ -7,7 +7,7 @@ import { koreanWords, type Word } from './words'
 
 /** Sounds that could be a "don't" or a number are never touched: 맙시다 is close to 합시다. */
 const UNTOUCHABLE =
-  /^[안못]$|않|없|금지|말[고구아어라랍자것]|맙시|마[세라십우]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
+  /^[안못]$|^아(?:니|이[다래제지네])|않|없|금지|말[고구아어라랍자것]|맙시|마[세라십우]|지마(?!스)|^마$|^[일이삼사오육칠팔구십백천]+$|[^가-힣]|.{13}/
 
 const MOST_GUESSES = 12
 
@@ -112,7 +112,7 @@ function guesser(terms: string[]): (span: Word[]) => Guess[] {
 /** How much likelier than the heard word another must be: to be a plain mishearing, and to replace it. */
 const CAUTION = { plain: 4, replace: 1.5 }
 /** From this share of plainly misheard words, a transcript is mended throughout. */
-const BADLY_HEARD = 0.014
+const BADLY_HEARD = 0.022
 
 /**
  * Puts misheard words right by their sound: 낭간 is 난간. Where few words are plainly misheard,
