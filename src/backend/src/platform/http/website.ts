@@ -19,13 +19,11 @@ export async function serveWebsite(server: FastifyInstance, folder: string): Pro
   })
 
   function sendPage(reply: FastifyReply): FastifyReply {
-    return reply
-      .header('cache-control', 'no-cache')
-      .sendFile('index.html', resolve(folder), {
-        cacheControl: false,
-        etag: false,
-        lastModified: false,
-      })
+    return reply.header('cache-control', 'no-cache').sendFile('index.html', resolve(folder), {
+      cacheControl: false,
+      etag: false,
+      lastModified: false,
+    })
   }
 
   for (const path of Object.values(PAGES)) server.get(path, UNLISTED, (_, reply) => sendPage(reply))
