@@ -115,3 +115,8 @@ describe('wording', () => {
     )
   })
 })
+
+test('a pause inside "before doing" makes no order to do it', () => {
+  expect(ko.countermeasure('밸브 열기, 전에 압력 확인하세요.')).toBe('밸브 열기, 전에 압력 확인')
+  expect(ko.countermeasure('덮개 닫기, 전원 끄기.')).toBe('덮개 닫을 것, 전원 차단')
+})

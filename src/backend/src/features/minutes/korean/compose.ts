@@ -73,6 +73,9 @@ function runsIntoVerb(phrases: Phrase[], index: number, style: Style): boolean {
   return style !== 'task' || !next.noun
 }
 
+/** These complete a -기 even across a pause: 열기, 전에 is no order to open. */
+const COMPLETES_GERUND = /^(?:직?전(?:[에엔의]|까지|부터|$)|때문|위[해하한]|쉽|쉬[우워]|어[렵려])/
+
 function endsClause(phrases: Phrase[], index: number, before: Word[], style: Style): boolean {
   const phrase = phrases[index]!
   const { ending, sense, mark, text } = phrase
@@ -81,7 +84,10 @@ function endsClause(phrases: Phrase[], index: number, before: Word[], style: Sty
   if (!next || /[.?]/.test(mark)) return true
   if (ending === 'order' || ending === 'statement') return text.length > 2 || mark !== ''
   if (ending === 'bare' || (ending === 'during' && text.endsWith('다'))) return mark !== ''
-  if (ending === 'noun') return mark !== '' && text.endsWith('기') && style !== 'cause'
+  if (ending === 'noun')
+    return (
+      mark !== '' && text.endsWith('기') && style !== 'cause' && !COMPLETES_GERUND.test(next.text)
+    )
   if (ending === 'but') return style !== 'cause' && !text.endsWith('지만')
   if (ending !== 'and' || style === 'cause') return false
   return (
